@@ -1,0 +1,53 @@
+// Last write wins, as the server and its in-memory fake both decide it.
+import { monthOf } from '../days.js';
+import { findRival } from '../experiments/holding.js';
+
+const CAPPED_STAMPS_KEPT = 50;
+
+const isoOf = (ms) => new Date(ms).toISOString();
+
+function monthsLeft(stored, data) {
+  if (!stored) return [];
+  const months = [...(stored.movedFrom ?? []), ...(stored.data.date ? [monthOf(stored.data.date)] : [])];
+  return [...new Set(months)].filter((month) => month !== monthOf(data.date ?? ''));
+}
+
+/**
+ * The record to store after `write`, or null when `stored` stays. `experiments` are the account's stored ones.
+ * `capped` remembers stamps that came from the future: without it, a repeat would be capped anew and beat later edits.
+ * `movedFrom` names the months that a record has left, so that devices drop their copy there.
+ */
+export function settleWrite({ stored, write, now, experiments = [] }) {
+  const claimed = Date.parse(write.updatedAt);
+  const storedAt = stored ? Date.parse(stored.updatedAt) : -Infinity;
+  const capped = stored?.capped ?? [];
+  if (claimed <= storedAt || capped.includes(claimed)) return null;
+
+  const stamp = Math.min(claimed, Math.max(now, storedAt + 1));
+  let { data } = write;
+  if (write.deleted && stored) data = { date: stored.data.date };
+  if (write.type === 'experiment' && findRival(write, experiments)) {
+    data = { ...data, status: 'abandoned', lostConflict: true };
+  }
+  const movedFrom = monthsLeft(stored, data);
+  return {
+    ...write,
+    data,
+    updatedAt: isoOf(stamp),
+    capped: stamp < claimed ? [...capped, claimed].slice(-CAPPED_STAMPS_KEPT) : capped,
+    ...(movedFrom.length > 0 && { movedFrom }),
+  };
+}
+
+/** A stored record as clients see it. */
+export const publicRecord = ({ type, id, data, updatedAt, deleted, movedFrom }) => ({
+  type,
+  id,
+  data,
+  updatedAt,
+  deleted,
+  ...(movedFrom && { movedFrom }),
+});
+
+/** The stamp for an edit: now, but always later than the version that it replaces. */
+export const stampAfter = (replaced, now) => isoOf(Math.max(now, replaced ? Date.parse(replaced.updatedAt) + 1 : 0));

@@ -1,0 +1,51 @@
+import { shiftDay } from './days.js';
+import { goalsOn } from './goals.js';
+import { METRICS, METRIC_NAMES, isValidValue } from './metrics.js';
+
+export const SCORE_WEIGHTS = { sleep: 25, steps: 15, calories: 15, daylight: 10, water: 10, sugar: 10, spo2: 15 };
+export const MIN_COMPONENTS = 3;
+export const DAYLIGHT_GOAL_MIN = 30;
+
+// Keeps a total of exactly x.5 from rounding down through floating-point error.
+const ROUNDING_SLACK = 1e-9;
+
+const shareOf = (value, goal) => 100 * Math.min(value / goal, 1);
+
+const FORMULAS = {
+  sleep: (minutes, { sleepHours }) =>
+    shareOf(minutes / 60, sleepHours) - 10 * Math.max(0, minutes / 60 - sleepHours - 2),
+  steps: (steps, goals) => shareOf(steps, goals.steps),
+  calories: (kcal, { kcalTarget }) => 100 - (100 * Math.abs(kcal - kcalTarget)) / kcalTarget,
+  daylight: (minutes) => shareOf(minutes, DAYLIGHT_GOAL_MIN),
+  water: (ml, { waterMl }) => shareOf(ml, waterMl),
+  sugar: (grams, { sugarMaxG = 50 }) => 100 - 2 * Math.max(0, grams - sugarMaxG),
+  spo2: (percent) => (100 * (percent - 88)) / (95 - 88),
+};
+
+function scoreComponent(metric, value, goals) {
+  const hasValue = METRICS[metric].daily === 'mean' ? isValidValue(metric, value) : Number.isFinite(value);
+  const score = hasValue ? FORMULAS[metric](value, goals) : NaN;
+  return Number.isNaN(score) ? null : Math.min(100, Math.max(0, score));
+}
+
+/** The day's score. `total` is null under three components; `weightsUsed` are the weights of those present. */
+export function scoreDay({ goals, totals }) {
+  const names = Object.keys(SCORE_WEIGHTS);
+  const components = Object.fromEntries(names.map((name) => [name, scoreComponent(name, totals[name], goals)]));
+  const present = names.filter((name) => components[name] !== null);
+  const weightsUsed = Object.fromEntries(present.map((name) => [name, SCORE_WEIGHTS[name]]));
+  const weight = present.reduce((sum, name) => sum + SCORE_WEIGHTS[name], 0);
+  const weighted = present.reduce((sum, name) => sum + SCORE_WEIGHTS[name] * components[name], 0);
+  const total = present.length < MIN_COMPONENTS ? null : Math.round(weighted / weight + ROUNDING_SLACK);
+  return { total, components, weightsUsed };
+}
+
+/** The date under which a day's value of a metric stands: a day uses the night just ended. */
+export const readingDate = (metric, day) => (metric === 'sleep' ? shiftDay(day, -1) : day);
+
+/** metric → number for one day, from `dailyReadings` that reach back to the day before. */
+export const totalsOn = (day, readings) =>
+  Object.fromEntries(METRIC_NAMES.map((metric) => [metric, readings[metric][readingDate(metric, day)]?.value]));
+
+export const scoreOn = (day, readings, goalRecords) =>
+  scoreDay({ goals: goalsOn(day, goalRecords), totals: totalsOn(day, readings) });
