@@ -1,3 +1,4 @@
 // The core's public face, for plain Node. The app imports single files, which keeps its first bundle small.
 export { METRICS, METRIC_NAMES } from './metrics.js';
 export { scoreDay } from './score.js';
+export { readHistory } from './history/readHistory.js';
