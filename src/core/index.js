@@ -2,3 +2,8 @@
 export { METRICS, METRIC_NAMES } from './metrics.js';
 export { scoreDay } from './score.js';
 export { readHistory } from './history/readHistory.js';
+export { findCautions } from './experiments/cautions.js';
+export { combineRounds } from './experiments/combine.js';
+export { THRESHOLD_PCT, evaluateExperiment } from './experiments/evaluate.js';
+export { forecastExperiment } from './experiments/forecast.js';
+export { findSideEffects } from './experiments/sideEffects.js';

@@ -1,0 +1,82 @@
+// What could mislead about a result. Each check gives a list, which is empty unless it applies.
+import { daySpan } from '../days.js';
+import { isFilled } from './compare.js';
+import { marginOf } from './effect.js';
+import { usualVariation } from './usualVariation.js';
+import { checkMap, checkQuestion, meanOf, validDays } from './validDays.js';
+import { WINDOW_DAYS, windowsOf } from './windows.js';
+
+const CAUTION_RATE = 0.05;
+const LEAST_USUAL_DAYS = 2 * WINDOW_DAYS;
+const LEAST_DAYS_TO_COMPARE = 5;
+const FEWER_ENTRIES_SHARE = 0.8;
+
+function shiftBetween(metric, { history, baseline }, before, after) {
+  const shift = meanOf(after) - meanOf(before);
+  const variation = usualVariation(metric, [...history, baseline], before, after);
+  return Math.abs(shift) > marginOf(variation, CAUTION_RATE) ? shift : 0;
+}
+
+function unusualBaseline(metric, days) {
+  const usual = days.history.flat();
+  if (!isFilled(days.baseline) || usual.length < LEAST_USUAL_DAYS) return [];
+  const shift = shiftBetween(metric, days, usual, days.baseline);
+  return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(usual) }];
+}
+
+function priorTrend(metric, days) {
+  const { baseline } = days;
+  if (!isFilled(baseline)) return [];
+  const half = Math.floor(baseline.length / 2);
+  const shift = shiftBetween(metric, days, baseline.slice(0, half), baseline.slice(-half));
+  return shift === 0 ? [] : [{ kind: 'prior_trend', direction: shift < 0 ? 'down' : 'up' }];
+}
+
+function overlaps(windows, otherExperiments) {
+  const spans = { baseline: [windows.baselineStart, windows.baselineEnd], test: [windows.startDate, windows.endDate] };
+  return otherExperiments.flatMap(({ id, startDate, lastDay }) =>
+    Object.entries(spans)
+      .filter(([, [from, to]]) => startDate <= lastDay && startDate <= to && lastDay >= from)
+      .map(([window]) => ({ kind: 'other_experiment', id, window })),
+  );
+}
+
+function mainSource(readings) {
+  const holdsMost = ({ source }) => readings.filter((other) => other.source === source).length > readings.length / 2;
+  return readings.length < LEAST_DAYS_TO_COMPARE ? undefined : readings.find(holdsMost)?.source;
+}
+
+function sourceChange(baseline, test) {
+  const [from, to] = [baseline, test].map(mainSource);
+  return from === undefined || to === undefined || from === to ? [] : [{ kind: 'source_changed', from, to }];
+}
+
+function entriesADay(readings) {
+  const logged = readings.filter(({ entries }) => entries > 0);
+  return logged.length < LEAST_DAYS_TO_COMPARE ? null : meanOf(logged.map(({ entries }) => ({ value: entries })));
+}
+
+function fewerEntries(baseline, test) {
+  const [before, during] = [baseline, test].map(entriesADay);
+  const fell = before !== null && during !== null && during <= FEWER_ENTRIES_SHARE * before;
+  return fell ? [{ kind: 'fewer_entries', before, during }] : [];
+}
+
+/** `readings` is one metric of `dailyReadings`; `otherExperiments` are `{ id, startDate, lastDay }` as they ran. */
+export function findCautions({ metric, startDate, today, readings, setAside, otherExperiments = [] }) {
+  checkQuestion({ metric, startDate, today, setAside });
+  checkMap('readings', readings);
+  const windows = windowsOf(startDate);
+  const values = Object.fromEntries(
+    daySpan(windows.historyStart, windows.endDate).map((date) => [date, readings[date]?.value]),
+  );
+  const days = validDays({ metric, startDate, today, values, setAside });
+  const [baseline, test] = [days.baseline, days.test].map((window) => window.map(({ date }) => readings[date]));
+  return [
+    ...unusualBaseline(metric, days),
+    ...priorTrend(metric, days),
+    ...overlaps(windows, otherExperiments),
+    ...sourceChange(baseline, test),
+    ...fewerEntries(baseline, test),
+  ];
+}

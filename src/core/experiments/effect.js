@@ -1,0 +1,31 @@
+// A difference from the baseline, with its range and what the range shows.
+import studentT from 'jstat-esm/lib/distribution/studentt.js';
+
+export const FALSE_ALARM_RATE = 0.05;
+
+export const NO_EVIDENCE = { range: null, evidence: null, variation: null };
+
+/** `amount` as a percentage of the baseline mean. A zero baseline has none. */
+export function percentOf(amount, baselineMean) {
+  const percent = 100 * (amount / baselineMean);
+  return amount !== null && Number.isFinite(percent) ? percent : null;
+}
+
+/** The amount that usual variation stays under with this probability. */
+export const usualLimit = ({ standardError, freedom }, probability) =>
+  standardError * studentT.inv(probability, freedom);
+
+/** How far a difference must be from zero for usual variation to reach it only at `rate`. */
+export const marginOf = (variation, rate = FALSE_ALARM_RATE) => usualLimit(variation, 1 - rate / 2);
+
+export function weighEvidence({ difference, baselineMean, variation }) {
+  const margin = marginOf(variation);
+  // No metric can fall below zero.
+  const low = Math.max(difference - margin, 0 - baselineMean);
+  const high = difference + margin;
+  return {
+    range: { lowPct: percentOf(low, baselineMean), highPct: percentOf(high, baselineMean), low, high },
+    evidence: low > 0 || high < 0 ? 'beyond_usual' : 'within_usual',
+    variation,
+  };
+}

@@ -1,0 +1,42 @@
+import { METRICS } from '../metrics.js';
+import { isFilled } from './compare.js';
+import { marginOf, percentOf, usualLimit } from './effect.js';
+import { usualVariation } from './usualVariation.js';
+import { meanOf, validDays } from './validDays.js';
+import { reachesThreshold, resolveDirection } from './verdict.js';
+import { WINDOW_DAYS } from './windows.js';
+
+const CHANCE_OF_FINDING = 0.8;
+
+const WHOLE_BASELINE = Array.from({ length: WINDOW_DAYS }, (_, index) => ({ offset: index - WINDOW_DAYS }));
+
+function isThresholdReachable(metric, direction, baselineMean) {
+  const roomPct = percentOf(METRICS[metric].valid[1] - baselineMean, baselineMean);
+  return direction === 'down' || roomPct === null || reachesThreshold(roomPct);
+}
+
+/**
+ * The change that this person's data would reveal four times in five. Until the baseline has enough valid days, the
+ * latest 14 valid days stand in for it. Without `today`, every day before the start counts as over.
+ */
+export function forecastExperiment({ metric, startDate, values, today = startDate, direction }) {
+  const { baseline } = validDays({ metric, startDate, today, values });
+  const wanted = resolveDirection(metric, direction);
+  const known = validDays({ metric, startDate: today < startDate ? today : startDate, today, values });
+  const fortnights = [...known.history, known.baseline];
+  const recent = isFilled(baseline) ? baseline : fortnights.flat().slice(-WINDOW_DAYS);
+  const baselineMean = meanOf(recent);
+  const level = {
+    baselineDays: baseline.length,
+    baselineMean,
+    thresholdReachable: baselineMean === null ? null : isThresholdReachable(metric, wanted, baselineMean),
+  };
+  if (!isFilled(recent)) return { ...level, detectable: null, detectablePct: null };
+
+  // The test window is expected to have the gaps that the baseline has.
+  const before = isFilled(baseline) && today >= startDate ? baseline : WHOLE_BASELINE;
+  const after = before.map(({ offset }) => ({ offset: offset + WINDOW_DAYS }));
+  const variation = usualVariation(metric, fortnights, before, after);
+  const detectable = marginOf(variation) + usualLimit(variation, CHANCE_OF_FINDING);
+  return { ...level, detectable: detectable || null, detectablePct: percentOf(detectable, baselineMean) };
+}
