@@ -1,0 +1,4 @@
+/** For `addColumn(name, 'text', ownedByUser)`: the row goes when its account is deleted. */
+export const ownedByUser = (column) => column.notNull().references('users.id').onDelete('cascade');
+
+export const required = (column) => column.notNull();

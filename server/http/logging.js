@@ -1,0 +1,36 @@
+// Logs hold no health data. Addresses carry record ids and error texts quote values, so neither is ever written.
+
+function describeError(error) {
+  const { name, code, message = '', stack = '' } = error ?? {};
+  const afterMessage = stack.slice(stack.indexOf(message) + message.length);
+  return { type: name, code, stack: afterMessage.match(/^ +at .*$/gm)?.join('\n') };
+}
+
+export const loggerOptions = (level, stream) => ({
+  level,
+  stream,
+  serializers: { err: describeError, req: ({ method }) => ({ method }), res: ({ statusCode }) => ({ statusCode }) },
+  hooks: {
+    // Pino and Fastify both use an error's text as the line's message.
+    logMethod([first, ...rest], write) {
+      const error = first instanceof Error ? first : first?.err;
+      if (error && (rest[0] ?? error.message) === error.message) write.call(this, first, 'error');
+      else write.call(this, first, ...rest);
+    },
+  },
+});
+
+/** Refusals and failures are logged at `info`, everything else at `debug`. */
+export function logReply(request, reply, done) {
+  const level = reply.statusCode >= 400 ? 'info' : 'debug';
+  if (request.log.isLevelEnabled(level)) {
+    const { method, routeOptions } = request;
+    request.log[level]({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+  }
+  done();
+}

@@ -1,0 +1,19 @@
+/**
+ * A user's records of `types`, as clients see them, without deleted ones and by date.
+ * `from` and `to` are days, both included. With either, records that have no date are left out.
+ */
+export async function readRecords(db, userId, { types, from, to }) {
+  if (types.length === 0) return [];
+  let query = db
+    .selectFrom('records')
+    .select(['date', 'seq', 'body'])
+    .where('user_id', '=', userId)
+    .where('type', 'in', types)
+    .where('deleted', '=', 0);
+  if (from) query = query.where('date', '>=', from);
+  if (to) query = query.where('date', '<=', to);
+  // Sorted here: the two databases put missing dates at opposite ends.
+  const rows = await query.execute();
+  rows.sort((a, b) => (a.date ?? '').localeCompare(b.date ?? '') || a.seq - b.seq);
+  return rows.map(({ body }) => JSON.parse(body));
+}
