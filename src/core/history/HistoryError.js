@@ -1,3 +1,5 @@
+import { HISTORY_LIMITS, MB } from './limits.js';
+
 // Why a whole file was refused. Screens word `code` and `params` in the user's language; `message` is for programs.
 const CAUSES = {
   empty: () => 'The file is empty',
@@ -9,9 +11,10 @@ const CAUSES = {
   workbook: () => 'The file is a spreadsheet workbook, not CSV',
   foreign: () => 'The file is neither an Apple Health export nor a CSV table',
   not_utf8: () => 'The text is not UTF-8',
-  no_dates: () => 'The table has no header above a column of dates',
-  open_quote: ({ line }) => `A quotation mark on line ${line} is never closed`,
-  over_limits: ({ limit }) => `The file passes the limit on ${limit}`,
+  no_dates: () => 'The table has no column of dates',
+  no_values: () => 'The table has no column of numbers beside its dates',
+  open_quote: ({ line }) => `A quotation mark on line ${line} is not closed properly`,
+  over_limits: ({ limit }) => `The file is over the limit ${limit}, which is ${HISTORY_LIMITS[limit]}`,
   unreadable: () => 'The file could not be read',
 };
 
@@ -24,4 +27,13 @@ export class HistoryError extends Error {
     this.code = code;
     this.params = params;
   }
+}
+
+/** Refuses the file when `amount` is over the limit of that name. */
+export function enforceLimit(limit, amount) {
+  if (amount > HISTORY_LIMITS[limit]) throw new HistoryError('over_limits', { limit });
+}
+
+export function enforceSize(limit, bytes) {
+  if (bytes > HISTORY_LIMITS[limit]) throw new HistoryError('too_large', { limitMb: HISTORY_LIMITS[limit] / MB });
 }

@@ -1,37 +1,75 @@
-import Papa from 'papaparse';
-import { isDay, shiftDay } from '../days.js';
-import { isEnterable } from '../metrics.js';
-import { readNumber } from '../numberText.js';
-import { HistoryError } from './HistoryError.js';
+// The way in for a history file of any kind. Its content decides the kind, never its name.
+import { isHealthXml, readAppleExport } from './apple/readAppleExport.js';
+import { readHead, readTail, streamBytes } from './bytes.js';
+import { clockIn, dayNumberOf } from './clock.js';
+import { readCsv } from './csv/readCsv.js';
+import { Findings } from './Findings.js';
+import { HistoryError, enforceLimit, enforceSize } from './HistoryError.js';
+import { HISTORY_LIMITS, KB } from './limits.js';
+import { Pace } from './Pace.js';
+import { listZip, peekEntry, streamEntry } from './zip.js';
 
-const NAMES = { steps: 'steps', sleep_minutes: 'sleep', hrv_ms: 'hrv', resting_heart_rate: 'restingHr' };
+const GLANCE = 16 * KB;
+const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
+const REFUSED_STARTS = [
+  { start: [0xd0, 0xcf, 0x11, 0xe0], code: 'workbook' },
+  { start: [0xff, 0xfe], code: 'not_utf8' },
+  { start: [0xfe, 0xff], code: 'not_utf8' },
+];
+const ZIP_STARTS = [
+  [0x50, 0x4b, 3, 4],
+  [0x50, 0x4b, 5, 6],
+];
 
-/** Reads a file into `{ kind, days, sources, columns, skipped, skippedCount, questions }`. */
-export async function readHistory(blob, { answers = {}, signal, onProgress } = {}) {
+const textOf = (bytes) => new TextDecoder().decode(bytes);
+
+async function readZip(blob, reading) {
+  const entries = await listZip(blob, reading.pace);
+  if (entries.some(({ name }) => WORKBOOK_PART.test(name))) throw new HistoryError('workbook');
+  const candidates = entries.filter(({ name, size }) => /\.xml$/i.test(name) && size > 0);
+  enforceLimit('zipXmlFiles', candidates.length);
+  for (const entry of candidates) {
+    if (!isHealthXml(textOf((await peekEntry(blob, entry)).subarray(0, GLANCE)))) continue;
+    enforceSize('exportBytes', entry.size);
+    if (entry.size > HISTORY_LIMITS.zipRatioFromBytes) enforceLimit('zipRatio', entry.size / entry.packedSize);
+    return readAppleExport(entry.size, (take) => streamEntry(blob, entry, take), reading);
+  }
+  throw new HistoryError('no_export_in_zip');
+}
+
+async function readXml(blob, reading) {
+  // Looking at the end first saves a wait of minutes for the same refusal.
+  if (!textOf(await readTail(blob, GLANCE)).includes('</HealthData')) throw new HistoryError('cut_off');
+  return readAppleExport(blob.size, (take) => streamBytes(blob, 0, blob.size, take), reading);
+}
+
+async function readByKind(blob, reading) {
   if (blob.size === 0) throw new HistoryError('empty');
-  const text = new TextDecoder().decode(await blob.slice(0, blob.size).arrayBuffer());
-  if (signal?.aborted) throw signal.reason;
-  const [header, ...rows] = Papa.parse(text, { skipEmptyLines: true }).data;
-  if (!rows.some(([date]) => isDay(date))) throw new HistoryError('no_dates');
-  const columns = header.slice(1).map((name, index) => {
-    const chosen = answers[`column:${name}`] ?? NAMES[name] ?? 'ignore';
-    return { key: name, name, metric: chosen === 'ignore' ? null : chosen, sample: rows[0][index + 1] };
-  });
-  const [days, sources, skipped] = [{}, {}, []];
-  rows.forEach(([date, ...cells], row) => {
-    if (!isDay(date)) return skipped.push({ line: row + 2, reason: 'no_date', text: date });
-    columns.forEach(({ metric, name }, index) => {
-      if (!metric || !cells[index]) return;
-      const value = readNumber(cells[index], '.');
-      if (!isEnterable(metric, value)) {
-        skipped.push({ line: row + 2, reason: 'out_of_range', text: cells[index], column: name });
-        return;
-      }
-      const day = metric === 'sleep' ? shiftDay(date, -1) : date;
-      (days[day] ??= {})[metric] = value;
-      (sources[day] ??= {})[metric] = 'CSV';
-    });
-  });
+  enforceSize('exportBytes', blob.size);
+  const head = await readHead(blob, GLANCE);
+  const startsWith = (start) => start.every((byte, index) => head[index] === byte);
+  if (ZIP_STARTS.some(startsWith)) return readZip(blob, reading);
+  const refused = REFUSED_STARTS.find(({ start }) => startsWith(start));
+  if (refused) throw new HistoryError(refused.code);
+  const opening = textOf(head);
+  if (isHealthXml(opening)) return readXml(blob, reading);
+  if (/^\s*(?:<[?!a-z]|[[{]\s*["{[]|%PDF)|\0/i.test(opening)) throw new HistoryError('foreign');
+  enforceSize('csvBytes', blob.size);
+  return readCsv(blob, reading);
+}
+
+/**
+ * Reads an Apple Health export (zip or XML) or a daily CSV into
+ * `{ kind, days, sources, columns, skipped, skippedCount, questions }`, as docs/importing.md describes.
+ * Rejects with a HistoryError, or with the signal's reason.
+ */
+export async function readHistory(blob, { timeZone, answers, signal, onProgress, today } = {}) {
+  const pace = new Pace(signal, onProgress);
+  pace.stopIfCancelled();
+  const clock = clockIn(timeZone);
+  const now = today ? Date.parse(today) / 1000 : clock(Math.floor(Date.now() / 1000));
+  const result = await readByKind(blob, { pace, clock, findings: new Findings(dayNumberOf(now), answers ?? {}) });
+  pace.stopIfCancelled();
   onProgress?.(1);
-  return { kind: 'csv', days, sources, columns, skipped, skippedCount: skipped.length, questions: [] };
+  return result;
 }

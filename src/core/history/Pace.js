@@ -1,0 +1,54 @@
+// Shares the thread with the screen during a long read, and is where a read reports progress and gets cancelled.
+const WORK_MS = 25;
+
+// Browsers hold a timer back by 4 ms, and by a second in a hidden tab, but not a message. Hermes has only timers.
+function nextTurn() {
+  return new Promise((resolve) => {
+    if (typeof MessageChannel === 'undefined') {
+      setTimeout(resolve, 0);
+      return;
+    }
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
+
+export class Pace {
+  fraction = 0;
+  restedAt = Date.now();
+
+  constructor(signal, onProgress) {
+    this.signal = signal;
+    this.onProgress = onProgress;
+  }
+
+  get due() {
+    return Date.now() - this.restedAt >= WORK_MS;
+  }
+
+  stopIfCancelled() {
+    if (!this.signal?.aborted) return;
+    // React Native's signals carry no reason.
+    throw this.signal.reason ?? Object.assign(new Error('The import was cancelled'), { name: 'AbortError' });
+  }
+
+  async rest() {
+    this.onProgress?.(this.fraction);
+    await nextTurn();
+    this.stopIfCancelled();
+    this.restedAt = Date.now();
+  }
+
+  async map(items, work) {
+    const results = [];
+    for (const item of items) {
+      results.push(work(item, results.length));
+      if (this.due) await this.rest();
+    }
+    return results;
+  }
+}

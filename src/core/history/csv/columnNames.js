@@ -1,0 +1,74 @@
+// What a column's name says about it.
+import { METRIC_NAMES } from '../../metrics.js';
+import { unitsOf } from '../amountUnits.js';
+import { phrases, wordsOf } from '../words.js';
+import { BARE_CALORIES, FILLERS, METRIC_COLUMNS, ROLE_COLUMNS, SUMMARY_WORDS, VENDOR_COLUMNS } from './vocabulary.js';
+
+const LONGEST_NAME = 100;
+const fillers = new Set(phrases(FILLERS));
+const summaryWords = new Set(phrases(SUMMARY_WORDS));
+
+// Spaces are dropped, so that "VO2 max" is "vo2max".
+const whole = (phrase) => phrase.replace(/ /g, '');
+const gist = (phrase) => phrase.split(' ').reduce((kept, word) => (fillers.has(word) ? kept : kept + word), '');
+const phraseOf = (name) => (name.length > LONGEST_NAME ? '' : wordsOf(name).join(' '));
+
+const indexOf = (lists, keyOf) =>
+  new Map(Object.entries(lists).flatMap(([id, list]) => phrases(list).map((phrase) => [keyOf(phrase), id])));
+
+const metricByWhole = indexOf(METRIC_COLUMNS, whole);
+const metricByGist = indexOf(METRIC_COLUMNS, gist);
+const roles = indexOf(ROLE_COLUMNS, whole);
+const vendors = indexOf(VENDOR_COLUMNS, whole);
+const bareCalories = new Set(phrases(BARE_CALORIES));
+
+// Longest first, so that "fl oz" is found before "oz", and "hours" before the "l" of "l'eau".
+const unitPhrases = Object.fromEntries(
+  METRIC_NAMES.map((metric) => [
+    metric,
+    unitsOf(metric)
+      .flatMap((unit) => unit.words.map((words) => ({ unit, spaced: ` ${words} ` })))
+      .sort((a, b) => b.spaced.length - a.spaced.length),
+  ]),
+);
+
+function splitUnit(metric, phrase) {
+  const spaced = ` ${phrase} `;
+  const found = unitPhrases[metric].find((candidate) => spaced.includes(candidate.spaced));
+  return { unit: found?.unit, rest: found ? spaced.replace(found.spaced, ' ').trim() : phrase };
+}
+
+/** The unit of `metric` that a column's name mentions, if any. */
+export const unitInName = (metric, name) => splitUnit(metric, phraseOf(name)).unit;
+
+/** `{ metric, sure }`, or null. It is not sure where calories could as well be burned ones. */
+export function metricInName(name) {
+  const phrase = phraseOf(name);
+  for (const metric of METRIC_NAMES) {
+    const { unit, rest } = splitUnit(metric, phrase);
+    if (metricByWhole.get(whole(rest)) === metric) return { metric, sure: true };
+    const isBare = metric === 'calories' && (bareCalories.has(gist(rest)) || (unit && gist(rest) === ''));
+    if (isBare || metricByGist.get(gist(rest)) === metric) return { metric, sure: !isBare };
+  }
+  return null;
+}
+
+/** The one metric that a title such as "Sleep Score 4 Weeks" mentions, or null. */
+export function metricInTitle(title) {
+  const words = phraseOf(title).split(' ');
+  const mentioned = new Set([whole(words.join(' ')), ...words].map((word) => metricByWhole.get(word)).filter(Boolean));
+  return mentioned.size === 1 ? [...mentioned][0] : null;
+}
+
+/** A key of ROLE_COLUMNS, or undefined. A note in brackets, as in "Date (dd/mm/yyyy)", is passed over. */
+export const roleInName = (name) =>
+  roles.get(whole(phraseOf(name))) ?? roles.get(whole(phraseOf(name.split(/[([（]/, 1)[0])));
+
+export const vendorInName = (name) => vendors.get(whole(phraseOf(name)));
+
+export const isKnownName = (name) => Boolean(roleInName(name) ?? metricInName(name));
+
+export const isSummaryLabel = (text) =>
+  phraseOf(text)
+    .split(' ')
+    .some((word) => summaryWords.has(word));

@@ -1,0 +1,50 @@
+// Finds the tables among a file's rows. A file may have titles, several sections, or its header again on each page.
+import { METRIC_NAMES } from '../../metrics.js';
+import { unitNamed } from '../amountUnits.js';
+import { HistoryError, enforceLimit } from '../HistoryError.js';
+import { isAmount, isDate, isFilled } from './cells.js';
+import { isKnownName, isSummaryLabel } from './columnNames.js';
+
+const isValue = (cell) => isDate(cell) || (isAmount(cell) && !/\p{L}{4}/u.test(cell));
+const isWordy = (cells) => !cells.some(isValue);
+const isUnit = (cell) => METRIC_NAMES.some((metric) => unitNamed(metric, cell));
+const isTitle = (cells) => cells.filter(Boolean).length === 1 && !cells.some(isValue);
+
+function isHeader({ cells }, next, table) {
+  if (!isWordy(cells) || cells.length < 2) return false;
+  const names = cells.filter(isFilled);
+  const known = names.filter((name) => isKnownName(name) && !(name === names[0] && isSummaryLabel(name))).length;
+  if (known >= 2) return true;
+  if (!next?.cells.some(isValue)) return false;
+  // Garmin leaves the dates unnamed.
+  if (!table) return names.length > 1 || cells[0] === '';
+  // Further down, names must stand over every value, which a remark between two days does not.
+  return next.cells.every((cell, index) => !isFilled(cell) || isFilled(cells[index]));
+}
+
+/** `[{ title, names, rows }]`. What stands above the first header is a title; a file without any has null for names. */
+export async function findTables(rows, pace) {
+  const tables = [];
+  let [table, titles] = [null, []];
+  await pace.map(rows, (row, index) => {
+    const { cells } = row;
+    if (table?.rows.length === 0 && cells.some(isUnit) && cells.slice(1).filter(isFilled).every(isUnit)) {
+      table.names = table.names.map((name, at) => (isUnit(cells[at] ?? '') ? `${name} (${cells[at]})` : name));
+    } else if (isHeader(row, rows[index + 1], table)) {
+      if (cells.some((name) => name.includes('\ufffd'))) throw new HistoryError('not_utf8');
+      const header = cells.join('\n').trimEnd();
+      const title = titles.pop()?.cells.find(Boolean) ?? '';
+      table = tables.find((earlier) => earlier.header === header && (title === '' || title === earlier.title));
+      if (!table) tables.push((table = { header, title, names: cells, rows: [] }));
+      enforceLimit('csvTables', tables.length);
+      titles = [];
+    } else if (isTitle(cells)) {
+      titles.push(row);
+    } else {
+      table?.rows.push(...titles.splice(0), row);
+    }
+  });
+  if (!table) return [{ title: '', names: null, rows }];
+  table.rows = table.rows.concat(titles);
+  return tables;
+}

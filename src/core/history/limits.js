@@ -1,0 +1,25 @@
+// Each is well above what people really bring. docs/importing.md lists them.
+export const KB = 1024;
+export const MB = 1024 * KB;
+
+export const HISTORY_LIMITS = {
+  exportBytes: 16 * 1024 * MB,
+  zipDirectoryBytes: 16 * MB,
+  zipXmlFiles: 100,
+  // Real exports shrink about 20 times. Small files may shrink more, since they are read in moments anyway.
+  zipRatio: 200,
+  zipRatioFromBytes: 128 * MB,
+  xmlTagBytes: MB,
+  xmlDepth: 32,
+  sources: 1000,
+  timeZones: 1000,
+  samples: 20_000_000,
+  samplesInDay: 100_000,
+  sleepSamples: 1_000_000,
+  csvBytes: 16 * MB,
+  csvLineLength: 64 * KB,
+  csvRows: 100_000,
+  csvColumns: 500,
+  csvTables: 2000,
+  skippedListed: 500,
+};
