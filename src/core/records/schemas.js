@@ -1,6 +1,6 @@
 // What each type of record holds. A record with a `date` belongs to that day for good; to move it, delete it and make another.
 import { z } from 'zod';
-import { isDay } from '../days.js';
+import { FIRST_DAY, isDay } from '../days.js';
 import { GOAL_RANGES } from '../goals.js';
 import { LANGUAGES } from '../languages.js';
 import { METRIC_NAMES, METRICS, isEnterable } from '../metrics.js';
@@ -115,7 +115,7 @@ const envelope = z.object({
   type: z.enum(RECORD_TYPES),
   id: recordId,
   data: z.unknown().optional(),
-  updatedAt: instant,
+  updatedAt: instant.refine((stamp) => !(Date.parse(stamp) < Date.parse(FIRST_DAY)), 'The time is too early'),
   deleted: z.boolean().default(false),
 });
 const tombstone = z.object({ date: day.optional() }).nullish();

@@ -26,8 +26,9 @@ export function settleWrite({ stored, write, now, experiments = [] }) {
   const stamp = Math.min(claimed, Math.max(now, storedAt + 1));
   let { data } = write;
   if (write.deleted && stored) data = { date: stored.data.date };
-  if (write.type === 'experiment' && findRival(write, experiments)) {
-    data = { ...data, status: 'abandoned', lostConflict: true };
+  if (write.type === 'experiment' && !write.deleted) {
+    data = { ...data, createdOn: data.createdOn ?? stored?.data.createdOn ?? isoOf(stamp).slice(0, 10) };
+    if (findRival({ ...write, data }, experiments)) data = { ...data, status: 'abandoned', lostConflict: true };
   }
   const movedFrom = monthsLeft(stored, data);
   return {
