@@ -1,12 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { LogController } from 'fastify';
+import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { openDatabase } from './db/open.js';
 import { guardRoutes } from './http/access.js';
 import { apiError, replyWithError } from './http/errors.js';
-import { logReply, loggerOptions } from './http/logging.js';
+import { logReply, loggingOptions } from './http/logging.js';
 import { describeApi } from './http/openapi.js';
 import { RATE_LIMIT_OPTIONS } from './http/rateLimit.js';
 import { webApps } from './http/webApps.js';
@@ -38,8 +38,7 @@ export async function buildServer({ env, now = Date.now, logStream }) {
   const settings = readSettings(env);
   const db = await openDatabase(settings);
   const app = Fastify({
-    logger: loggerOptions(settings.LOG_LEVEL, logStream),
-    logController: new LogController({ disableRequestLogging: true }),
+    ...loggingOptions(settings.LOG_LEVEL, logStream),
     trustProxy: settings.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,

@@ -1,4 +1,5 @@
 // Logs hold no health data. Addresses carry record ids and error texts quote values, so neither is ever written.
+import { LogController } from 'fastify';
 
 function describeError(error) {
   const { name, code, message = '', stack = '' } = error ?? {};
@@ -6,7 +7,13 @@ function describeError(error) {
   return { type: name, code, stack: afterMessage.match(/^ +at .*$/gm)?.join('\n') };
 }
 
-export const loggerOptions = (level, stream) => ({
+class LogWithoutAddresses extends LogController {
+  headersAlreadySent(error, request) {
+    request.log.warn({ route: request.routeOptions.url }, 'reply was already sent');
+  }
+}
+
+const loggerOptions = (level, stream) => ({
   level,
   stream,
   serializers: { err: describeError, req: ({ method }) => ({ method }), res: ({ statusCode }) => ({ statusCode }) },
@@ -18,6 +25,11 @@ export const loggerOptions = (level, stream) => ({
       else write.call(this, first, ...rest);
     },
   },
+});
+
+export const loggingOptions = (level, stream) => ({
+  logger: loggerOptions(level, stream),
+  logController: new LogWithoutAddresses({ disableRequestLogging: true }),
 });
 
 /** Refusals and failures are logged at `info`, everything else at `debug`. */

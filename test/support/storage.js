@@ -8,7 +8,7 @@ const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
 
-export async function administerPostgres(statement) {
+async function administerPostgres(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -24,5 +24,5 @@ export async function createStorage() {
   await administerPostgres(`create database ${name}`);
   const url = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name });
   const remove = () => Promise.all([removeFolder(), administerPostgres(`drop database ${name} with (force)`)]);
-  return { env: { DATA_DIR, DATABASE_URL: url.href }, name, remove };
+  return { env: { DATA_DIR, DATABASE_URL: url.href }, remove };
 }
