@@ -51,4 +51,9 @@ export class Pace {
     }
     return results;
   }
+
+  async filter(items, test) {
+    const passed = await this.map(items, test);
+    return items.filter((_, index) => passed[index]);
+  }
 }

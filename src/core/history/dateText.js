@@ -6,7 +6,7 @@ import { fold } from './words.js';
 const LONGEST = 80;
 const HALF_DAY = '[ap]\\.? ?m\\b\\.?|午前|午後';
 const TIME = new RegExp(
-  `(?:(?:^|[ ,]+)(?:at|um|a las|a|om|alle|as) +|t|^|[ ,]+)(午前|午後)? ?(\\d{1,2}):([0-5]\\d)(?::([0-5]\\d)(?:[.,]\\d+)?)? ?(${HALF_DAY}|uhr)?` +
+  `(?:(?:^|[ ,]+)(?:at|um|a las|a|om|alle(?: ore)?|as) +|t|^|[ ,]+)(午前|午後)? ?(\\d{1,2}):([0-5]\\d)(?::([0-5]\\d)(?:[.,]\\d+)?)? ?(${HALF_DAY}|uhr)?` +
     ` ?(z|utc|gmt)? ?(?:([+-])(\\d{1,2}):?(\\d\\d)?)?(?: ?[a-z]{1,3}t)?(?: ?\\(.*\\))?$`,
 );
 const JAPANESE_WEEKDAY = /\([月火水木金土日]\)|[月火水木金土日]曜日?|\s[月火水木金土日]$/;
@@ -53,8 +53,9 @@ function readDay(text, trusted) {
   if (months.length === 0)
     return inNumbers(text.replace(/^[a-z\s,.(-]+|[\s,(]+[a-z][a-z\s.)-]*$/g, ''), digits, trusted);
   if (sureMonths.length > 1 || DAY_RANGE.test(text)) return null;
-  // "mar 4 paz" could be either; a weekday comes first in the languages that have "mar".
-  const month = months[months.length - 1];
+  // Where a weekday looks like a month too ("mar 3 paź", "3 Mar Paz"), the month is the one right after the day.
+  const afterDay = /\d[^a-z]*([a-z]+)/.exec(text)?.[1];
+  const month = months.includes(afterDay) ? afterDay : months[months.length - 1];
   const numbersBefore = text.slice(0, text.lastIndexOf(month)).match(/\d+/g)?.length ?? 0;
   return withMonthName(monthNamed(month), digits, numbersBefore);
 }

@@ -20,6 +20,7 @@ export const HISTORY_LIMITS = {
   csvLineLength: 64 * KB,
   csvRows: 100_000,
   csvColumns: 500,
+  csvCells: 2_000_000,
   csvTables: 2000,
   skippedListed: 500,
 };

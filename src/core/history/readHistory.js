@@ -29,7 +29,7 @@ async function readZip(blob, reading) {
   const candidates = entries.filter(({ name, size }) => /\.xml$/i.test(name) && size > 0);
   enforceLimit('zipXmlFiles', candidates.length);
   for (const entry of candidates) {
-    if (!isHealthXml(textOf((await peekEntry(blob, entry)).subarray(0, GLANCE)))) continue;
+    if (!isHealthXml(textOf(await peekEntry(blob, entry, GLANCE)))) continue;
     enforceSize('exportBytes', entry.size);
     if (entry.size > HISTORY_LIMITS.zipRatioFromBytes) enforceLimit('zipRatio', entry.size / entry.packedSize);
     return readAppleExport(entry.size, (take) => streamEntry(blob, entry, take), reading);

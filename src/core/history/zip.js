@@ -14,6 +14,8 @@ const ZIP64_FIELD = 1;
 const SEE_ZIP64 = 0xffffffff;
 // Deflate can grow a thousand times, so this bounds both memory and the time between two rests.
 const INFLATE_STEP = 4 * KB;
+// A deflate block of up to 64 KB may give nothing until it is whole.
+const LONGEST_SILENCE = 128 * KB;
 
 function numberAt(bytes, at, length) {
   if (at < 0 || at + length > bytes.length) throw new HistoryError('damaged');
@@ -106,10 +108,16 @@ function unpackerFor({ method }) {
   };
 }
 
-/** The first few thousand bytes of an entry. */
-export async function peekEntry(blob, entry) {
+/** The start of an entry: at most `length` bytes. */
+export async function peekEntry(blob, entry, length) {
   const start = await findData(blob, entry);
-  return unpackerFor(entry)(await readBytes(blob, start, start + Math.min(entry.packedSize, INFLATE_STEP)));
+  const unpack = unpackerFor(entry);
+  const packed = await readBytes(blob, start, start + Math.min(entry.packedSize, LONGEST_SILENCE));
+  for (const piece of piecesOf(packed, INFLATE_STEP)) {
+    const bytes = unpack(piece);
+    if (bytes.length > 0) return bytes.subarray(0, length);
+  }
+  return new Uint8Array(0);
 }
 
 /** Hands an entry's bytes to `take` in order, then checks that they were the right ones. */
@@ -123,7 +131,7 @@ export async function streamEntry(blob, entry, take) {
       size += bytes.length;
       // fflate keeps, and copies again each time, whatever follows the end of the deflated data.
       idleBytes = bytes.length > 0 ? 0 : idleBytes + piece.length;
-      if (size > entry.size || idleBytes > 256 * KB) throw new HistoryError('damaged');
+      if (size > entry.size || idleBytes > LONGEST_SILENCE) throw new HistoryError('damaged');
       checksum = CRC32.buf(bytes, checksum);
       await take(bytes);
     }

@@ -1,7 +1,7 @@
 // Who made each record. `sourceName` is whatever the owner called a device, and `device` holds a memory address that
 // changes, so a source is known by the kind of device where there is one, and otherwise by the app's name.
 import { enforceLimit } from '../HistoryError.js';
-import { decodeEntities } from './RecordScanner.js';
+import { decodeEntities } from './decodeEntities.js';
 
 // In order of trust. Every other source comes after these.
 const DEVICES = [

@@ -6,7 +6,7 @@ import { enforceLimit } from '../HistoryError.js';
 import { findNights } from '../nights.js';
 import { addEntries, countTimeOnce, meanOfFirst } from './dayRules.js';
 import { DaySamples } from './DaySamples.js';
-import { decodeEntities } from './RecordScanner.js';
+import { decodeEntities } from './decodeEntities.js';
 import { Sources, byTrust } from './Sources.js';
 import { readStamp } from './stamps.js';
 

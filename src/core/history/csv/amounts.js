@@ -21,6 +21,8 @@ function takeApart(metric, text) {
   return minutes === null ? { problem: digits ? 'unknown_unit' : 'not_a_number' } : { value: minutes };
 }
 
+const hasFraction = ({ point, comma }) => (point === null || comma === null) && !Number.isInteger(point ?? comma);
+
 function findDecimalMark(cells) {
   const proven = [
     cells.some(({ comma }) => comma === null) && 'point',
@@ -60,7 +62,8 @@ function findUnit(column, bareCells, mark, findings) {
 export async function readAmounts(column, texts, { findings, pace }) {
   const { metric } = column;
   const cells = await pace.map(texts, (text) => takeApart(metric, text));
-  const mark = findDecimalMark(cells);
+  // Nobody counts thousandths of a step, whatever a stray "950.0" suggests.
+  const mark = metric === 'steps' && !cells.some(hasFraction) ? null : findDecimalMark(cells);
   const bareCells = cells.filter(({ point, comma, unit }) => !unit && (point ?? comma) > 0);
   const columnUnit =
     unitInName(metric, column.name) ??

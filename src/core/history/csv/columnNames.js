@@ -35,7 +35,13 @@ const unitPhrases = Object.fromEntries(
 function splitUnit(metric, phrase) {
   const spaced = ` ${phrase} `;
   const found = unitPhrases[metric].find((candidate) => spaced.includes(candidate.spaced));
-  return { unit: found?.unit, rest: found ? spaced.replace(found.spaced, ' ').trim() : phrase };
+  if (!found) return { rest: phrase };
+  // "Minutes asleep (min)" names its unit twice.
+  const rest = found.unit.words.reduce(
+    (text, words) => text.replace(` ${words} `, ' '),
+    spaced.replace(found.spaced, ' '),
+  );
+  return { unit: found.unit, rest: rest.trim() };
 }
 
 /** The unit of `metric` that a column's name mentions, if any. */
@@ -72,3 +78,6 @@ export const isSummaryLabel = (text) =>
   phraseOf(text)
     .split(' ')
     .some((word) => summaryWords.has(word));
+
+/** True of "Daily total", but not of a food that has such a word in its name. */
+export const isOnlySummary = (text) => isSummaryLabel(text) && ['', ...summaryWords].includes(gist(phraseOf(text)));

@@ -22,7 +22,9 @@ function describe(name, index, rows) {
   const role = roleInName(name);
   const named = metricInName(name);
   const texts = sampleCells(rows, index);
-  const trusted = role === 'date' || role === 'night';
+  // Under "Wake", "7.05" is a time and not the 7th of May.
+  const trusted =
+    role === 'date' || (WHEN_ROLES.includes(role) && texts.every(({ length }) => length > '07.05'.length));
   const dateCount = named?.sure ? 0 : texts.filter((text) => readDateText(text, trusted)).length;
   const amounts = texts.filter(isAmount);
   const holdsDates = dateCount > 0 && (trusted || dateCount >= amounts.length);

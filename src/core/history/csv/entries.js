@@ -2,7 +2,7 @@
 import { readDateText } from '../dateText.js';
 import { readAmounts } from './amounts.js';
 import { isFilled } from './cells.js';
-import { isSummaryLabel } from './columnNames.js';
+import { isOnlySummary, isSummaryLabel } from './columnNames.js';
 
 /** Gives each row its `dates`, one for each of the table's date columns, and returns them column by column. */
 export async function readDates({ rows, dateColumns }, pace) {
@@ -26,14 +26,15 @@ function hasExtraCells({ cells }, width, narrowest) {
   return cells.length > Math.max(width, narrowest) && /(?:^|\n)\d{1,3}\n\d{1,3}(?:\n|$)/.test(cells.join('\n'));
 }
 
-function datedRows({ rows, columns, dateColumns }, separator, { findings }) {
+async function datedRows({ rows, columns, dateColumns }, labels, separator, { findings, pace }) {
   const isDated = (row) => row.dates.has(dateColumns.day);
   const narrowest = rows.filter(isDated).reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
-  return rows.filter((row) => {
+  return pace.filter(rows, (row) => {
     const skip = (reason) => findings.skip(reason, { line: row.line, text: row.cells.join(`${separator} `) });
     const date = row.dates.get(dateColumns.day);
     if (date?.open) return false;
     if (date?.dayNumber == null) skip(isSummaryLabel(row.cells.find(Boolean)) ? 'summary_row' : 'no_date');
+    else if (labels.some(({ index }) => isOnlySummary(row.cells[index] ?? ''))) skip('summary_row');
     else if (hasExtraCells(row, columns.length, separator === ',' ? narrowest : Infinity)) skip('extra_cells');
     else if (date.dayNumber > findings.today) skip('future_date');
     else return true;
@@ -58,8 +59,8 @@ function sleepSpan({ dates }, { bed, wake }, minutes) {
 
 export async function readEntries(table, separator, reading) {
   const { columns, dateColumns } = table;
-  const rows = datedRows(table, separator, reading);
   const labels = columns.filter(({ role, holdsDates }) => ['time', 'entry', 'start'].includes(role) && !holdsDates);
+  const rows = await datedRows(table, labels, separator, reading);
   const parts = await reading.pace.map(rows, (row) => partOf(row, labels));
   // Sleep on a row ended that morning, unless the dates are headed "Night".
   const daysBack = dateColumns.day?.role === 'night' ? 0 : 1;

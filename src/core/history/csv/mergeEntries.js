@@ -37,7 +37,7 @@ function problemWith({ metric, value }) {
 
 /** Entries are `{ day, metric, value, part, place, span? }`; `span` is `{ start, end }` for sleep with times. */
 export async function mergeEntries(entries, source, { findings, pace }) {
-  const usable = entries.filter((entry) => {
+  const usable = await pace.filter(entries, (entry) => {
     const problem = problemWith(entry);
     if (problem) findings.skip(problem, entry.place);
     return !problem;

@@ -18,8 +18,8 @@ function endsMidRow(text, { names, rows }) {
 export async function readCsv(blob, reading) {
   const { pace, findings } = reading;
   const text = new TextDecoder().decode(await readHead(blob, blob.size));
+  if (!/[^\s,;]/.test(text)) throw new HistoryError('empty');
   const { rows, separator } = await readRows(text, pace);
-  if (rows.length === 0) throw new HistoryError('empty');
   const tables = await findTables(rows, pace);
   if (endsMidRow(text, tables[tables.length - 1])) throw new HistoryError('cut_off');
 

@@ -2,20 +2,21 @@
 import { METRIC_NAMES } from '../../metrics.js';
 import { unitNamed } from '../amountUnits.js';
 import { HistoryError, enforceLimit } from '../HistoryError.js';
-import { isAmount, isDate, isFilled } from './cells.js';
+import { isDate, isFilled, minutesIn, splitAmount } from './cells.js';
 import { isKnownName, isSummaryLabel } from './columnNames.js';
 
-const isValue = (cell) => isDate(cell) || (isAmount(cell) && !/\p{L}{4}/u.test(cell));
-const isWordy = (cells) => !cells.some(isValue);
+// "7d Avg" starts with a number, but is a name.
+const isValue = (cell) => isDate(cell) || minutesIn(cell) !== null || isQuantity(splitAmount(cell));
+const isQuantity = (amount) => amount !== null && (amount.suffix === '' || isUnit(amount.suffix));
 const isUnit = (cell) => METRIC_NAMES.some((metric) => unitNamed(metric, cell));
 const isTitle = (cells) => cells.filter(Boolean).length === 1 && !cells.some(isValue);
 
 function isHeader({ cells }, next, table) {
-  if (!isWordy(cells) || cells.length < 2) return false;
+  if (cells.length < 2 || cells.some(isDate)) return false;
   const names = cells.filter(isFilled);
   const known = names.filter((name) => isKnownName(name) && !(name === names[0] && isSummaryLabel(name))).length;
   if (known >= 2) return true;
-  if (!next?.cells.some(isValue)) return false;
+  if (cells.some(isValue) || !next?.cells.some(isValue)) return false;
   // Garmin leaves the dates unnamed.
   if (!table) return names.length > 1 || cells[0] === '';
   // Further down, names must stand over every value, which a remark between two days does not.
