@@ -44,11 +44,11 @@ function settleSleep({ measured, watch, typed, manual }) {
 function settleOther({ measured, typed, logged, entries }) {
   if (typed !== undefined) return { value: typed, source: SOURCE_TYPED };
   if (entries > 0) return { value: logged + (measured?.value ?? 0), source: SOURCE_LOGGED, entries };
-  return { value: measured.value, source: measured.source, measured: true };
+  return { value: measured.value, source: measured.source, measured: true, ...(measured.partial && { partial: true }) };
 }
 
 /**
- * metric → date → `{ value, source, measured?, entries? }`, from records that are not deleted.
+ * metric → date → `{ value, source, measured?, partial?, entries? }`, from records that are not deleted.
  * Sleep stands under its evening's date.
  */
 export function dailyReadings(records) {
@@ -63,5 +63,9 @@ export function dailyReadings(records) {
   return readings;
 }
 
-/** date → number, for one metric's readings. */
-export const valuesOf = (days) => Object.fromEntries(Object.entries(days).map(([date, { value }]) => [date, value]));
+/** One metric's readings without totals that were read before their day was over. */
+export const wholeDays = (days) => Object.fromEntries(Object.entries(days).filter(([, { partial }]) => !partial));
+
+/** date → number, for one metric's whole days. */
+export const valuesOf = (days) =>
+  Object.fromEntries(Object.entries(wholeDays(days)).map(([date, { value }]) => [date, value]));

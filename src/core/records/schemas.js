@@ -26,7 +26,13 @@ const numbersWithin = (ranges) =>
   Object.fromEntries(Object.entries(ranges).map(([key, range]) => [key, within(range)]));
 const device = z.enum(['phone', 'watch']);
 const enterable = [(data) => isEnterable(data.metric, data.value), 'The value is outside the range of its metric'];
-const reading = { value: z.number(), source: text(LIMITS.name), importId: recordId.optional() };
+// `partial` marks a total that was read before its day was over.
+const reading = {
+  value: z.number(),
+  source: text(LIMITS.name),
+  partial: z.boolean().optional(),
+  importId: recordId.optional(),
+};
 
 export const mealItem = z.object({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) });
 

@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './test/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Europe/Amsterdam',
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: chromiumPath() },
+  },
+});

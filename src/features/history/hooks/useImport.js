@@ -1,0 +1,83 @@
+// The steps of an import: choose → reading → preview → done. Only `confirm` saves anything.
+import { getCalendars } from 'expo-localization';
+import { useEffect, useRef, useState } from 'react';
+import { localDay } from '../../../core/days.js';
+import { readHistory } from '../../../core/history/readHistory.js';
+import { LIMITS } from '../../../core/records/limits.js';
+import { pickFile } from '../../../services/files/files';
+import { createFileHealthStore } from '../../../services/health/healthStore.js';
+import { planIntake } from '../../../services/health/takeIn.js';
+import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { newId } from '../../../storage/newId.js';
+
+const START = { step: 'choose' };
+
+async function saveImport({ store, history, name }) {
+  const dates = Object.keys(history.days).sort();
+  const [from, to, importId] = [dates[0], dates.at(-1), newId()];
+  const writes = await planIntake({ healthStore: createFileHealthStore(history), store, from, to, importId });
+  const data = { name: name.slice(0, LIMITS.name), at: new Date().toISOString(), from, to, count: writes.length };
+  // The run goes first, so that an import that is cut off can still be undone.
+  if (writes.length > 0) await store.save([{ type: 'importRun', id: importId, data }, ...writes]);
+  return writes.length;
+}
+
+export function useImport() {
+  const { store } = useAccount();
+  const attempt = useAttempt();
+  const [state, setState] = useState(START);
+  const reading = useRef(null);
+  useEffect(() => () => reading.current?.abort(), []);
+
+  async function read({ file, answers, asked }) {
+    reading.current?.abort();
+    reading.current = new AbortController();
+    const { signal } = reading.current;
+    const onProgress = (progress) => signal.aborted || setState((before) => ({ ...before, progress }));
+    try {
+      const history = await readHistory(file, {
+        timeZone: getCalendars()[0].timeZone,
+        today: localDay(),
+        answers,
+        signal,
+        onProgress,
+      });
+      // An answered question stays on the screen, so that its answer can be changed.
+      const fresh = history.questions.filter(({ key }) => !asked.some((question) => question.key === key));
+      const stillAsked = asked.filter(
+        ({ key }) => key in answers || history.questions.some((question) => question.key === key),
+      );
+      if (!signal.aborted) setState({ step: 'preview', file, history, answers, asked: [...stillAsked, ...fresh] });
+    } catch (failure) {
+      if (!signal.aborted) setState({ ...START, failure });
+    }
+  }
+
+  return {
+    ...state,
+    choose: () =>
+      attempt(async () => {
+        const file = await pickFile();
+        if (!file) return;
+        setState({ step: 'reading', file, progress: 0 });
+        await read({ file, answers: {}, asked: [] });
+      }),
+    answer(key, value) {
+      const answers = { ...state.answers, [key]: value };
+      setState({ ...state, answers, busy: true });
+      read({ ...state, answers });
+    },
+    cancel() {
+      reading.current?.abort();
+      setState(START);
+    },
+    async confirm() {
+      setState({ ...state, busy: true });
+      const saved = await attempt(async () => {
+        const count = await saveImport({ store, history: state.history, name: state.file.name });
+        setState({ step: 'done', count });
+      });
+      if (!saved) setState(state);
+    },
+  };
+}

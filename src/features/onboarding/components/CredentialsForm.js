@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../core/records/limits.js';
+import { createBackend } from '../../../services/backend/client.js';
+import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
+import { Button, Field, Notice } from '../../../shared/components/index.js';
+import { useErrorText } from '../../../shared/hooks/index.js';
+
+const CALLS = { signIn: 'signIn', signUp: 'signUp', reset: 'resetPassword' };
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+function findProblems(mode, { address, email, password, recoveryCode }) {
+  const passwordProblem =
+    mode === 'signIn' ? !password && 'password' : password.length < LIMITS.passwordMin && 'shortPassword';
+  return {
+    address: !/^https?:\/\/\S+$/i.test(address.trim()) && 'address',
+    email: !/^\S+@\S+\.\S+$/.test(email.trim()) && 'email',
+    recoveryCode: mode === 'reset' && !recoveryCode.trim() && 'recoveryCode',
+    password: passwordProblem,
+  };
+}
+
+/** `mode` is signIn, signUp or reset. `onAccepted` gets the server's reply with its `address`. */
+export function CredentialsForm({ mode, onAccepted }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const [typed, setTyped] = useState({ address: '', email: '', password: '', recoveryCode: '' });
+  const [attempt, setAttempt] = useState({});
+  useEffect(() => {
+    readServerAddress().then((address) => setTyped((before) => ({ ...before, address })));
+  }, []);
+
+  const problems = findProblems(mode, typed);
+  const tried = attempt.mode === mode;
+
+  async function submit() {
+    if (attempt.busy) return;
+    const busy = !Object.values(problems).some(Boolean);
+    setAttempt({ mode, busy });
+    if (!busy) return;
+    const address = typed.address.trim().replace(/\/+$/, '');
+    const { email, password, recoveryCode } = typed;
+    try {
+      const reply = await createBackend({ address })[CALLS[mode]]({
+        email,
+        password,
+        ...(mode === 'reset' && { recoveryCode }),
+      });
+      await rememberServerAddress(address);
+      await onAccepted({ ...reply, address });
+    } catch (failure) {
+      setAttempt({ mode, failure });
+    }
+  }
+
+  const field = (name) => ({
+    ...VERBATIM,
+    value: typed[name],
+    onChangeText: (text) => setTyped((before) => ({ ...before, [name]: text })),
+    onSubmitEditing: submit,
+    error: tried && problems[name] && t(`account.problems.${problems[name]}`, { min: LIMITS.passwordMin }),
+  });
+
+  return (
+    <>
+      {CAN_CHOOSE_SERVER && (
+        <Field label={t('account.server')} hint={t('account.serverHint')} inputMode="url" {...field('address')} />
+      )}
+      <Field
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="email"
+        maxLength={LIMITS.email}
+        {...field('email')}
+      />
+      {mode === 'reset' && <Field label={t('account.recoveryCode')} autoComplete="off" {...field('recoveryCode')} />}
+      <Field
+        label={t(mode === 'reset' ? 'account.newPassword' : 'account.password')}
+        hint={mode !== 'signIn' && t('account.passwordHint', { min: LIMITS.passwordMin })}
+        secureTextEntry
+        autoComplete={mode === 'signIn' ? 'current-password' : 'new-password'}
+        maxLength={LIMITS.passwordMax}
+        {...field('password')}
+      />
+      {tried && attempt.failure && <Notice tone="bad" text={errorText(attempt.failure)} />}
+      <Button label={t(`account.${mode}`)} busy={attempt.busy} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { localDay } from '../../../core/days.js';
+import { LANGUAGES } from '../../../core/languages.js';
+import {
+  Button,
+  Choices,
+  Icon,
+  LanguageList,
+  MedicalNotice,
+  Notice,
+  Screen,
+  Sheet,
+  Text,
+} from '../../../shared/components/index.js';
+import { useAttempt, useSession } from '../../../shared/hooks/index.js';
+import { showLanguage } from '../../../shared/i18n/startI18n.js';
+import { colors, layout } from '../../../shared/theme/index.js';
+import { CredentialsForm } from '../components/CredentialsForm.js';
+import { RecoveryCodeScreen } from './RecoveryCodeScreen.js';
+
+function LanguageButton() {
+  const { t, i18n } = useTranslation();
+  const attempt = useAttempt();
+  const [open, setOpen] = useState(false);
+  const name = LANGUAGES[i18n.language];
+  const choose = (language) => attempt(() => showLanguage(language)).then(() => setOpen(false));
+  return (
+    <>
+      <Button
+        small
+        kind="secondary"
+        icon="globe"
+        label={name}
+        spoken={`${t('account.language')}: ${name}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={t('account.language')} onClose={() => setOpen(false)}>
+          <LanguageList onChoose={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const { begin, expired } = useSession();
+  const attempt = useAttempt();
+  const [mode, setMode] = useState(expired ? 'signIn' : 'signUp');
+  const [created, setCreated] = useState(null);
+  const [opening, setOpening] = useState(false);
+
+  const enter = ({ address, token, account }) => begin({ address, token, account });
+  async function openSample() {
+    setOpening(true);
+    await attempt(() => begin({ account: { id: 'sample', sample: true }, madeOn: localDay() }));
+    setOpening(false);
+  }
+
+  if (created) return <RecoveryCodeScreen code={created.recoveryCode} onSaved={() => attempt(() => enter(created))} />;
+
+  const resetting = mode === 'reset';
+  const masthead = (
+    <View style={layout.between}>
+      <View style={[layout.row, layout.fill]}>
+        <Icon name="experiment" color={colors.brand} size={26} />
+        <Text variant="overline" color={colors.brand} style={layout.fill}>
+          {t('common.appName')}
+        </Text>
+      </View>
+      <LanguageButton />
+    </View>
+  );
+  return (
+    <Screen masthead={masthead} title={t(resetting ? 'account.resetTitle' : 'account.headline')}>
+      <Text variant="soft">{t(resetting ? 'account.resetText' : 'account.pitch')}</Text>
+      {expired && <Notice tone="caution" text={t('account.expired')} />}
+      {!resetting && (
+        <Choices
+          even
+          label={t('account.modes')}
+          options={['signUp', 'signIn'].map((value) => ({ value, label: t(`account.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
+      <CredentialsForm mode={mode} onAccepted={(reply) => (reply.recoveryCode ? setCreated(reply) : enter(reply))} />
+      {mode === 'signIn' && <Button small kind="quiet" label={t('account.forgot')} onPress={() => setMode('reset')} />}
+      {resetting ? (
+        <Button small kind="quiet" label={t('account.backToSignIn')} onPress={() => setMode('signIn')} />
+      ) : (
+        <Button kind="secondary" label={t('account.sample')} busy={opening} onPress={openSample} />
+      )}
+      <MedicalNotice />
+    </Screen>
+  );
+}

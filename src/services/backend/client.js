@@ -1,0 +1,40 @@
+// The app's calls to its own server. The in-memory fake has the same functions.
+import axios from 'axios';
+import { BackendError } from './BackendError.js';
+import { accountCalls } from './calls/account.js';
+import { careCalls } from './calls/care.js';
+import { coachCalls } from './calls/coach.js';
+import { mealCalls } from './calls/meals.js';
+import { recordCalls } from './calls/records.js';
+import { watchCalls } from './calls/watch.js';
+
+const TIMEOUT_MS = 20_000;
+
+function toBackendError({ response }) {
+  const { error, message } = response?.data ?? {};
+  if (typeof error === 'string') return new BackendError(error, { status: response.status, message });
+  // A proxy or a captive portal answered in the server's place.
+  return new BackendError(response?.status === 413 ? 'too_large' : 'unreachable', { status: response?.status });
+}
+
+/** `onUnauthorized` runs when the server no longer accepts the token. */
+export function createBackend({ address, token, onUnauthorized }) {
+  const http = axios.create({
+    baseURL: `${address}/api`,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+
+  async function request(method, url, options) {
+    const response = await http.request({ method, url, ...options }).catch((failure) => {
+      const error = toBackendError(failure);
+      if (error.code === 'unauthorized') onUnauthorized?.();
+      throw error;
+    });
+    if (response.status !== 204 && typeof response.data !== 'object') throw toBackendError({ response });
+    return response.data;
+  }
+
+  const groups = [accountCalls, recordCalls, mealCalls, coachCalls, careCalls, watchCalls];
+  return Object.assign({}, ...groups.map((calls) => calls(request)));
+}

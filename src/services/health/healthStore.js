@@ -1,0 +1,34 @@
+// HealthStore is the one way that measured data enters the app:
+//
+//   requestPermission()  → 'granted', 'refused' or 'unavailable'
+//   read({ from, to })   → { days, sources, workouts, readOn? }; days and sources map date → metric, sleep by its
+//                          evening, and readOn is the day that they were taken if that was not today
+//
+// and, where a device records them, writeWorkout(workout) and writeMindfulSession(session).
+import { localDay } from '../../core/days.js';
+
+export const NOTHING_READ = { days: {}, sources: {}, workouts: [] };
+
+/** The record of a workout or mindful session. Its id comes from its start, so saving it twice keeps one. */
+export const sessionWrite = (type, data) => ({
+  type,
+  id: String(Date.parse(data.start)),
+  data: { date: localDay(data.start), ...data },
+});
+
+/** This device's store. It has no link to Apple Health or Health Connect, so sessions go to the account's records. */
+export const createDeviceHealthStore = (store) => ({
+  requestPermission: async () => 'unavailable',
+  read: async () => NOTHING_READ,
+  writeWorkout: (workout) => store.save([sessionWrite('workout', workout)]),
+  writeMindfulSession: (session) => store.save([sessionWrite('mindfulSession', session)]),
+});
+
+const within = (byDate, from, to) =>
+  Object.fromEntries(Object.entries(byDate).filter(([date]) => date >= from && date <= to));
+
+/** A file that `readHistory` has read. */
+export const createFileHealthStore = ({ days, sources, exportedOn }) => ({
+  requestPermission: async () => 'granted',
+  read: async ({ from, to }) => ({ ...NOTHING_READ, days: within(days, from, to), sources, readOn: exportedOn }),
+});

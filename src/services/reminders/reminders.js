@@ -1,0 +1,38 @@
+// Local notifications. Nothing here registers for push or talks to a service.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL = 'experiments';
+
+export const WORKS_WHEN_CLOSED = true;
+
+/** Resolves to 'granted', 'refused' or 'unavailable'. */
+export async function askToRemind(channelName) {
+  // Android shows its permission prompt only once a channel exists.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'refused';
+}
+
+async function replaceAll(reminders) {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  for (const { at, title, body } of reminders) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  }
+}
+
+let latest = Promise.resolve();
+
+/** Replaces every scheduled reminder with these `{ at, title, body }`. Calls take turns, so none is doubled. */
+export function scheduleReminders(reminders) {
+  const replace = () => replaceAll(reminders);
+  latest = latest.then(replace, replace);
+  return latest;
+}

@@ -1,0 +1,40 @@
+// Everything that a signed-in app needs, opened from a saved session and closed together.
+import { localDay, monthSpan, shiftDay } from '../../core/days.js';
+import { onOtherTabWrite } from '../../storage/browserTabs';
+import { openDeviceStore } from '../../storage/deviceStore.js';
+import { createBackend } from '../backend/client.js';
+import { createDeviceHealthStore } from '../health/healthStore.js';
+import { createSync } from '../sync/createSync.js';
+import { onWake } from '../sync/wakeSignals';
+
+const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'importRun'];
+
+async function connect({ session, store, onUnauthorized, habitText }) {
+  if (session.account.sample) {
+    const { openSampleAccount } = await import('../sample/sampleAccount.js');
+    return openSampleAccount({ store, madeOn: session.madeOn, habitText });
+  }
+  return { backend: createBackend({ ...session, onUnauthorized }), healthStore: createDeviceHealthStore(store) };
+}
+
+export async function openAccount({ session, onUnauthorized, habitText }) {
+  const store = await openDeviceStore(session.account.id);
+  await store.load([...UNDATED_SHELVES, ...monthSpan(shiftDay(localDay(), -1), localDay())]);
+  const { backend, healthStore } = await connect({ session, store, onUnauthorized, habitText });
+  const sync = createSync({ store, backend });
+  const listeners = [onWake(sync.run), onOtherTabWrite(store.noticeChange)];
+
+  return {
+    account: session.account,
+    address: session.address,
+    store,
+    backend,
+    healthStore,
+    sync,
+    close(options) {
+      listeners.forEach((stop) => stop());
+      sync.stop();
+      return store.close(options);
+    },
+  };
+}

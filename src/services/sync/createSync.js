@@ -1,0 +1,68 @@
+// Decides when to sync: after a write, on a timer, and sooner again after a failure.
+import { pullChanges, pushQueue } from './exchange.js';
+
+const POLL_MS = 20_000;
+const FIRST_RETRY_MS = 1000;
+
+/** `status().problem` is null or an error code. `receive` is the half that a watch replaces. */
+export function createSync({ store, backend, receive = pullChanges }) {
+  const listeners = new Set();
+  let status = { problem: null };
+  let running = null;
+  let following = null;
+  let stopWatching = null;
+  let timer;
+  let failures = 0;
+
+  async function exchange() {
+    let problem = null;
+    try {
+      await pushQueue(store, backend);
+      await receive(store, backend);
+    } catch (error) {
+      problem = error.code ?? 'unknown';
+    }
+    failures = problem ? failures + 1 : 0;
+    if (problem !== status.problem) {
+      status = { problem };
+      listeners.forEach((listener) => listener());
+    }
+    clearTimeout(timer);
+    if (stopWatching)
+      timer = setTimeout(run, problem ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), POLL_MS) : POLL_MS);
+    return status;
+  }
+
+  /** Resolves, never rejects, after a sync that began no earlier than this call. */
+  function run() {
+    if (!running) return (running = exchange().finally(() => (running = null)));
+    following ??= running.then(() => {
+      following = null;
+      return run();
+    });
+    return following;
+  }
+
+  return {
+    run,
+    status: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    start() {
+      let before = store.status();
+      stopWatching = store.subscribe(() => {
+        const { unsent, damaged } = store.status();
+        if (unsent > before.unsent || damaged.length > before.damaged.length) run();
+        before = store.status();
+      });
+      run();
+    },
+    stop() {
+      stopWatching?.();
+      stopWatching = null;
+      clearTimeout(timer);
+    },
+  };
+}

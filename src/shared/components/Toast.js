@@ -1,0 +1,63 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, sizes, space, surfaces } from '../theme/index.js';
+import { Button } from './Button.js';
+import { Text } from './Text.js';
+
+const SHOWN_MS = 5000;
+const ABOVE_FOOTER = 88;
+
+const ShowToast = createContext(null);
+
+/** `toast({ text, failed?, action?: { label, onPress } })` shows a line for five seconds. */
+export const useToast = () => useContext(ShowToast);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act() {
+    setToast(null);
+    toast.action.onPress();
+  }
+
+  return (
+    <ShowToast value={setToast}>
+      {children}
+      <View role="status" style={[styles.place, { bottom: bottom + ABOVE_FOOTER }]}>
+        {toast && (
+          <View style={[surfaces.well, layout.row, styles.toast, toast.failed && styles.failed]}>
+            <Text variant="label" color={colors.text} style={[layout.fill, styles.text]}>
+              {toast.text}
+            </Text>
+            {toast.action && (
+              <Button small kind="quiet" accent={colors.brand} label={toast.action.label} onPress={act} />
+            )}
+          </View>
+        )}
+      </View>
+    </ShowToast>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.page,
+    minHeight: 52,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderColor: colors.outline,
+    pointerEvents: 'box-none',
+  },
+  text: { paddingVertical: space.md, pointerEvents: 'none' },
+  failed: { borderColor: colors.bad },
+});

@@ -1,0 +1,96 @@
+// Numbers, amounts and dates in the user's language and units. Screens get this from `useFormat`.
+import { localDay } from '../../core/days.js';
+import { METRICS, entryRange } from '../../core/metrics.js';
+import { readTypedValue } from '../../core/typedValue.js';
+import { shownUnit } from '../../core/units.js';
+
+const DAY_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+};
+
+const signOf = (number) => (number < 0 ? '−' : '+');
+
+export function createFormat({ t, locale, units }) {
+  const made = new Map();
+  function formatter(Kind, options) {
+    const key = JSON.stringify(options);
+    if (!made.has(key)) made.set(key, new Kind(locale, options));
+    return made.get(key);
+  }
+
+  const digits = (value, options) => formatter(Intl.NumberFormat, options).format(value);
+  const number = (value, decimals = 0) => digits(value, { maximumFractionDigits: decimals });
+  const unitOf = (metric) => shownUnit(METRICS[metric], units);
+
+  function duration(exact) {
+    const [hours, minutes] = [Math.floor(Math.round(exact) / 60), Math.round(exact) % 60];
+    if (hours === 0) return t('units.amount.min', { amount: minutes });
+    return t(minutes === 0 ? 'units.hours' : 'units.hoursMinutes', { hours, minutes });
+  }
+
+  /** "7,435 steps", "5 h 48 min", "1,800 ml". */
+  function value(metric, stored) {
+    const { unit, size, decimals } = unitOf(metric);
+    if (unit === 'min') return duration(stored);
+    const count = Number((stored / size).toFixed(decimals));
+    return t(`units.amount.${unit}`, { amount: number(count, decimals), count });
+  }
+
+  /** A day, with its year unless that is this year. `style` is short, weekday or long. */
+  function day(date, style = 'short', withYear = !date.startsWith(localDay().slice(0, 4))) {
+    const options = { ...DAY_STYLES[style], timeZone: 'UTC', ...(withYear && { year: 'numeric' }) };
+    return formatter(Intl.DateTimeFormat, options).format(new Date(date));
+  }
+
+  /** "27.2 %", or with `signed` "+27.2 %". */
+  function percent(share, { decimals = 0, signed = false } = {}) {
+    const amount = digits(Math.abs(share), { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+    const sign = (signed || share < 0) && /[1-9]/.test(amount) ? signOf(share) : '';
+    return sign + t('units.amount.percent', { amount });
+  }
+
+  /** What a field shows for a stored amount, in a form that `readTyped` reads back. */
+  function typed(metric, stored) {
+    if (metric === 'sleep')
+      return `${Math.floor(Math.round(stored) / 60)}:${String(Math.round(stored) % 60).padStart(2, '0')}`;
+    const { size, decimals } = unitOf(metric);
+    return digits(stored / size, { maximumFractionDigits: decimals, useGrouping: false });
+  }
+
+  return {
+    locale,
+    units,
+    number,
+    duration,
+    value,
+    day,
+    percent,
+    typed,
+    /** "+2,025 steps", "−11 min". */
+    difference: (metric, stored) => signOf(stored) + value(metric, Math.abs(stored)),
+    /** To two figures, for an estimate: "3,100 steps". */
+    roughly(metric, stored) {
+      const { size, decimals } = unitOf(metric);
+      return value(metric, Math.max(Number((stored / size).toPrecision(2)), 10 ** -decimals) * size);
+    },
+    /** The bare figure for a chart's axis: "8,000", "7:30". */
+    axis: (metric, stored) => (metric === 'sleep' ? typed(metric, stored) : number(stored / unitOf(metric).size, 1)),
+    typedUnit: (metric) => t(metric === 'sleep' ? 'units.name.hours' : `units.name.${unitOf(metric).unit}`),
+    dayRange: (from, to) =>
+      t('units.range', {
+        from: from.slice(0, 4) === to.slice(0, 4) ? day(from, 'short', false) : day(from, 'short', true),
+        to: day(to),
+      }),
+    time: (instant) => formatter(Intl.DateTimeFormat, { hour: 'numeric', minute: '2-digit' }).format(new Date(instant)),
+    list: (words) => words.join(t('units.listSeparator')),
+
+    /** Reads a typed amount of a metric into `{ value }` in stored units, or `{ error }` in words. */
+    readTyped(metric, text, range = entryRange(metric)) {
+      const { value: read, problem } = readTypedValue(metric, text, { units, range });
+      if (!problem) return { value: read };
+      return { error: t(`errors.${problem}`, { low: value(metric, range[0]), high: value(metric, range[1]) }) };
+    },
+  };
+}

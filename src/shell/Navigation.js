@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { ErrorBoundary } from '../shared/components/ErrorBoundary.js';
+import { InsideTabs } from '../shared/components/Screen.js';
+import { useReducedMotion } from '../shared/hooks/index.js';
+import { colors } from '../shared/theme/index.js';
+import { TabBar } from './TabBar.js';
+import { linkOptions } from './openingLink';
+import { ADDRESSES, ROUTES_ABOVE_TABS, TABS } from './routes.js';
+
+// In a browser this takes hidden tabs out of the layout and out of the keyboard's reach.
+enableScreens();
+
+export const navigationRef = createNavigationContainerRef();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.ground, card: colors.card, border: colors.line, text: colors.text },
+};
+
+const screensOf = (routes) =>
+  routes.map(({ name, screen }) => <Stack.Screen key={name} name={name} getComponent={screen} />);
+
+const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
+function ScreenStack({ animation, children }) {
+  const still = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenLayout={guarded}
+      screenOptions={{ headerShown: false, animation: still ? 'none' : animation }}
+    >
+      {children}
+    </Stack.Navigator>
+  );
+}
+
+function TabStack({ route }) {
+  return (
+    <ScreenStack animation="default">{screensOf(TABS.find(({ name }) => name === route.name).routes)}</ScreenStack>
+  );
+}
+
+function Tabs() {
+  return (
+    <InsideTabs value>
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name }) => (
+          <Tab.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tab.Navigator>
+    </InsideTabs>
+  );
+}
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const linking = useMemo(() => ({ ...linkOptions(), config: ADDRESSES }), []);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <ScreenStack animation="slide_from_bottom">
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screensOf(ROUTES_ABOVE_TABS)}
+      </ScreenStack>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+// The line above every screen that marks the sample account, or says that sync needs patience or attention.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, Text, Touch } from '../shared/components/index.js';
+import { useAccount, useSession, useStoreStatus, useSyncProblem } from '../shared/hooks/index.js';
+import { colors, layout, space, tint } from '../shared/theme/index.js';
+import { navigationRef } from './Navigation.js';
+
+function SampleStrip() {
+  const { t } = useTranslation();
+  const { end } = useSession();
+  return (
+    <View style={[layout.row, styles.strip, styles.sample]}>
+      <Text variant="label" color={colors.caution} style={layout.fill}>
+        {t('account.strip.sample')}
+      </Text>
+      <Button small kind="quiet" accent={colors.text} label={t('account.strip.leaveSample')} onPress={() => end()} />
+    </View>
+  );
+}
+
+function SyncStrip() {
+  const { t } = useTranslation();
+  const problem = useSyncProblem();
+  const parked = useStoreStatus('parked');
+  const damaged = useStoreStatus('damaged');
+  const trouble = { unreachable: 'offline', storage_failed: 'storage' }[problem] ?? (problem && 'attention');
+  const kind = parked + damaged.length > 0 ? 'attention' : trouble;
+  if (!kind) return null;
+  const color = kind === 'offline' ? colors.soft : colors.caution;
+  const label = t(`account.strip.${kind}`);
+  return (
+    <Touch label={label} onPress={() => navigationRef.current?.navigate('Sync')} style={[layout.row, styles.strip]}>
+      <Icon name={kind === 'offline' ? 'offline' : 'warning'} color={color} size={18} />
+      <Text variant="label" color={color} style={layout.fill}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+export function StatusStrip() {
+  const { account } = useAccount();
+  return (
+    <View role="banner">
+      {account.sample && <SampleStrip />}
+      <SyncStrip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingLeft: space.gutter, paddingRight: space.sm, backgroundColor: colors.raised },
+  sample: { backgroundColor: tint(colors.caution, 0.13) },
+});

@@ -1,0 +1,68 @@
+// What the server has confirmed, and how far this device has read. All of it can be fetched again.
+import { namesOfKind } from './accountSpace.js';
+import { packRecords, unpackRecords } from './packing.js';
+import { groupByShelf, keyedRecords, mergeIntoShelf } from './shelves.js';
+
+const PROGRESS_KEY = 'progress/sync';
+const NO_PROGRESS = { cursor: null, caughtUp: false, shelves: [] };
+
+function parseProgress(text) {
+  try {
+    const progress = JSON.parse(text);
+    return Array.isArray(progress.shelves) ? progress : NO_PROGRESS;
+  } catch {
+    return NO_PROGRESS;
+  }
+}
+
+export function createConfirmedCopy({ space, onDamaged }) {
+  const progress = async () => parseProgress(await space.read(PROGRESS_KEY));
+  const writeProgress = (next) => space.write(PROGRESS_KEY, JSON.stringify(next));
+  const fetchAgain = async () => writeProgress({ ...(await progress()), cursor: null, shelves: [] });
+
+  async function read(name) {
+    const text = await space.read(`shelf/${name}`);
+    try {
+      return keyedRecords(text === null ? [] : unpackRecords(text));
+    } catch {
+      await fetchAgain();
+      await onDamaged(`shelf/${name}`, text);
+      return new Map();
+    }
+  }
+
+  return {
+    read,
+    progress,
+    names: async () => namesOfKind(await space.keys(), 'shelf'),
+
+    /** Notices shelves that have vanished since the last sync. */
+    async checkWhole(keys) {
+      const missing = (await progress()).shelves.find((name) => !keys.includes(`shelf/${name}`));
+      if (!missing) return;
+      await fetchAgain();
+      await onDamaged(`shelf/${missing}`, '');
+    },
+
+    /** Stores the server's records, and calls `onShelf(name, shelf)` for each shelf that they belong to. */
+    async merge(records, onShelf) {
+      const groups = groupByShelf(records);
+      for (const record of records) {
+        for (const left of record.movedFrom ?? []) groups.set(left, [...(groups.get(left) ?? []), record]);
+      }
+      for (const [name, arriving] of groups) {
+        const shelf = await read(name);
+        const changed = mergeIntoShelf(shelf, name, arriving);
+        if (changed) await space.write(`shelf/${name}`, packRecords([...shelf.values()]));
+        onShelf(name, shelf, changed);
+      }
+    },
+
+    /** Moves the cursor on, unless damage or another tab has moved it since the page was asked for. */
+    async advance({ since, cursor, more }) {
+      const before = await progress();
+      if (before.cursor !== since || (cursor === since && (more || before.caughtUp))) return;
+      await writeProgress({ cursor, caughtUp: before.caughtUp || !more, shelves: await this.names() });
+    },
+  };
+}

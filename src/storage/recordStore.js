@@ -1,0 +1,164 @@
+// An account's records on this device. Screens read and write here; sync moves them to and from the server.
+import { stampAfter } from '../core/records/settle.js';
+import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
+import { createConfirmedCopy } from './confirmedCopy.js';
+import { groupByShelf, overlay, recordKey, shelfOf } from './shelves.js';
+import { createWriteQueue } from './writeQueue.js';
+
+/** `lock(name, work)` keeps other tabs out while `work` runs. */
+export async function openRecordStore({ storage, accountId, now = Date.now, lock = (_, work) => work() }) {
+  const space = openAccountSpace(storage, accountId);
+  const confirmed = new Map();
+  const views = new Map();
+  const listeners = new Set();
+  let damaged = [];
+  let status;
+  let caughtUp = false;
+  let closed = false;
+  let turn = Promise.resolve();
+
+  async function onDamaged(key, text) {
+    await space.write(`damaged/${key}`, text);
+    await space.remove([key]);
+    damaged = [...new Set([...damaged, key])];
+  }
+  const copy = createConfirmedCopy({ space, onDamaged });
+  const queue = createWriteQueue({ space, kind: 'queue', onDamaged });
+  const parked = createWriteQueue({ space, kind: 'parked', onDamaged });
+
+  function publish() {
+    const next = { unsent: queue.count(), parked: parked.count(), damaged, caughtUp };
+    if (!status || Object.keys(next).some((key) => next[key] !== status[key])) status = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  // Every step runs alone and in order, and none runs after sign-out has cleared the device.
+  function step(work) {
+    const done = turn.then(() =>
+      closed ? Promise.reject(new StorageError('The store is closed.')) : lock(accountId, work).finally(publish),
+    );
+    turn = done.catch(() => {});
+    return done;
+  }
+
+  const redraw = (names) => names.forEach((name) => views.delete(name));
+
+  function view(name) {
+    if (!confirmed.has(name)) return null;
+    if (!views.has(name)) {
+      const byKey = overlay(confirmed.get(name), queue.onShelf(name));
+      views.set(name, { byKey, records: [...byKey.values()].filter((record) => !record.deleted) });
+    }
+    return views.get(name);
+  }
+
+  async function load(names) {
+    for (const name of names) if (!confirmed.has(name)) confirmed.set(name, await copy.read(name));
+  }
+
+  const confirm = (records) =>
+    copy.merge(records, (name, shelf, changed) => {
+      if (!confirmed.has(name)) return;
+      confirmed.set(name, shelf);
+      if (changed) redraw([name]);
+    });
+
+  async function enqueue(writes) {
+    await load(writes.map(shelfOf));
+    const stamped = new Map();
+    for (const { type, id, data, deleted = false } of writes) {
+      const key = recordKey({ type, id });
+      const updatedAt = stampAfter(view(shelfOf({ type, data })).byKey.get(key), now());
+      stamped.set(key, { type, id, data: deleted ? { date: data.date } : data, updatedAt, deleted });
+    }
+    const records = [...stamped.values()];
+    await queue.add(records);
+    redraw([...groupByShelf(records).keys()]);
+  }
+
+  async function readStorage() {
+    const keys = await space.keys();
+    redraw(queue.shelves());
+    await queue.reload(keys);
+    await parked.reload(keys);
+    redraw(queue.shelves());
+    const setAside = namesOfKind(await space.keys(), 'damaged');
+    if (setAside.join() !== damaged.join()) damaged = setAside;
+    ({ caughtUp } = await copy.progress());
+    return keys;
+  }
+
+  await step(async () => copy.checkWhole(await readStorage()));
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    status: () => status,
+    /** The records on a loaded shelf, or null. The array stays the same until the shelf changes. */
+    shelf: (name) => view(name)?.records ?? null,
+    shelfNames: async () => [...new Set([...(await copy.names()), ...queue.shelves()])].sort(),
+    load: (names) => step(() => load(names)),
+    /** Loads shelves and returns their records. */
+    read: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).records))),
+    /** Saves all of `writes` ({ type, id, data, deleted? }) or, with a StorageError, none. */
+    save: (writes) => step(() => enqueue(writes)),
+
+    queued: queue.entries,
+    /** The server has answered for these entries: `won` are its versions, `refused` wait for the user. */
+    settle: (entries, { won, refused }) =>
+      step(async () => {
+        await parked.add(refused);
+        // The server has them now, so a full device must not keep the queue from draining.
+        await confirm(won).finally(async () => {
+          await queue.remove(entries.map(({ name }) => name));
+          redraw(entries.flatMap(({ byShelf }) => [...byShelf.keys()]));
+        });
+      }),
+    cursor: () => step(async () => (await copy.progress()).cursor),
+    acceptPage: (page) =>
+      step(async () => {
+        await confirm(page.records);
+        await copy.advance(page);
+        ({ caughtUp } = await copy.progress());
+      }),
+    /** One shelf as the server confirmed it, tombstones included. */
+    confirmedOn: (name) => step(async () => [...(await copy.read(name)).values()]),
+
+    parkedRecords: () => parked.entries().flatMap(({ records }) => records),
+    /** Empties the parked writes, queueing them again with their own stamps if `retry` is set. */
+    clearParked: ({ retry }) =>
+      step(async () => {
+        const entries = parked.entries();
+        if (retry) await queue.add(entries.flatMap(({ records }) => records));
+        await parked.remove(entries.map(({ name }) => name));
+        redraw(queue.shelves());
+      }),
+    /** The raw text of everything that could not be read, by key. */
+    damagedTexts: async () =>
+      Object.fromEntries(await Promise.all(damaged.map(async (key) => [key, await space.read(`damaged/${key}`)]))),
+    clearDamaged: () =>
+      step(async () => {
+        await space.remove(damaged.map((key) => `damaged/${key}`));
+        damaged = [];
+      }),
+
+    /** Takes in what another tab stored under `storageKey`. */
+    async noticeChange(storageKey) {
+      const [kind, name] = space.ownKey(storageKey)?.split('/') ?? [];
+      if (!kind || closed) return;
+      await step(async () => {
+        if (kind !== 'shelf') return readStorage();
+        if (confirmed.has(name)) confirmed.set(name, await copy.read(name));
+        redraw([name]);
+      });
+    },
+    async close({ erase = false } = {}) {
+      await turn;
+      closed = true;
+      await turn;
+      if (erase) await space.clear();
+    },
+  };
+}
