@@ -1,5 +1,5 @@
 // A difference from the baseline, with its range and what the range shows.
-import studentT from 'jstat-esm/lib/distribution/studentt.js';
+import { inv as studentQuantile } from 'jstat-esm/lib/distribution/studentt.js';
 
 export const FALSE_ALARM_RATE = 0.05;
 
@@ -13,7 +13,7 @@ export function percentOf(amount, baselineMean) {
 
 /** The amount that usual variation stays under with this probability. */
 export const usualLimit = ({ standardError, freedom }, probability) =>
-  standardError * studentT.inv(probability, freedom);
+  standardError * studentQuantile(probability, freedom);
 
 /** How far a difference must be from zero for usual variation to reach it only at `rate`. */
 export const marginOf = (variation, rate = FALSE_ALARM_RATE) => usualLimit(variation, 1 - rate / 2);

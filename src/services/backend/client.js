@@ -1,5 +1,4 @@
 // The app's calls to its own server. The in-memory fake has the same functions.
-import axios from 'axios';
 import { BackendError } from './BackendError.js';
 import { accountCalls } from './calls/account.js';
 import { careCalls } from './calls/care.js';
@@ -10,6 +9,9 @@ import { watchCalls } from './calls/watch.js';
 
 const TIMEOUT_MS = 20_000;
 
+// No first screen waits for the network, so axios stays out of the first bundle.
+const send = async (config) => (await import('axios')).default.request(config);
+
 function toBackendError({ response }) {
   const { error, message } = response?.data ?? {};
   if (typeof error === 'string') return new BackendError(error, { status: response.status, message });
@@ -19,14 +21,14 @@ function toBackendError({ response }) {
 
 /** `onUnauthorized` runs when the server no longer accepts the token. */
 export function createBackend({ address, token, onUnauthorized }) {
-  const http = axios.create({
+  const defaults = {
     baseURL: `${address}/api`,
     timeout: TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-  });
+  };
 
   async function request(method, url, options) {
-    const response = await http.request({ method, url, ...options }).catch((failure) => {
+    const response = await send({ ...defaults, method, url, ...options }).catch((failure) => {
       const error = toBackendError(failure);
       if (error.code === 'unauthorized') onUnauthorized?.();
       throw error;

@@ -13,4 +13,4 @@ import { settings } from './settings.js';
 import { today } from './today.js';
 import { watchLink } from './watchLink.js';
 
-export const FEATURES = [today, experiments, history, meals, coach, reports, family, settings, watchLink];
+export const FEATURES = [today, experiments, history, meals, coach, reports, settings, family, watchLink];
