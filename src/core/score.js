@@ -1,5 +1,5 @@
 import { shiftDay } from './days.js';
-import { goalsOn } from './goals.js';
+import { STARTING_GOALS, goalsOn } from './goals.js';
 import { METRICS, METRIC_NAMES, isValidValue } from './metrics.js';
 
 export const SCORE_WEIGHTS = { sleep: 25, steps: 15, calories: 15, daylight: 10, water: 10, sugar: 10, spo2: 15 };
@@ -9,29 +9,43 @@ export const DAYLIGHT_GOAL_MIN = 30;
 // Keeps a total of exactly x.5 from rounding down through floating-point error.
 const ROUNDING_SLACK = 1e-9;
 
+const SPO2_FULL = 95;
+const SPO2_ZERO = 88;
+
+/** metric → the amount that it is held against, in its stored unit. */
+export const targetsOf = (goals) => ({
+  sleep: goals.sleepHours * 60,
+  steps: goals.steps,
+  calories: goals.kcalTarget,
+  daylight: DAYLIGHT_GOAL_MIN,
+  water: goals.waterMl,
+  sugar: goals.sugarMaxG ?? STARTING_GOALS.sugarMaxG,
+  spo2: SPO2_FULL,
+});
+
 const shareOf = (value, goal) => 100 * Math.min(value / goal, 1);
 
 const FORMULAS = {
-  sleep: (minutes, { sleepHours }) =>
-    shareOf(minutes / 60, sleepHours) - 10 * Math.max(0, minutes / 60 - sleepHours - 2),
-  steps: (steps, goals) => shareOf(steps, goals.steps),
-  calories: (kcal, { kcalTarget }) => 100 - (100 * Math.abs(kcal - kcalTarget)) / kcalTarget,
-  daylight: (minutes) => shareOf(minutes, DAYLIGHT_GOAL_MIN),
-  water: (ml, { waterMl }) => shareOf(ml, waterMl),
-  sugar: (grams, { sugarMaxG = 50 }) => 100 - 2 * Math.max(0, grams - sugarMaxG),
-  spo2: (percent) => (100 * (percent - 88)) / (95 - 88),
+  sleep: (minutes, goal) => shareOf(minutes, goal) - 10 * Math.max(0, (minutes - goal) / 60 - 2),
+  steps: shareOf,
+  calories: (kcal, target) => 100 - (100 * Math.abs(kcal - target)) / target,
+  daylight: shareOf,
+  water: shareOf,
+  sugar: (grams, limit) => 100 - 2 * Math.max(0, grams - limit),
+  spo2: (percent, full) => (100 * (percent - SPO2_ZERO)) / (full - SPO2_ZERO),
 };
 
-function scoreComponent(metric, value, goals) {
+function scoreComponent(metric, value, target) {
   const hasValue = METRICS[metric].daily === 'mean' ? isValidValue(metric, value) : Number.isFinite(value);
-  const score = hasValue ? FORMULAS[metric](value, goals) : NaN;
+  const score = hasValue ? FORMULAS[metric](value, target) : NaN;
   return Number.isNaN(score) ? null : Math.min(100, Math.max(0, score));
 }
 
 /** The day's score. `total` is null under three components; `weightsUsed` are the weights of those present. */
 export function scoreDay({ goals, totals }) {
   const names = Object.keys(SCORE_WEIGHTS);
-  const components = Object.fromEntries(names.map((name) => [name, scoreComponent(name, totals[name], goals)]));
+  const targets = targetsOf(goals);
+  const components = Object.fromEntries(names.map((name) => [name, scoreComponent(name, totals[name], targets[name])]));
   const present = names.filter((name) => components[name] !== null);
   const weightsUsed = Object.fromEntries(present.map((name) => [name, SCORE_WEIGHTS[name]]));
   const weight = present.reduce((sum, name) => sum + SCORE_WEIGHTS[name], 0);

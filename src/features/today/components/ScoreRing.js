@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Ring, Text } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { colors, space } from '../../../shared/theme/index.js';
+import { NO_VALUE } from '../words.js';
+
+export const spokenScore = (t, total) => (total === null ? t('today.score.none') : t('today.score.spoken', { total }));
+
+export function ScoreRing({ total, size, label }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Ring share={(total ?? 0) / 100} accent={colors.brand} size={size} label={label}>
+      <Text variant="display" color={total === null ? colors.faint : colors.text}>
+        {total === null ? NO_VALUE : format.number(total)}
+      </Text>
+      <Text variant="caption" centred maxFontSizeMultiplier={1.2} style={styles.caption}>
+        {t(total === null ? 'today.score.title' : 'today.score.outOf')}
+      </Text>
+    </Ring>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { marginTop: -space.xs, paddingHorizontal: space.gutter } });

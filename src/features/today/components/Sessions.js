@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { useUndoable } from '../hooks/useUndoable.js';
+import { sessionLength } from '../words.js';
+
+const WORDS = {
+  workout: { title: 'today.detail.workouts', none: 'today.detail.noWorkouts' },
+  mindfulSession: { title: 'today.detail.breathing', none: 'today.detail.noBreathing' },
+};
+
+/** The workouts or breathing sessions among `records`, newest first. `type` is their record type. */
+export function Sessions({ type, records }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { remove } = useUndoable();
+  const title = t(WORDS[type].title);
+  const sessions = records
+    .filter((record) => record.type === type)
+    .sort((a, b) => Date.parse(b.data.start) - Date.parse(a.data.start));
+
+  function rowOf(record) {
+    const { kind, date, start, seconds } = record.data;
+    const name = kind ? t(`today.workouts.${kind}`) : title;
+    const when = t('today.detail.when', { date: format.day(date, 'weekday'), time: format.time(start) });
+    const label = t('today.detail.delete', { name, when });
+    return (
+      <Row
+        key={record.id}
+        title={name}
+        detail={when}
+        value={sessionLength(format, seconds)}
+        trailing={<RoundButton icon="trash" label={label} onPress={() => remove([record])} />}
+      />
+    );
+  }
+  return (
+    <Section title={title}>
+      {sessions.length > 0 ? <Rows>{sessions.map(rowOf)}</Rows> : <Text variant="soft">{t(WORDS[type].none)}</Text>}
+    </Section>
+  );
+}
