@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { WelcomeScreen } from '../features/onboarding/screens/WelcomeScreen.js';
 import { Crashed, ErrorBoundary } from '../shared/components/ErrorBoundary.js';
 import { ToastProvider } from '../shared/components/Toast.js';
 import { KeyboardRoot } from '../shared/components/keyboard';
@@ -12,6 +11,7 @@ import { startI18n } from '../shared/i18n/startI18n.js';
 import { loadFonts } from '../shared/theme/fonts';
 import { colors } from '../shared/theme/index.js';
 import { SignedIn } from './SignedIn.js';
+import { Welcome } from './entrance.js';
 import { keepAppOffline } from './offlineApp';
 import { createSessionKeeper } from './sessionKeeper.js';
 
@@ -29,9 +29,7 @@ function Session() {
   if (!ready) return failed && <Crashed onRetry={keeper.resume} />;
   return (
     <SessionContext value={session}>
-      <AccountContext value={opened}>
-        {opened ? <SignedIn key={opened.account.id} /> : <WelcomeScreen />}
-      </AccountContext>
+      <AccountContext value={opened}>{opened ? <SignedIn key={opened.account.id} /> : <Welcome />}</AccountContext>
     </SessionContext>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { CatchUpScreen } from '../features/onboarding/screens/CatchUpScreen.js';
 import { useAttempt, useSetting, useStoreStatus } from '../shared/hooks/index.js';
 import { showLanguage } from '../shared/i18n/startI18n.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
+import { CatchUp, Onboarding } from './entrance.js';
 import { FEATURES } from './features/index.js';
 
 // Long enough for the first screen to be drawn and answering taps.
@@ -34,8 +34,10 @@ function useAccountLanguage() {
 
 export function SignedIn() {
   const caughtUp = useStoreStatus('caughtUp');
+  const onboarded = useSetting('onboarded');
   useAccountLanguage();
-  if (!caughtUp) return <CatchUpScreen />;
+  if (!caughtUp) return <CatchUp />;
+  if (!onboarded) return <Onboarding />;
   return (
     <>
       <StatusStrip />

@@ -3,15 +3,14 @@ import i18next from 'i18next';
 import { eraseSharedFiles } from '../services/files/files';
 import { openAccount } from '../services/session/openAccount.js';
 import { SESSION_KEY, readSession, writeSession } from '../services/session/savedSession.js';
-import { dropOtherCopies } from '../storage/accountSpace.js';
 import { onOtherTabWrite } from '../storage/browserTabs';
-import { deviceStorage } from '../storage/deviceStore.js';
 import { FEATURES } from './features/index.js';
 import { forgetOpeningLink } from './openingLink';
 
 export function createSessionKeeper() {
   const listeners = new Set();
   let state = { ready: false, opened: null, expired: false };
+  let latest;
 
   function show(next) {
     state = { ready: true, opened: null, expired: false, ...next };
@@ -24,15 +23,16 @@ export function createSessionKeeper() {
       onUnauthorized: () => state.opened === opened && leave({ expired: true }),
       habitText: (starter) => i18next.t(`experiments.starters.${starter}`),
     });
+    latest = opened;
     show({ opened });
     opened.sync.start();
   }
 
+  // The copy goes even when the queue stays: after a 401 the device may no longer be the user's.
   async function leave({ expired = false, erase = false }) {
-    const { opened } = state;
     show({ expired });
     await writeSession(null);
-    await opened.close({ erase });
+    await latest.close({ erase: erase ? 'all' : 'copy' });
   }
 
   async function resume() {
@@ -52,12 +52,11 @@ export function createSessionKeeper() {
       return () => listeners.delete(listener);
     },
     async begin(session) {
-      if (!session.account.sample) await dropOtherCopies(deviceStorage, session.account.id);
       await writeSession(session);
       await open(session);
     },
     async end({ erase = true } = {}) {
-      const { account, backend } = state.opened;
+      const { account, backend } = latest;
       // Offline the token cannot be ended; it leaves the device all the same, and expires unused.
       backend.signOut().catch(() => {});
       await leave({ erase });

@@ -19,7 +19,6 @@ export function openAccountSpace(storage, accountId) {
     ownKey: (storageKey) => (storageKey.startsWith(prefix) ? storageKey.slice(prefix.length) : null),
     read: (key) => guarded(storage.getItem(prefix + key)),
     write: (key, text) => guarded(storage.setItem(prefix + key, text)),
-    clear: async () => remove(await keys()),
   };
 }
 
@@ -28,12 +27,3 @@ export const namesOfKind = (keys, kind) =>
     .filter((key) => key.startsWith(`${kind}/`))
     .map((key) => key.slice(kind.length + 1))
     .sort();
-
-/** Frees the room of other accounts' copies. Their unsent writes stay, for when they sign in again. */
-export async function dropOtherCopies(storage, accountId) {
-  const isOtherCopy = (key) => {
-    const [owner, kind] = key.slice(ROOT.length).split('/');
-    return key.startsWith(ROOT) && owner !== accountId && (kind === 'shelf' || kind === 'progress');
-  };
-  await storage.multiRemove((await storage.getAllKeys()).filter(isOtherCopy));
-}

@@ -18,30 +18,35 @@ function parseProgress(text) {
 export function createConfirmedCopy({ space, onDamaged }) {
   const progress = async () => parseProgress(await space.read(PROGRESS_KEY));
   const writeProgress = (next) => space.write(PROGRESS_KEY, JSON.stringify(next));
-  const fetchAgain = async () => writeProgress({ ...(await progress()), cursor: null, shelves: [] });
+  // Without its settings the account would look new, so the app then waits for the server as on a new device.
+  const fetchAgain = async (name) =>
+    writeProgress({ ...NO_PROGRESS, caughtUp: name !== 'setting' && (await progress()).caughtUp });
 
   async function read(name) {
     const text = await space.read(`shelf/${name}`);
     try {
       return keyedRecords(text === null ? [] : unpackRecords(text));
     } catch {
-      await fetchAgain();
+      await fetchAgain(name);
       await onDamaged(`shelf/${name}`, text);
       return new Map();
     }
   }
 
+  const names = async () => namesOfKind(await space.keys(), 'shelf');
+
   return {
     read,
     progress,
-    names: async () => namesOfKind(await space.keys(), 'shelf'),
+    names,
+    erase: async () => space.remove([PROGRESS_KEY, ...(await names()).map((name) => `shelf/${name}`)]),
 
     /** Notices shelves that have vanished since the last sync. */
     async checkWhole(keys) {
-      const missing = (await progress()).shelves.find((name) => !keys.includes(`shelf/${name}`));
-      if (!missing) return;
-      await fetchAgain();
-      await onDamaged(`shelf/${missing}`, '');
+      for (const name of (await progress()).shelves.filter((listed) => !keys.includes(`shelf/${listed}`))) {
+        await fetchAgain(name);
+        await onDamaged(`shelf/${name}`, '');
+      }
     },
 
     /** Stores the server's records, and calls `onShelf(name, shelf)` for each shelf that they belong to. */
@@ -62,7 +67,7 @@ export function createConfirmedCopy({ space, onDamaged }) {
     async advance({ since, cursor, more }) {
       const before = await progress();
       if (before.cursor !== since || (cursor === since && (more || before.caughtUp))) return;
-      await writeProgress({ cursor, caughtUp: before.caughtUp || !more, shelves: await this.names() });
+      await writeProgress({ cursor, caughtUp: before.caughtUp || !more, shelves: await names() });
     },
   };
 }

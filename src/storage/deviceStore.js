@@ -2,8 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { withTabLock } from './browserTabs';
 import { openRecordStore } from './recordStore.js';
 
-export const deviceStorage = AsyncStorage;
-
 export const openDeviceStore = (accountId) => openRecordStore({ storage: AsyncStorage, accountId, lock: withTabLock });
 
 /** A small value that belongs to this device and not to an account, such as the language before sign-in. */

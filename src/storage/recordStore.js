@@ -21,6 +21,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     await space.write(`damaged/${key}`, text);
     await space.remove([key]);
     damaged = [...new Set([...damaged, key])];
+    ({ caughtUp } = await copy.progress());
   }
   const copy = createConfirmedCopy({ space, onDamaged });
   const queue = createWriteQueue({ space, kind: 'queue', onDamaged });
@@ -154,11 +155,13 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
         redraw([name]);
       });
     },
-    async close({ erase = false } = {}) {
+    /** `erase` is 'all', or 'copy' to keep what the server does not have. */
+    async close({ erase } = {}) {
       await turn;
       closed = true;
       await turn;
-      if (erase) await space.clear();
+      if (erase === 'copy') await copy.erase();
+      if (erase === 'all') await space.remove(await space.keys());
     },
   };
 }

@@ -4,17 +4,19 @@ import { Waiting } from './Blank.js';
 import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
+// By loader, so that fetching a module once readies every component that comes from it.
+const modules = new WeakMap();
+
 /**
  * A component whose code arrives on first use: `loadLater(() => import('./Big.js'), 'Big')`.
  * Unlike Suspense it shows the component the moment that it is there, and can try again after a failed fetch.
  */
 export function loadLater(load, exportName, Placeholder = Waiting) {
-  let loaded = null;
-  const preload = async () => (loaded = await load());
+  const preload = async () => modules.set(load, await load()).get(load);
 
   function Later(props) {
     const { t } = useTranslation();
-    const [state, setState] = useState({ module: loaded });
+    const [state, setState] = useState({ module: modules.get(load) });
     useEffect(() => {
       if (state.module || state.failed) return;
       preload().then(

@@ -1,12 +1,14 @@
-import { DataEntryScreen } from '../../features/history/screens/DataEntryScreen.js';
-import { loadLater } from '../../shared/components/loadLater.js';
+import { lazyRoutes } from '../lazyRoutes.js';
 
-// The file readers are large, and most days nobody imports.
-const ImportScreen = loadLater(() => import('../../features/history/screens/ImportScreen.js'), 'ImportScreen');
+const entry = lazyRoutes(
+  () => import('../../features/history/screens/DataEntryScreen.js'),
+  [{ name: 'DataEntry', path: 'data', screen: 'DataEntryScreen' }],
+);
 
-export const history = {
-  routes: [
-    { name: 'DataEntry', path: 'data', screen: () => DataEntryScreen },
-    { name: 'Import', path: 'import', screen: () => ImportScreen },
-  ],
-};
+// The file readers are large and seldom needed, so they are not fetched ahead.
+const importing = lazyRoutes(
+  () => import('../../features/history/screens/ImportScreen.js'),
+  [{ name: 'Import', path: 'import', screen: 'ImportScreen' }],
+);
+
+export const history = { routes: [...entry.routes, ...importing.routes], preload: entry.preload };

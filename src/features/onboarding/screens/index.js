@@ -1,0 +1,3 @@
+export { CatchUpScreen } from './CatchUpScreen.js';
+export { OnboardingScreen } from './OnboardingScreen.js';
+export { WelcomeScreen } from './WelcomeScreen.js';

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { goalsOn } from '../../../core/goals.js';
+import { GoalFields, UnitChoices, useGoalsForm } from '../../../shared/components/GoalsForm.js';
+import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
+import { useRecordsOf, useSave, useToday } from '../../../shared/hooks/index.js';
+
+export function GoalsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const save = useSave();
+  const form = useGoalsForm(goalsOn(today, useRecordsOf('goals')));
+
+  async function submit() {
+    const goals = form.read();
+    if (goals && (await save({ type: 'goals', id: today, data: { from: today, ...goals } })))
+      navigation.popTo('SettingsHome');
+  }
+
+  return (
+    <Screen
+      leave="back"
+      title={t('settings.goals.title')}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <UnitChoices />
+      <GoalFields form={form} />
+      <Text variant="caption">{t('settings.goals.note')}</Text>
+      <LeaveGuard unsaved={form.changed} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Article } from '../../../shared/components/Article.js';
+
+export const PrivacyScreen = () => (
+  <Article strings="settings.privacy" topics={['use', 'where', 'model', 'family', 'control']} />
+);

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../core/languages.js';
+import { MedicalNotice, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
+import { useAccount, useFormat } from '../../../shared/hooks/index.js';
+import { colors } from '../../../shared/theme/index.js';
+import { ExportRow } from '../components/ExportRow.js';
+
+export function SettingsScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const { account } = useAccount();
+  const { units } = useFormat();
+  const to = (screen) => ({ onPress: () => navigation.navigate(screen) });
+  return (
+    <Screen overline={t('common.appName')} title={t('common.tabs.settings')}>
+      <Rows>
+        <Row
+          icon="person"
+          accent={colors.brand}
+          title={t('settings.account.title')}
+          detail={account.email ?? t('account.strip.sample')}
+          {...to('Account')}
+        />
+        <Row
+          icon="family"
+          accent={colors.brand}
+          title={t('settings.sharing')}
+          detail={t('settings.sharingDetail')}
+          {...to('Sharing')}
+        />
+      </Rows>
+      <Section title={t('settings.preferences')}>
+        <Rows>
+          <Row icon="target" title={t('settings.goals.title')} detail={t(`settings.units.${units}`)} {...to('Goals')} />
+          <Row icon="globe" title={t('account.language')} value={LANGUAGES[i18n.language]} {...to('Language')} />
+          <Row icon="bell" title={t('settings.notifications')} {...to('Reminders')} />
+        </Rows>
+      </Section>
+      <Section title={t('settings.data')}>
+        <Rows>
+          <Row icon="edit" title={t('data.entry.title')} {...to('DataEntry')} />
+          <Row icon="file" title={t('data.import.title')} {...to('Import')} />
+          <ExportRow />
+          <Row icon="repeat" title={t('account.sync.title')} {...to('Sync')} />
+          <Row icon="lock" title={t('settings.privacy.title')} {...to('Privacy')} />
+        </Rows>
+      </Section>
+      <MedicalNotice />
+    </Screen>
+  );
+}
