@@ -1,9 +1,10 @@
 // Playwright's `test` with a real server, and the steps that many browser tests share.
+import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { FIRST_DAY, daySpan, shiftDay } from '../../src/core/days.js';
 import { STARTING_GOALS } from '../../src/core/goals.js';
 import { dayValueId } from '../../src/core/records/ids.js';
-import { spawnServer } from './server.js';
+import { TEST_PASSWORD, spawnServer } from './server.js';
 
 export { expect };
 
@@ -53,6 +54,30 @@ export async function signIn(page, server, { email, password }, path = '/') {
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('banner')).toBeAttached();
+}
+
+/** Creates an account on the open welcome screen and goes through onboarding. Returns the recovery code. */
+export async function signUpAsNewUser(page, { email = 'new@example.test', password = TEST_PASSWORD } = {}) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Create account').click();
+  const recoveryCode = await page.getByTestId('recovery-code').innerText();
+  await button(page, 'I have saved it').click();
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'Your daily goals')).toBeVisible();
+  await button(page, 'Continue').click();
+  await button(page, 'I understand').click();
+  return recoveryCode;
+}
+
+export async function chooseFile(page, control, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
+  await chooser.setFiles(file);
+}
+
+export async function downloadedText(page, control) {
+  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
+  return readFile(await download.path(), 'utf8');
 }
 
 /** Waits until the service worker holds the app, so that it can open without the server. */

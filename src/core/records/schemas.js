@@ -123,6 +123,7 @@ const envelope = z.object({
   data: z.unknown().optional(),
   updatedAt: instant.refine((stamp) => !(Date.parse(stamp) < Date.parse(FIRST_DAY)), 'The time is too early'),
   deleted: z.boolean().default(false),
+  writeId: recordId.optional(),
 });
 const tombstone = z.object({ date: day.optional() }).nullish();
 
@@ -130,8 +131,8 @@ const tombstone = z.object({ date: day.optional() }).nullish();
 export function parseWrite(write) {
   const outer = envelope.safeParse(write);
   if (!outer.success) return { problem: z.prettifyError(outer.error) };
-  const { type, id, data, updatedAt, deleted } = outer.data;
+  const { type, data, updatedAt, deleted } = outer.data;
   const inner = (deleted ? tombstone : RECORD_SCHEMAS[type]).safeParse(data);
   if (!inner.success) return { problem: z.prettifyError(inner.error) };
-  return { record: { type, id, data: inner.data ?? {}, updatedAt: new Date(updatedAt).toISOString(), deleted } };
+  return { record: { ...outer.data, data: inner.data ?? {}, updatedAt: new Date(updatedAt).toISOString() } };
 }

@@ -14,14 +14,16 @@ function monthsLeft(stored, data) {
 
 /**
  * The record to store after `write`, or null when `stored` stays. `experiments` are the account's stored ones.
- * `capped` remembers stamps that came from the future: without it, a repeat would be capped anew and beat later edits.
+ * `capped` remembers writes that came from the future: without it, a repeat would be capped anew and beat later edits.
+ * Their `writeId` tells a repeat from a new edit with the same stamp.
  * `movedFrom` names the months that a record has left, so that devices drop their copy there.
  */
-export function settleWrite({ stored, write, now, experiments = [] }) {
+export function settleWrite({ stored, write: { writeId = '', ...write }, now, experiments = [] }) {
   const claimed = Date.parse(write.updatedAt);
   const storedAt = stored ? Date.parse(stored.updatedAt) : -Infinity;
   const capped = stored?.capped ?? [];
-  if (claimed <= storedAt || capped.includes(claimed)) return null;
+  const identity = `${claimed} ${writeId}`;
+  if (claimed <= storedAt || capped.includes(identity)) return null;
 
   const stamp = Math.min(claimed, Math.max(now, storedAt + 1));
   let { data } = write;
@@ -35,7 +37,7 @@ export function settleWrite({ stored, write, now, experiments = [] }) {
     ...write,
     data,
     updatedAt: isoOf(stamp),
-    capped: stamp < claimed ? [...capped, claimed].slice(-CAPPED_STAMPS_KEPT) : capped,
+    capped: stamp < claimed ? [...capped, identity].slice(-CAPPED_STAMPS_KEPT) : capped,
     ...(movedFrom.length > 0 && { movedFrom }),
   };
 }

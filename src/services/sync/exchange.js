@@ -24,7 +24,7 @@ async function offer(backend, records) {
 /** Replays the queue in order. A refused write is parked, and the queue goes on. */
 export async function pushQueue(store, backend) {
   for (let entries = oldestEntries(store); entries.length > 0; entries = oldestEntries(store)) {
-    const records = entries.flatMap((entry) => entry.records);
+    const records = entries.flatMap((entry) => entry.records.map((record) => ({ ...record, writeId: entry.name })));
     await store.settle(entries, await offer(backend, records));
   }
 }

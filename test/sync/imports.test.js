@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { dailyReadings } from '../../src/core/dailyValues.js';
+import { createFileHealthStore } from '../../src/services/health/healthStore.js';
+import { planIntake, planUndo } from '../../src/services/health/takeIn.js';
+import { createFixtureHealthStore } from '../../src/services/sample/fixtureHealthStore.js';
+import { fakeAccount, openDevice } from '../support/device.js';
+
+const SPAN = { from: '2025-01-30', to: '2025-02-02' };
+const DATES = ['2025-01-30', '2025-01-31', '2025-02-01', '2025-02-02'];
+
+async function importSteps({ store }, importId, stepsByDate, exportedOn) {
+  const each = (valueOf) =>
+    Object.fromEntries(Object.entries(stepsByDate).map(([date, steps]) => [date, { steps: valueOf(steps) }]));
+  const healthStore = createFileHealthStore({ days: each((steps) => steps), sources: each(() => 'CSV'), exportedOn });
+  const writes = await planIntake({ healthStore, store, importId, ...SPAN });
+  await store.save(writes);
+  return writes.length;
+}
+
+const stepsOf = async ({ store }) => dailyReadings(await store.read(['2025-01', '2025-02'])).steps;
+
+test('importing again writes nothing, and a newer export keeps corrections', async () => {
+  const device = await openDevice(await fakeAccount());
+  const [first, second] = DATES;
+  await importSteps(device, 'one', { [first]: 1000 });
+  await device.store.save([
+    { type: 'correction', id: `steps_${first}`, data: { date: first, metric: 'steps', value: 7777 } },
+  ]);
+  assert.equal(await importSteps(device, 'two', { [first]: 1000 }), 0);
+  await importSteps(device, 'three', { [first]: 1200, [second]: 2000 });
+  const steps = await stepsOf(device);
+  assert.deepEqual([steps[first].value, steps[second].value], [7777, 2000]);
+});
+
+test('the export day is partial until a later export completes it, and an older one does not undo that', async () => {
+  const device = await openDevice(await fakeAccount());
+  const [first, second] = DATES;
+  await importSteps(device, 'noon', { [first]: 3000 }, first);
+  assert.equal((await stepsOf(device))[first].partial, true);
+  await importSteps(device, 'later', { [first]: 9000 }, second);
+  await importSteps(device, 'noon again', { [first]: 3000 }, first);
+  assert.deepEqual((await stepsOf(device))[first], { value: 9000, source: 'CSV', measured: true });
+});
+
+test('two devices that import one file end with one copy', async () => {
+  const account = await fakeAccount();
+  for (const id of ['phone', 'tablet']) {
+    const device = await openDevice(account);
+    await importSteps(device, id, { [DATES[0]]: 1000 });
+    await device.sync();
+  }
+  assert.equal((await account.backend.changesSince(null)).records.length, 1);
+});
+
+test('undoing imports newest first passes back through every earlier state', async () => {
+  const file = fc.dictionary(fc.constantFrom(...DATES), fc.constantFrom(1000, 2000, 3000));
+  const property = fc.asyncProperty(fc.array(file, { maxLength: 5 }), async (files) => {
+    const device = await openDevice(await fakeAccount());
+    const states = [];
+    for (const [index, steps] of files.entries()) {
+      states.push(await stepsOf(device));
+      await importSteps(device, `run${index}`, steps);
+      await device.sync();
+    }
+    while (states.length > 0) {
+      const run = { type: 'importRun', id: `run${states.length - 1}`, data: SPAN };
+      await device.store.save(await planUndo({ store: device.store, run }));
+      await device.sync();
+      assert.deepEqual(await stepsOf(device), states.pop());
+    }
+  });
+  await fc.assert(property, { seed: 4, numRuns: 40 });
+});
+
+test('the fixture health store gives valid records once, and nothing when access is refused', async () => {
+  const { store, sync } = await openDevice(await fakeAccount());
+  const plan = (options) =>
+    planIntake({ healthStore: createFixtureHealthStore(options), store, from: '2025-01-01', to: '2025-03-31' });
+  assert.deepEqual(await plan({ permission: 'refused' }), []);
+  const writes = await plan();
+  await store.save(writes);
+  await sync();
+  assert.ok(writes.some(({ type }) => type === 'workout'));
+  assert.deepEqual([store.status().parked, await plan()], [0, []]);
+});
