@@ -1,0 +1,87 @@
+// Codes travel in bodies, never in an API address, and only their hash is kept.
+import { randomUUID } from 'node:crypto';
+import * as links from '../../src/core/care/links.js';
+import { CARE_BODIES } from '../../src/core/care/schemas.js';
+import { createGuessLimit } from '../auth/guessLimit.js';
+import { hashCode, newCode } from '../auth/secrets.js';
+import { limitRate } from '../http/rateLimit.js';
+import { deleteLink, findLink, findLinks, inTurn, insertLink, lockLink, saveLink } from './linkTable.js';
+import { careError } from './refusal.js';
+import { REPLIES, described } from './replies.js';
+
+const CODE_GROUPS = 4;
+export const INVITES_AN_HOUR = 60;
+
+export async function inviteRoutes(app) {
+  const { db } = app;
+  const guess = createGuessLimit(app.now);
+
+  function answerable(link, userId) {
+    const refusal = links.inviteRefusal(link, userId, app.now());
+    if (refusal) throw careError(refusal);
+    return link;
+  }
+
+  async function openInvite({ session: { userId }, body, ip }) {
+    const lookUp = () => findLink(db, { code_hash: hashCode(body.code) });
+    return answerable(await guess({ account: userId, address: ip }, lookUp), userId);
+  }
+
+  async function answer(request, work) {
+    const { userId } = request.session;
+    const { id } = await openInvite(request);
+    return inTurn(db, userId, async (trx) => work(trx, answerable(await lockLink(trx, id), userId)));
+  }
+
+  const activeLinkOf = (source, { carerId }, memberId) =>
+    findLink(source, { carer_id: carerId, member_id: memberId, status: 'active' });
+
+  app.post(
+    '/care/invites',
+    {
+      config: { rateLimit: limitRate(INVITES_AN_HOUR, 60) },
+      ...described('Invite a relative. The code is shown only here', REPLIES.receipt, { body: CARE_BODIES.invite }),
+    },
+    ({ session: { userId }, body }) =>
+      inTurn(db, userId, async (trx) => {
+        const now = app.now();
+        const earlier = await findLinks(trx, { carer_id: userId });
+        if (!links.hasRoom(earlier, now)) throw careError('too_many_links');
+        for (const link of earlier) if (links.isForgettable(link, now)) await deleteLink(trx, link);
+        const invite = links.newInvite({ ...body, id: randomUUID(), carerId: userId }, now);
+        const code = newCode(CODE_GROUPS);
+        await insertLink(trx, invite, hashCode(code));
+        return links.inviteReceipt(invite, code);
+      }),
+  );
+
+  app.post(
+    '/care/preview',
+    described('Who asks for what, without answering', REPLIES.preview, { body: CARE_BODIES.code }),
+    async (request) => {
+      const invite = await openInvite(request);
+      return links.invitePreview(invite, await activeLinkOf(db, invite, request.session.userId));
+    },
+  );
+
+  app.post(
+    '/care/accept',
+    described('Accept an invite and choose what to share', REPLIES.accepted, { body: CARE_BODIES.accept }),
+    (request) =>
+      answer(request, async (trx, invite) => {
+        const { userId: memberId } = request.session;
+        // A pair has one link, so that one Revoke always ends everything.
+        const replaced = await activeLinkOf(trx, invite, memberId);
+        if (replaced) await saveLink(trx, links.asRevoked(replaced));
+        await saveLink(trx, links.asAccepted(invite, { ...request.body, memberId, replaced }, app.now()));
+        return { id: invite.id };
+      }),
+  );
+
+  app.post('/care/decline', described('Decline an invite', REPLIES.nothing, { body: CARE_BODIES.code }), (request) =>
+    answer(request, async (trx, invite) => {
+      await saveLink(trx, links.asDeclined(invite));
+      return {};
+    }),
+  );
+}

@@ -1,0 +1,88 @@
+// Every read checks its link anew. A link that is someone else's, or has ended, looks like one that never was.
+import { z } from 'zod';
+import { asRevoked, isActiveFor, isParty, linkLists, withSharing } from '../../src/core/care/links.js';
+import { memberView, neededSpan } from '../../src/core/care/memberView.js';
+import { CARE_BODIES } from '../../src/core/care/schemas.js';
+import { VALUE_TYPES } from '../../src/core/dailyValues.js';
+import { recordId } from '../../src/core/records/schemas.js';
+import { readRecords } from '../records/read.js';
+import { inviteRoutes } from './invites.js';
+import { findLink, findLinks, inTurn, lockLink, saveLink, setMemberClock } from './linkTable.js';
+import { careError } from './refusal.js';
+import { REPLIES, described } from './replies.js';
+
+const params = z.object({ id: recordId });
+
+export default async function careRoutes(app) {
+  const { db } = app;
+  await app.register(inviteRoutes);
+
+  async function viewOf(link) {
+    const now = app.now();
+    const records = await readRecords(db, link.memberId, { types: VALUE_TYPES, ...neededSpan(link, now) });
+    const goals = await readRecords(db, link.memberId, { types: ['goals'] });
+    return memberView(link, { records, goals }, now);
+  }
+
+  const changeLink = ({ session: { userId }, params: { id } }, mayChange, change) =>
+    inTurn(db, userId, async (trx) => {
+      const link = await lockLink(trx, id);
+      if (!mayChange(link, userId)) throw careError('not_found');
+      await saveLink(trx, change(link));
+      return {};
+    });
+
+  app.get(
+    '/care/members',
+    described('The shared days of everyone you follow', REPLIES.members),
+    async ({ session }) => {
+      const followed = await findLinks(db, { carer_id: session.userId, status: 'active' });
+      return { members: await Promise.all(followed.map(viewOf)) };
+    },
+  );
+
+  app.get(
+    '/care/members/:id',
+    described('The shared days of one member, by the id of the link', REPLIES.member, { params }),
+    async (request) => {
+      const link = await findLink(db, { id: request.params.id });
+      if (!isActiveFor(link, 'carerId', request.session.userId)) throw careError('not_found');
+      return viewOf(link);
+    },
+  );
+
+  app.get(
+    '/care/links',
+    described('Your links in both directions, without values or codes', REPLIES.links),
+    async ({ session: { userId } }) => {
+      const links = [...(await findLinks(db, { carer_id: userId })), ...(await findLinks(db, { member_id: userId }))];
+      return linkLists(links, userId, app.now());
+    },
+  );
+
+  app.put(
+    '/care/:id/metrics',
+    described('Change what you share', REPLIES.nothing, { params, body: CARE_BODIES.sharing }),
+    (request) =>
+      changeLink(
+        request,
+        (link, userId) => isActiveFor(link, 'memberId', userId),
+        (link) => withSharing(link, request.body, app.now()),
+      ),
+  );
+
+  app.post(
+    '/care/:id/revoke',
+    described('End a link for good, from either side, or cancel an invite', REPLIES.nothing, { params }),
+    (request) => changeLink(request, isParty, asRevoked),
+  );
+
+  app.put(
+    '/care/clock',
+    described('Say when your days end, for those who follow you', REPLIES.nothing, { body: CARE_BODIES.clock }),
+    async ({ session, body }) => {
+      await setMemberClock(db, session.userId, body.utcOffsetMin);
+      return {};
+    },
+  );
+}
