@@ -6,29 +6,38 @@ import { usualVariation } from './usualVariation.js';
 import { checkMap, checkQuestion, meanOf, validDays } from './validDays.js';
 import { WINDOW_DAYS, windowsOf } from './windows.js';
 
-const CAUTION_RATE = 0.05;
 const LEAST_USUAL_DAYS = 2 * WINDOW_DAYS;
 const LEAST_DAYS_TO_COMPARE = 5;
 const FEWER_ENTRIES_SHARE = 0.8;
 
+/** The change from `before` to `after` where it is beyond usual variation, else 0. */
 function shiftBetween(metric, { history, baseline }, before, after) {
   const shift = meanOf(after) - meanOf(before);
-  const variation = usualVariation(metric, [...history, baseline], before, after);
-  return Math.abs(shift) > marginOf(variation, CAUTION_RATE) ? shift : 0;
+  const variation = usualVariation(metric, { history, baseline }, before, after);
+  return Math.abs(shift) > marginOf(variation) ? shift : 0;
 }
 
 function unusualBaseline(metric, days) {
-  const usual = days.history.flat();
+  const usual = days.history;
   if (!isFilled(days.baseline) || usual.length < LEAST_USUAL_DAYS) return [];
   const shift = shiftBetween(metric, days, usual, days.baseline);
   return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(usual) }];
 }
 
+const halvesOf = (days) => [days.slice(0, days.length >> 1), days.slice(days.length >> 1)];
+
+// A slow trend hides in the baseline's own noise, but shows as four weeks that each go further.
+function fourWeekShift(metric, days) {
+  const earlier = days.history.filter(({ offset }) => offset >= -2 * WINDOW_DAYS);
+  if (!isFilled(earlier)) return 0;
+  const shift = shiftBetween(metric, days, earlier, days.baseline);
+  const weeks = [earlier, days.baseline].flatMap(halvesOf).map(meanOf);
+  return weeks.slice(1).every((mean, index) => (mean - weeks[index]) * shift > 0) ? shift : 0;
+}
+
 function priorTrend(metric, days) {
-  const { baseline } = days;
-  if (!isFilled(baseline)) return [];
-  const half = Math.floor(baseline.length / 2);
-  const shift = shiftBetween(metric, days, baseline.slice(0, half), baseline.slice(-half));
+  if (!isFilled(days.baseline)) return [];
+  const shift = shiftBetween(metric, days, ...halvesOf(days.baseline)) || fourWeekShift(metric, days);
   return shift === 0 ? [] : [{ kind: 'prior_trend', direction: shift < 0 ? 'down' : 'up' }];
 }
 

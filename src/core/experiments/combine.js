@@ -6,7 +6,7 @@ function poolVariations(variations) {
   if (variations.length === 1) return variations[0];
   const variance = sumOf(variations, ({ standardError }) => standardError ** 2);
   const doubt = sumOf(variations, ({ standardError, freedom }) => (standardError ** 2 / variance) ** 2 / freedom);
-  return { standardError: Math.sqrt(variance) / variations.length, freedom: variance === 0 ? 1 : 1 / doubt };
+  return { standardError: Math.sqrt(variance) / variations.length, freedom: 1 / doubt };
 }
 
 /**

@@ -13,5 +13,4 @@ export function compareWindows({ baseline, test }) {
   return { baselineMean, testMean, difference, effectPct: percentOf(difference, baselineMean) };
 }
 
-export const variationBetweenWindows = (metric, { history, baseline, test }) =>
-  usualVariation(metric, [...history, baseline, test], baseline, test);
+export const variationBetweenWindows = (metric, days) => usualVariation(metric, days, days.baseline, days.test);

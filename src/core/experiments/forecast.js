@@ -23,9 +23,9 @@ export function forecastExperiment({ metric, startDate, values, today = startDat
   const { baseline } = validDays({ metric, startDate, today, values });
   const wanted = resolveDirection(metric, direction);
   const known = validDays({ metric, startDate: today < startDate ? today : startDate, today, values });
-  const fortnights = [...known.history, known.baseline];
-  const recent = isFilled(baseline) ? baseline : fortnights.flat().slice(-WINDOW_DAYS);
-  const baselineMean = meanOf(recent);
+  const past = [...known.history, ...known.baseline];
+  const recent = isFilled(known.baseline) ? known.baseline : past.slice(-WINDOW_DAYS);
+  const baselineMean = meanOf(isFilled(baseline) ? baseline : recent);
   const level = {
     baselineDays: baseline.length,
     baselineMean,
@@ -36,7 +36,7 @@ export function forecastExperiment({ metric, startDate, values, today = startDat
   // The test window is expected to have the gaps that the baseline has.
   const before = isFilled(baseline) && today >= startDate ? baseline : WHOLE_BASELINE;
   const after = before.map(({ offset }) => ({ offset: offset + WINDOW_DAYS }));
-  const variation = usualVariation(metric, fortnights, before, after);
+  const variation = usualVariation(metric, { history: past.slice(0, -recent.length), baseline: recent }, before, after);
   const detectable = marginOf(variation) + usualLimit(variation, CHANCE_OF_FINDING);
-  return { ...level, detectable: detectable || null, detectablePct: percentOf(detectable, baselineMean) };
+  return { ...level, detectable, detectablePct: percentOf(detectable, baselineMean) };
 }

@@ -22,24 +22,22 @@ export function checkQuestion({ metric, startDate, today, setAside = [] }) {
 }
 
 /**
- * The valid days of both windows and of the `history` fortnights before them, oldest first.
+ * The valid days of both windows and of the `history` before them, oldest first.
  * A day is `{ date, offset, value }`, where `offset` counts from day 1.
  */
 export function validDays({ metric, startDate, today, values, setAside = [] }) {
   checkQuestion({ metric, startDate, today, setAside });
   checkMap('values', values);
   const ignored = new Set(setAside);
-  const fortnight = (first) =>
-    Array.from({ length: WINDOW_DAYS }, (_, index) => {
+  const span = (first, length) =>
+    Array.from({ length }, (_, index) => {
       const date = shiftDay(startDate, first + index);
       return { date, offset: first + index, value: values[date] };
     }).filter(({ date, value }) => date < today && !ignored.has(date) && isValidValue(metric, value));
   return {
-    history: Array.from({ length: HISTORY_DAYS / WINDOW_DAYS }, (_, index) =>
-      fortnight((index - 1) * WINDOW_DAYS - HISTORY_DAYS),
-    ),
-    baseline: fortnight(-WINDOW_DAYS),
-    test: fortnight(0),
+    history: span(-WINDOW_DAYS - HISTORY_DAYS, HISTORY_DAYS),
+    baseline: span(-WINDOW_DAYS, WINDOW_DAYS),
+    test: span(0, WINDOW_DAYS),
   };
 }
 
