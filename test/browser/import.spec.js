@@ -1,0 +1,96 @@
+import {
+  button,
+  choice,
+  chooseFile,
+  createUser,
+  dayFromToday,
+  expect,
+  field,
+  shown,
+  signIn,
+  signUpAsNewUser,
+  tab,
+  test,
+} from '../support/app.js';
+import { everydayRecords, exportXml, exportZip } from '../support/healthExport.js';
+
+const file = (name, content) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+const pick = (page, name, content) => chooseFile(page, button(page, 'Choose a file'), file(name, content));
+const samplesOf = async (user) =>
+  Object.fromEntries(
+    (await user.syncAll()).records
+      .filter(({ type, deleted }) => type === 'healthSample' && !deleted)
+      .map(({ id, data }) => [id, data.value]),
+  );
+
+test('a new user imports a zip and starts an experiment with a full baseline', async ({ page, server }) => {
+  await page.goto(server.url);
+  await signUpAsNewUser(page);
+  await tab(page, 'Experiments').click();
+  await button(page, 'Import a file').click();
+  await pick(page, 'export.zip', exportZip(exportXml(everydayRecords(dayFromToday(-1), 90))));
+  await expect(shown(page, /^90 days/)).toBeVisible();
+  await button(page, /^Import \d+ days/).click();
+  await button(page, 'Set up an experiment').click();
+  await field(page, 'Habit').fill('Walk to work');
+  await choice(page, 'Steps').click();
+  await expect(shown(page, 'Days with data: 14 of 14')).toBeVisible();
+  await button(page, 'Start today').click();
+  await expect(shown(page, '14 valid days')).toBeVisible();
+});
+
+test('the preview asks, explains skipped rows and takes a new column; undo takes it all back', async ({
+  page,
+  server,
+}) => {
+  const user = await createUser(server);
+  await signIn(page, server, user, '/import');
+  const csv = 'Date,Steps,Mystery\n03/04/2026,8000,55\n05/04/2026,lots,57\n';
+  await pick(page, 'log.csv', csv);
+  await expect(button(page, 'Answer the questions first')).toBeDisabled();
+  await choice(page, 'The day').click();
+  await expect(shown(page, 'Line 3: Not a number')).toBeVisible();
+  await button(page, /^Mystery/).click();
+  await choice(page, 'Resting heart rate').click();
+  await expect(shown(page, /Apr 5: 57\sbpm/)).toBeVisible();
+  expect(await samplesOf(user)).toEqual({});
+
+  await button(page, 'Import 2 days').click();
+  await expect
+    .poll(() => samplesOf(user))
+    .toEqual({ 'steps_2026-04-03': 8000, 'restingHr_2026-04-03': 55, 'restingHr_2026-04-05': 57 });
+  await button(page, 'Undo').click();
+  await button(page, 'Undo import').click();
+  await expect.poll(() => samplesOf(user)).toEqual({});
+});
+
+test('a cut-off or foreign file is named as such, and the same file twice adds nothing', async ({ page, server }) => {
+  const user = await createUser(server);
+  await signIn(page, server, user, '/import');
+  const zip = exportZip(exportXml(everydayRecords('2026-05-30', 20)));
+  await pick(page, 'export.zip', zip.subarray(0, zip.length - 200));
+  await expect(page.getByRole('alert')).toContainText('stops before its end');
+  await pick(page, 'photo.png', [0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 1]);
+  await expect(page.getByRole('alert')).toContainText('can’t read this kind of file');
+  expect(await samplesOf(user)).toEqual({});
+
+  for (const outcome of ['60 values imported', 'Nothing new']) {
+    await page.reload();
+    await pick(page, 'export.zip', zip);
+    await button(page, /^Import \d+ days/).click();
+    await expect(shown(page, outcome)).toBeVisible();
+  }
+});
+
+test('a long import shows progress and can be cancelled', async ({ page, server }) => {
+  await signIn(page, server, await createUser(server), '/import');
+  // Holding back the file's bytes makes the import long on any machine.
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => new Promise(() => {});
+    Blob.prototype.stream = () => new ReadableStream();
+  });
+  await pick(page, 'export.xml', exportXml(everydayRecords('2026-05-30', 20)));
+  await expect(page.getByRole('progressbar', { name: 'Reading export.xml' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+});
