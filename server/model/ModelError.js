@@ -1,0 +1,14 @@
+const PASSING = ['unreachable', 'busy'];
+
+/**
+ * `code` is `unreachable` or `busy`, which may pass (`isPassing`), or `timeout`, `refused` or `bad_reply`.
+ * It holds nothing that the model or the user said, so it is safe to log.
+ */
+export class ModelError extends Error {
+  name = 'ModelError';
+
+  constructor(code, status) {
+    super(`The model call failed: ${code}`);
+    Object.assign(this, { code, status, isPassing: PASSING.includes(code) });
+  }
+}
