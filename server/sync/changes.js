@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
 import { fromCursor, toCursor } from './cursor.js';
 
@@ -7,10 +8,16 @@ export const PAGE_BYTES = 1024 * 1024;
 const PART_RECORDS = 250;
 const START = { seq: 0, mark: 0 };
 
+// Limits are literals, because SQLite plans a query again whenever its limit is bound.
 const commitsOf = (db, slot) =>
-  db.selectFrom('commits').select(['seq', 'mark']).where('user_id', '=', slot('userId')).limit(1);
-const selectLastCommit = compileOnce((db, slot) => commitsOf(db, slot).orderBy('seq', 'desc'));
-const selectCommitOf = compileOnce((db, slot) => commitsOf(db, slot).where('seq', '>=', slot('seq')).orderBy('seq'));
+  db.selectFrom('commits').select('mark').where('user_id', '=', slot('userId')).limit(sql.lit(1));
+const markOfSeq = (db, slot) => commitsOf(db, slot).where('seq', '>=', slot('seq')).orderBy('seq');
+const selectMark = compileOnce(markOfSeq);
+const selectHead = compileOnce((db, slot) =>
+  commitsOf(db, slot)
+    .select(['seq', markOfSeq(db, slot).as('markOfSeq')])
+    .orderBy('seq', 'desc'),
+);
 
 const selectPart = compileOnce((db, slot) =>
   db
@@ -20,10 +27,8 @@ const selectPart = compileOnce((db, slot) =>
     .where('seq', '>', slot('after'))
     .where('seq', '<=', slot('until'))
     .orderBy('seq')
-    .limit(PART_RECORDS),
+    .limit(sql.lit(PART_RECORDS)),
 );
-
-const markAt = async (db, userId, seq) => (await selectCommitOf(db, { userId, seq }))[0]?.mark;
 
 /** The records numbered after `after` up to `until`. `cutAt` is the last one's number if they did not all fit. */
 async function readPage(db, userId, after, until) {
@@ -43,12 +48,12 @@ async function readPage(db, userId, after, until) {
 
 /** One page of what changed after the cursor `since`. `bodies` are the records as JSON text. */
 export async function readChanges(db, userId, since) {
-  const [head = START] = await selectLastCommit(db, { userId });
+  const seen = fromCursor(since);
+  const [head = START] = await selectHead(db, { userId, seq: seen.seq });
   if (since === toCursor(head)) return { bodies: [], cursor: since, more: false, restored: false };
 
-  const seen = fromCursor(since);
-  const restored = since !== 0 && (await markAt(db, userId, seen.seq)) !== seen.mark;
+  const restored = since !== 0 && head.markOfSeq !== seen.mark;
   const { bodies, cutAt } = await readPage(db, userId, restored ? 0 : seen.seq, head.seq);
-  const end = cutAt ? { seq: cutAt, mark: await markAt(db, userId, cutAt) } : head;
+  const end = cutAt ? { seq: cutAt, ...(await selectMark(db, { userId, seq: cutAt }))[0] } : head;
   return { bodies, cursor: toCursor(end), more: Boolean(cutAt), restored };
 }
