@@ -1,8 +1,6 @@
 // The bodies of the care calls, as the server and its in-memory fake both check them.
 import { z } from 'zod';
-import { ALIAS_LENGTH, SHAREABLE, readInviteCode } from './shareable.js';
-
-const PASTED_LENGTH = 2000;
+import { ALIAS_LENGTH, PASTED_LENGTH, SHAREABLE, readInviteCode } from './shareable.js';
 
 const metrics = z
   .array(z.enum(SHAREABLE))

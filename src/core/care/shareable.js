@@ -5,6 +5,7 @@ export const SHAREABLE = ['score', 'alert', ...METRIC_NAMES];
 
 export const INVITE_DAYS = 7;
 export const ALIAS_LENGTH = 60;
+export const PASTED_LENGTH = 2000;
 export const SHOWN_DAYS = 30;
 export const ALERT = { under: 40, days: 3 };
 

@@ -1,0 +1,72 @@
+import { setStringAsync } from 'expo-clipboard';
+import { View } from 'react-native';
+import { shareText } from '../../../services/files/files';
+import { Button, Card, Notice, Screen, Text, useToast } from '../../../shared/components/index.js';
+import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
+import { useCareWords } from '../hooks/useCareWords.js';
+import { appLink } from './appLink';
+
+const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/i;
+
+function Copyable({ title, text, variant, testID }) {
+  const { t } = useCareWords();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const copy = () => attempt(async () => (await setStringAsync(text)) && toast({ text: t('common.copied') }));
+  return (
+    <View style={layout.tight}>
+      <View style={layout.between}>
+        <Text variant="overline" style={layout.fill}>
+          {title}
+        </Text>
+        <Button
+          small
+          kind="secondary"
+          label={t('common.copy')}
+          spoken={t('family.ready.copy', { what: title })}
+          onPress={copy}
+        />
+      </View>
+      <Text variant={variant} selectable testID={testID}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The one time that an invite's code is shown. The server's own link opens for a relative who has no app. */
+export function InviteReady({ invite: { code, expiresAt }, name, onDone }) {
+  const { t, moment } = useCareWords();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const { address } = useAccount();
+  const path = `invite/${code}`;
+  const link = `${address}/${path}`;
+
+  async function send() {
+    const inApp = appLink(path);
+    const lines = [t('family.ready.message', { link, code }), inApp && t('family.ready.inApp', { link: inApp })];
+    if ((await shareText(lines.filter(Boolean).join('\n'))) === 'copied') toast({ text: t('common.copied') });
+  }
+
+  return (
+    <Screen
+      leave="back"
+      title={t('family.ready.title', { name })}
+      footer={
+        <>
+          <Button icon="share" label={t('family.ready.send')} onPress={() => attempt(send)} />
+          <Button small kind="quiet" label={t('common.done')} onPress={onDone} />
+        </>
+      }
+    >
+      <Text variant="soft">{t('family.ready.text', moment(expiresAt))}</Text>
+      <Card accent={colors.brand}>
+        <Copyable title={t('family.ready.code')} text={code} variant="heading" testID="invite-code" />
+        <Copyable title={t('family.ready.link')} text={link} variant="soft" testID="invite-link" />
+      </Card>
+      {THIS_DEVICE_ONLY.test(address) && <Notice tone="caution" text={t('family.ready.local')} />}
+    </Screen>
+  );
+}

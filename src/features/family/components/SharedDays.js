@@ -1,0 +1,52 @@
+import { SHOWN_DAYS } from '../../../core/care/shareable.js';
+import { daySpan } from '../../../core/days.js';
+import { METRICS } from '../../../core/metrics.js';
+import { DayChart } from '../../../shared/charts/DayChart.js';
+import { Row, Rows, Sheet, Text } from '../../../shared/components/index.js';
+import { useCareWords } from '../hooks/useCareWords.js';
+import { lookOf } from './looks.js';
+import { seriesOf } from './member.js';
+
+/** The chart of one shared metric or the score. A single day makes none. */
+export function SharedChart({ member, choice }) {
+  const { t, format, nameOf } = useCareWords();
+  const series = seriesOf(member, choice);
+  if (series.length < 2) return null;
+  const dates = daySpan(series[0].date, series.at(-1).date);
+  const points = dates.map((date, x) => ({ x, y: member.days[date]?.[choice] ?? null }));
+  // Inset, so that the labels stay inside the chart.
+  const inset = Math.floor(dates.length / 8);
+  return (
+    <DayChart
+      label={t('family.member.chart', { name: nameOf(choice), days: format.dayRange(dates[0], dates.at(-1)) })}
+      metric={choice in METRICS ? choice : undefined}
+      height={160}
+      dayCount={dates.length}
+      series={[{ points, color: lookOf(choice).accent }]}
+      marks={[inset, dates.length - 1 - inset].map((x) => ({ x, label: format.day(dates[x]) }))}
+    />
+  );
+}
+
+export function dayLabel({ t, format }, member, choice, date) {
+  if (choice === 'sleep') return t('family.member.night', { date: format.day(date, 'weekday') });
+  return date === member.today ? t('family.member.soFar') : format.day(date, 'weekday');
+}
+
+export function DaysSheet({ member, choice, onClose }) {
+  const words = useCareWords();
+  const newestFirst = seriesOf(member, choice).reverse();
+  return (
+    <Sheet title={words.nameOf(choice)} onClose={onClose}>
+      <SharedChart member={member} choice={choice} />
+      <Rows tabIndex={0}>
+        {newestFirst.map(({ date, value }) => (
+          <Row key={date} title={dayLabel(words, member, choice, date)} value={words.amountOf(choice, value)} />
+        ))}
+      </Rows>
+      <Text variant="caption">
+        {words.t('family.member.span', { date: words.format.day(member.shared[choice]), count: SHOWN_DAYS })}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ALERT } from '../../../core/care/shareable.js';
+import { localDay } from '../../../core/days.js';
+import { METRICS } from '../../../core/metrics.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+
+/** `t` and `format`, with the phrases that several family screens share. */
+export function useCareWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const moment = (instant) => ({ date: format.day(localDay(instant)), time: format.time(instant) });
+  return {
+    t,
+    format,
+    moment,
+    alertRule: { under: format.number(ALERT.under), count: ALERT.days },
+    nameOf: (choice) => t(choice in METRICS ? `metrics.${choice}` : `family.choices.${choice}`),
+    amountOf: (choice, value) => (choice in METRICS ? format.value(choice, value) : format.number(value)),
+    syncLine({ shared, lastSyncAt }) {
+      if (Object.keys(shared).length === 0) return t('family.sharesNothing');
+      return lastSyncAt ? t('family.lastSync', moment(lastSyncAt)) : t('family.noSync');
+    },
+  };
+}

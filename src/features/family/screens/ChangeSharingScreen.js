@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
+import { useAccount } from '../../../shared/hooks/index.js';
+import { deviceClock } from '../components/CareClock.js';
+import { Failure } from '../components/Failure.js';
+import { FetchState } from '../components/FetchedScreen.js';
+import { SharePicker } from '../components/SharePicker.js';
+import { unlessSample } from '../components/unlessSample.js';
+import { useFetched } from '../hooks/useFetched.js';
+import { useSubmit } from '../hooks/useSubmit.js';
+
+function ChangeSharing({ route: { params }, navigation }) {
+  const { t } = useTranslation();
+  const { backend } = useAccount();
+  const fetched = useFetched(backend.careLinks);
+  const { busy, error, submit } = useSubmit();
+  const [changed, setChanged] = useState(null);
+  const link = fetched.data?.asMember.find(({ id, status }) => id === params.id && status === 'active');
+
+  async function save() {
+    await backend.changeSharing(link.id, { metrics: changed, ...deviceClock() });
+    navigation.popTo('Sharing');
+  }
+
+  const footer = link && (
+    <>
+      <Failure error={error} />
+      <Button label={t('common.save')} disabled={!changed} busy={busy} onPress={() => submit(save)} />
+    </>
+  );
+  return (
+    <Screen leave="back" title={t('family.answer.choose')} footer={footer}>
+      <FetchState fetched={fetched} offlineText={t('family.sharing.offline')} />
+      {fetched.data && !link && <Text variant="soft">{t('family.member.ended')}</Text>}
+      {link && (
+        <>
+          <Text variant="strong">{link.carerEmail}</Text>
+          <Text variant="soft">{t('family.sharing.changeText')}</Text>
+          <SharePicker chosen={changed ?? Object.keys(link.shared)} onChange={setChanged} />
+        </>
+      )}
+      <LeaveGuard unsaved={Boolean(link && changed)} />
+    </Screen>
+  );
+}
+
+export const ChangeSharingScreen = unlessSample(ChangeSharing, 'back');

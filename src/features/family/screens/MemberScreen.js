@@ -1,0 +1,111 @@
+import { useCallback, useState } from 'react';
+import { SHAREABLE } from '../../../core/care/shareable.js';
+import {
+  Blank,
+  Button,
+  Card,
+  MedicalNotice,
+  Notice,
+  Row,
+  Rows,
+  Screen,
+  Section,
+  Text,
+} from '../../../shared/components/index.js';
+import { useAccount } from '../../../shared/hooks/index.js';
+import { EndLink } from '../components/EndLink.js';
+import { FetchedScreen } from '../components/FetchedScreen.js';
+import { DaysSheet, SharedChart, dayLabel } from '../components/SharedDays.js';
+import { lookOf } from '../components/looks.js';
+import { memberName, seriesOf } from '../components/member.js';
+import { unlessSample } from '../components/unlessSample.js';
+import { useCareWords } from '../hooks/useCareWords.js';
+import { useFetched } from '../hooks/useFetched.js';
+
+function Standing({ member }) {
+  const { t, alertRule, syncLine } = useCareWords();
+  const { alert, stale } = member;
+  return (
+    <>
+      <Text variant="soft">{syncLine(member)}</Text>
+      {alert && <Notice tone="bad" title={t('family.choices.alert')} text={t('family.member.alert', alertRule)} />}
+      {stale && <Notice tone="caution" icon="offline" title={t('family.stale.title')} text={t('family.stale.text')} />}
+      {alert === false && !stale && <Notice icon="bell" text={t('family.member.noAlert', alertRule)} />}
+    </>
+  );
+}
+
+function Values({ member }) {
+  const words = useCareWords();
+  const { t } = words;
+  const [open, setOpen] = useState(null);
+  const choices = SHAREABLE.filter((choice) => choice !== 'alert' && member.shared[choice]);
+  if (choices.length === 0) return null;
+
+  function rowOf(choice) {
+    const latest = seriesOf(member, choice).at(-1);
+    const filled = latest && {
+      value: words.amountOf(choice, latest.value),
+      detail: dayLabel(words, member, choice, latest.date),
+      onPress: () => setOpen(choice),
+    };
+    return <Row key={choice} {...lookOf(choice)} title={words.nameOf(choice)} value={t('common.noData')} {...filled} />;
+  }
+
+  return (
+    <>
+      {seriesOf(member, 'score').length > 1 && (
+        <Card>
+          <Text variant="overline">{words.nameOf('score')}</Text>
+          <SharedChart member={member} choice="score" />
+        </Card>
+      )}
+      <Section title={t('family.member.latest')}>
+        <Rows>{choices.map(rowOf)}</Rows>
+      </Section>
+      {choices.includes(open) && <DaysSheet member={member} choice={open} onClose={() => setOpen(null)} />}
+    </>
+  );
+}
+
+function Member({ route: { params }, navigation }) {
+  const { t } = useCareWords();
+  const { backend } = useAccount();
+  const fetched = useFetched(useCallback(() => backend.careMember(params.id), [backend, params.id]));
+  const [leaving, setLeaving] = useState(false);
+  const member = fetched.data;
+
+  if (fetched.error?.code === 'not_found') {
+    return (
+      <Screen leave="back" title={t('common.tabs.family')}>
+        <Blank icon="lock" title={t('family.member.ended')} text={t('family.member.endedText')} />
+      </Screen>
+    );
+  }
+
+  const title = member ? memberName(member) : t('common.tabs.family');
+  return (
+    <FetchedScreen fetched={fetched} leave="back" title={title} offlineText={t('family.offline')}>
+      {member && (
+        <>
+          <Standing member={member} />
+          <Values member={member} />
+          <Text variant="caption">{t('family.member.account', { email: member.email })}</Text>
+          <MedicalNotice />
+          <Button kind="danger" label={t('family.unfollow.action')} onPress={() => setLeaving(true)} />
+          {leaving && (
+            <EndLink
+              kind="unfollow"
+              id={member.id}
+              name={title}
+              onEnded={() => navigation.popTo('FamilyList')}
+              onClose={() => setLeaving(false)}
+            />
+          )}
+        </>
+      )}
+    </FetchedScreen>
+  );
+}
+
+export const MemberScreen = unlessSample(Member, 'back');

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SHAREABLE } from '../../../core/care/shareable.js';
+import { Blank, Button, Card, Tag, Text } from '../../../shared/components/index.js';
+import { useAccount } from '../../../shared/hooks/index.js';
+import { layout } from '../../../shared/theme/index.js';
+import { EndLink } from '../components/EndLink.js';
+import { FetchedScreen } from '../components/FetchedScreen.js';
+import { lookOf } from '../components/looks.js';
+import { unlessSample } from '../components/unlessSample.js';
+import { useCareWords } from '../hooks/useCareWords.js';
+import { useFetched } from '../hooks/useFetched.js';
+
+const GROW = { flexGrow: 1 };
+
+function CarerCard({ link: { carerEmail: name, shared, acceptedAt }, onChange, onRevoke }) {
+  const { t, moment, nameOf } = useCareWords();
+  const choices = SHAREABLE.filter((choice) => shared[choice]);
+  const action = (label) => ({ small: true, style: GROW, label, spoken: t('family.sharing.spoken', { label, name }) });
+  return (
+    <Card>
+      <View>
+        <Text variant="strong">{name}</Text>
+        <Text variant="caption">{t('family.sharing.since', moment(acceptedAt))}</Text>
+      </View>
+      <View style={layout.wrap}>
+        {choices.map((choice) => (
+          <Tag key={choice} {...lookOf(choice)} label={nameOf(choice)} />
+        ))}
+        {choices.length === 0 && <Text variant="soft">{t('family.sharesNothing')}</Text>}
+      </View>
+      <View style={layout.wrap}>
+        <Button kind="secondary" {...action(t('family.sharing.change'))} onPress={onChange} />
+        <Button kind="danger" {...action(t('family.revoke.action'))} onPress={onRevoke} />
+      </View>
+    </Card>
+  );
+}
+
+function Sharing({ navigation }) {
+  const { t } = useCareWords();
+  const fetched = useFetched(useAccount().backend.careLinks);
+  const [revoking, setRevoking] = useState(null);
+  const links = fetched.data?.asMember.filter(({ status }) => status === 'active');
+  return (
+    <FetchedScreen
+      fetched={fetched}
+      leave="back"
+      title={t('family.sharing.title')}
+      offlineText={t('family.sharing.offline')}
+    >
+      {links?.length === 0 && (
+        <Blank icon="lock" title={t('family.sharing.empty')} text={t('family.sharing.emptyText')} />
+      )}
+      {links?.length > 0 && <Text variant="soft">{t('family.sharing.text')}</Text>}
+      {links?.map((link) => (
+        <CarerCard
+          key={link.id}
+          link={link}
+          onChange={() => navigation.navigate('ChangeSharing', { id: link.id })}
+          onRevoke={() => setRevoking({ id: link.id, name: link.carerEmail })}
+        />
+      ))}
+      {revoking && <EndLink kind="revoke" {...revoking} onEnded={fetched.refresh} onClose={() => setRevoking(null)} />}
+    </FetchedScreen>
+  );
+}
+
+export const SharingScreen = unlessSample(Sharing, 'back');
