@@ -54,12 +54,9 @@ export function InviteReady({ invite: { code, expiresAt }, name, onDone }) {
     <Screen
       leave="back"
       title={t('family.ready.title', { name })}
-      footer={
-        <>
-          <Button icon="share" label={t('family.ready.send')} onPress={() => attempt(send)} />
-          <Button small kind="quiet" label={t('common.done')} onPress={onDone} />
-        </>
-      }
+      // Not at the foot, where a second tap on Create would close the code unseen.
+      action={<Button small kind="secondary" label={t('common.done')} onPress={onDone} />}
+      footer={<Button icon="share" label={t('family.ready.send')} onPress={() => attempt(send)} />}
     >
       <Text variant="soft">{t('family.ready.text', moment(expiresAt))}</Text>
       <Card accent={colors.brand}>
