@@ -6,21 +6,23 @@ import { usualVariation } from './usualVariation.js';
 import { checkMap, checkQuestion, meanOf, validDays } from './validDays.js';
 import { WINDOW_DAYS, windowsOf } from './windows.js';
 
+// A baseline need not be extreme for the return to normal to look like an effect.
+const UNUSUAL_BASELINE_RATE = 0.1;
 const LEAST_USUAL_DAYS = 2 * WINDOW_DAYS;
 const LEAST_DAYS_TO_COMPARE = 5;
 const FEWER_ENTRIES_SHARE = 0.8;
 
 /** The change from `before` to `after` where it is beyond usual variation, else 0. */
-function shiftBetween(metric, { history, baseline }, before, after) {
+function shiftBetween(metric, { history, baseline }, before, after, rate) {
   const shift = meanOf(after) - meanOf(before);
   const variation = usualVariation(metric, { history, baseline }, before, after);
-  return Math.abs(shift) > marginOf(variation) ? shift : 0;
+  return Math.abs(shift) > marginOf(variation, rate) ? shift : 0;
 }
 
 function unusualBaseline(metric, days) {
   const usual = days.history;
   if (!isFilled(days.baseline) || usual.length < LEAST_USUAL_DAYS) return [];
-  const shift = shiftBetween(metric, days, usual, days.baseline);
+  const shift = shiftBetween(metric, days, usual, days.baseline, UNUSUAL_BASELINE_RATE);
   return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(usual) }];
 }
 

@@ -11,8 +11,9 @@ const CHANCE_OF_FINDING = 0.8;
 const WHOLE_BASELINE = Array.from({ length: WINDOW_DAYS }, (_, index) => ({ offset: index - WINDOW_DAYS }));
 
 function isThresholdReachable(metric, direction, baselineMean) {
-  const roomPct = percentOf(METRICS[metric].valid[1] - baselineMean, baselineMean);
-  return direction === 'down' || roomPct === null || reachesThreshold(roomPct);
+  const [floor, ceiling] = METRICS[metric].valid;
+  const room = direction === 'down' ? baselineMean - floor : ceiling - baselineMean;
+  return room > 0 && (baselineMean === 0 || reachesThreshold(100 * (room / baselineMean)));
 }
 
 /**
