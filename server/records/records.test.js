@@ -39,6 +39,15 @@ test('a future stamp is capped, and its repeat does not beat a later edit', asyn
   assert.equal((await putWater(user, 100, future)).body.data.amount, 200);
 });
 
+test('writeId tells a new edit from a repeat with the same future stamp', async () => {
+  const user = await server.signUp();
+  const put = async (amount, writeId) => {
+    const write = { data: waterWrite('a', { amount }).data, updatedAt: at(1e9), writeId };
+    return (await user.call('PUT', '/records/intakeLog/a', write)).body.data.amount;
+  };
+  assert.deepEqual([await put(100, 'first'), await put(200, 'second'), await put(100, 'first')], [100, 200, 200]);
+});
+
 test('a delete leaves a tombstone without the values', async () => {
   const user = await server.signUp();
   await putWater(user, 100, at(-2));

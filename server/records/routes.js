@@ -12,7 +12,12 @@ const ONE = {
   schema: {
     summary: 'Write a record. The later edit wins, and is returned',
     params: z.object({ type: z.enum(RECORD_TYPES), id: recordId }),
-    body: z.object({ data: z.unknown().optional(), updatedAt: instant, deleted: z.boolean().optional() }),
+    body: z.object({
+      data: z.unknown().optional(),
+      updatedAt: instant,
+      deleted: z.boolean().optional(),
+      writeId: recordId.optional().describe('Tells a new edit from a retry with the same stamp'),
+    }),
     response: { 200: storedRecord },
   },
 };
@@ -22,7 +27,7 @@ const BATCH = {
   bodyLimit: 4 * 1024 * 1024,
   schema: {
     summary: `Write up to ${LIMITS.batchRecords} records in order. A bad one does not stop the others`,
-    body: z.object({ records: z.array(z.unknown().describe('{ type, id, data, updatedAt, deleted? }')) }),
+    body: z.object({ records: z.array(z.unknown().describe('{ type, id, data, updatedAt, deleted?, writeId? }')) }),
     response: { 200: z.object({ results: z.array(z.union([z.object({ record: storedRecord }), errorBody])) }) },
   },
 };
