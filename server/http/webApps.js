@@ -48,5 +48,9 @@ export async function webApps(app) {
   });
   const options = { config: { access: ['public'] }, schema: { hide: true } };
   app.get('/*', options, serveFrom(app.settings.WEB_DIR));
-  for (const url of ['/watch', '/watch/*']) app.get(url, options, serveFrom(app.settings.WATCH_DIR));
+  const serveWatch = serveFrom(app.settings.WATCH_DIR);
+  for (const url of ['/watch', '/watch/*']) {
+    // Without the header a worker at /watch/sw.js may keep /watch/ for offline use, but not /watch.
+    app.get(url, options, (request, reply) => serveWatch(request, reply.header('service-worker-allowed', '/watch')));
+  }
 }
