@@ -1,31 +1,48 @@
-// Exports the web app to dist/, with compressed copies and a service worker. Does nothing when dist/ is current.
+// Exports the phone and watch apps for the web, with compressed copies and a service worker each, skipping one that is
+// current. `node scripts/build.js web` or `watch` builds only that one.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-const INPUTS = ['src', 'public', 'assets', 'scripts', 'index.js', 'app.json', 'metro.config.cjs', 'package.json'];
-const APPS = [{ folder: 'dist/web', base: '/', env: {} }];
-const STAMP = 'dist/build-id';
+const INPUTS = [
+  'src',
+  'public',
+  'assets',
+  'scripts',
+  'index.js',
+  'app.json',
+  'app.config.js',
+  'metro.config.cjs',
+  'package.json',
+];
+// `unused` matches the inputs that an app's bundle cannot hold, so that changing them does not rebuild it.
+const APPS = {
+  web: { base: '/', unused: /^src\/watch\// },
+  watch: { base: '/watch/', unused: /^src\/(features|shell)\/|^src\/shared\/locales\/\w+\/(?!(watch|units)\.json)/ },
+};
 
 const filesIn = (path) =>
   statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
 
-function fingerprint() {
+const withSlashes = (path) => path.replaceAll(sep, '/');
+
+function fingerprint(unused) {
   const hash = createHash('sha256');
-  for (const file of INPUTS.flatMap(filesIn))
-    if (!file.endsWith('.test.js')) hash.update(file).update(readFileSync(file));
+  for (const file of INPUTS.flatMap(filesIn).map(withSlashes))
+    if (!file.endsWith('.test.js') && !unused.test(file)) hash.update(file).update(readFileSync(file));
   return hash.digest('hex').slice(0, 16);
 }
 
-function exportApp({ folder, base, env }, id) {
+function exportApp(app, id) {
+  const [folder, { base }] = [`dist/${app}`, APPS[app]];
   execSync(`npx expo export --platform web --output-dir ${folder}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_ROOT: app },
   });
   const files = filesIn(folder).filter((file) => /\.(html|js|css|woff2|ico)$/.test(file));
-  const addresses = files.map((file) => base + relative(folder, file).replaceAll(sep, '/'));
+  const addresses = files.map((file) => base + withSlashes(relative(folder, file)));
   const worker = readFileSync('scripts/serviceWorker.js', 'utf8');
   writeFileSync(join(folder, 'sw.js'), `const BUILD = ${JSON.stringify({ id, base, files: addresses })};\n${worker}`);
   for (const file of files.filter((name) => name.endsWith('.js'))) {
@@ -33,9 +50,13 @@ function exportApp({ folder, base, env }, id) {
   }
 }
 
-const id = fingerprint();
-if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== id) {
-  console.error('Building the web app…');
-  for (const app of APPS) exportApp(app, id);
-  writeFileSync(STAMP, id);
+const asked = process.argv.slice(2);
+for (const app of asked.length > 0 ? asked : Object.keys(APPS)) {
+  if (!Object.hasOwn(APPS, app)) throw new Error(`There is no app "${app}". Choose web or watch.`);
+  const [id, stamp] = [fingerprint(APPS[app].unused), `dist/${app}.id`];
+  if (existsSync(`dist/${app}`) && existsSync(stamp) && readFileSync(stamp, 'utf8') === id) continue;
+  console.error(`Building the ${app} app…`);
+  rmSync(stamp, { force: true });
+  exportApp(app, id);
+  writeFileSync(stamp, id);
 }

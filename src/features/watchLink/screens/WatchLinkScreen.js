@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Screen, Text, Waiting } from '../../../shared/components/index.js';
+import { useAccount, useErrorText } from '../../../shared/hooks/index.js';
+import { PairForm } from '../components/PairForm.js';
+import { PairedWatch } from '../components/PairedWatch.js';
+import { useWatchLink } from '../hooks/useWatchLink.js';
+
+function Link() {
+  const { t } = useTranslation();
+  const textOf = useErrorText();
+  const { link, error, reload, ...actions } = useWatchLink();
+  const errorText = error && textOf(error);
+  if (link?.status === 'unpaired') return <PairForm errorText={errorText} {...actions} />;
+  if (link) return <PairedWatch link={link} errorText={errorText} {...actions} />;
+  if (!error) return <Waiting />;
+  return (
+    <Notice tone="caution" text={errorText}>
+      <Button small kind="secondary" label={t('common.retry')} onPress={reload} />
+    </Notice>
+  );
+}
+
+export function WatchLinkScreen() {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  return (
+    <Screen leave="back" title={t('watchLink.title')}>
+      {account.sample ? <Notice icon="watch" text={t('watchLink.sample')} /> : <Link />}
+      <Text variant="caption">{t('watchLink.access')}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+// Keeps the watch linked to its account: fetches a code or a token, sends the queue and reads the score.
+// All of that runs one step at a time, so an account's queue only ever travels with that account's token.
+import { localDay } from '../core/days.js';
+import { createSync } from '../services/sync/createSync.js';
+
+const SIGNED_OUT = { token: null, glance: null, code: null };
+
+// The watch shows no history, so it keeps no copy of what the server has confirmed.
+const keepingNoCopy = (store) => ({
+  ...store,
+  settle: (entries, { refused }) => store.settle(entries, { won: [], refused }),
+});
+
+/**
+ * `vault` reads and writes the link, `{ secret, status, code, accountId, token, glance, locale }`, and `lock(work)`
+ * keeps other tabs from changing it meanwhile. `state()` is the link with the account's `store` and a `problem` code.
+ */
+export function createLinkKeeper({ vault, lock, connect, openStore, newSecret }) {
+  const listeners = new Set();
+  let state = null;
+  let link = {};
+  let store = null;
+  let problem = null;
+  let wantsCode = false;
+  let turn = Promise.resolve();
+  let waiting = null;
+
+  function publish() {
+    state = { ...link, store, problem };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function switchStore(accountId) {
+    // Under a name of its own, which the phone app in the same browser neither opens nor erases.
+    const opened = await openStore(`watch-${accountId}`);
+    await store?.close();
+    let { unsent } = opened.status();
+    opened.subscribe(() => {
+      if (opened.status().unsent > unsent) refresh();
+      ({ unsent } = opened.status());
+    });
+    store = opened;
+  }
+
+  async function adopt(next) {
+    if (next.accountId !== link.accountId && next.accountId) await switchStore(next.accountId);
+    link = next;
+    publish();
+  }
+
+  async function change(fields) {
+    const next = { ...link, ...fields };
+    if (JSON.stringify(next) === JSON.stringify(link)) return;
+    await vault.write(next);
+    await adopt(next);
+  }
+
+  async function seekToken() {
+    await change({ secret: link.secret ?? newSecret() });
+    const { status, accountId, token, codeHolds } = await connect().watchToken(link.secret);
+    if (token) return change({ ...SIGNED_OUT, status, accountId, token });
+    await change({ status, ...(!codeHolds && { code: null }) });
+    if (wantsCode && !link.code) await change(await connect().watchCode(link.secret));
+  }
+
+  async function receive(_, backend) {
+    const glance = await backend.watchScore(localDay());
+    await change({ glance, locale: glance.locale });
+  }
+
+  async function exchange() {
+    const backend = connect({ token: link.token });
+    ({ problem } = await createSync({ store: keepingNoCopy(store), backend, receive }).run());
+    if (problem === 'unauthorized') await change({ ...SIGNED_OUT, status: 'disconnected' });
+  }
+
+  const load = async () => adopt((await vault.read()) ?? {});
+
+  async function step() {
+    await load();
+    if (link.token) await exchange();
+    if (link.token) return;
+    await seekToken();
+    problem = null;
+    if (link.token) await exchange();
+  }
+
+  /** Resolves, never rejects, after a step that began no earlier than this call. */
+  function refresh() {
+    waiting ??= turn = turn.then(async () => {
+      waiting = null;
+      await lock(step).catch((error) => (problem = error.code ?? 'unknown'));
+      publish();
+    });
+    return waiting;
+  }
+
+  return {
+    refresh,
+    /** Shows what is stored, without waiting for the server. */
+    open: () => turn.then(load),
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Keeps a valid pairing code in the state until the returned function is called. */
+    keepCode() {
+      wantsCode = true;
+      refresh();
+      return () => void (wantsCode = false);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../shared/theme/index.js';
+import { Key } from '../components/Key.js';
+import { Panel } from '../components/Panel.js';
+import { useLink, useQueueCounts } from '../hooks/useLink.js';
+import { useSaving } from '../hooks/useSaving.js';
+
+/** Entries that the server did not accept wait here for the user's say. */
+export function RefusedScreen({ navigation }) {
+  const { t } = useTranslation();
+  const store = useLink('store');
+  const { parked } = useQueueCounts();
+  const [failed, attempt] = useSaving();
+  const clear = (retry) => attempt(() => store.clearParked({ retry }).then(() => navigation.popTo('Home')));
+  return (
+    <Panel
+      title={t('watch.refused.title')}
+      accent={colors.caution}
+      value={t('watch.refused.entries', { count: parked })}
+      failed={failed}
+    >
+      <Key text={t('watch.retry')} onPress={() => clear(true)} />
+      <Key icon="trash" label={t('watch.discard')} accent={colors.bad} onPress={() => clear(false)} />
+    </Panel>
+  );
+}
