@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDay } from '../../core/days.js';
 import { accents, colors } from '../../shared/theme/index.js';
@@ -7,11 +6,11 @@ import { Band, Face, Small } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { ScoreRing, useScore } from '../components/ScoreRing.js';
 import { useLink, useQueueCounts, useWatchFormat } from '../hooks/useLink.js';
+import { useRest } from '../hooks/useRest.js';
 import { useSaving } from '../hooks/useSaving.js';
 import { useTiming } from '../hooks/useTiming.js';
 
 const GLASS_ML = 250;
-// The button rests this long after a tap, which also keeps a double tap from counting twice.
 const ADDED_MS = 1000;
 
 function glassWrite() {
@@ -26,13 +25,9 @@ function glassWrite() {
 function useGlass() {
   const store = useLink('store');
   const [failed, attempt] = useSaving();
-  const [added, setAdded] = useState(false);
-  useEffect(() => {
-    const timer = added && setTimeout(() => setAdded(false), ADDED_MS);
-    return () => clearTimeout(timer);
-  }, [added]);
+  const [added, rest] = useRest(ADDED_MS);
   function add() {
-    setAdded(true);
+    rest();
     attempt(() => store.save([glassWrite()]));
   }
   return { add, failed, added: added && !failed };

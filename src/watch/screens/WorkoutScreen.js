@@ -16,12 +16,14 @@ import { Message } from '../components/Message.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';
 import { useHealthStore } from '../hooks/useLink.js';
 import { useNow } from '../hooks/useNow.js';
+import { useRest } from '../hooks/useRest.js';
 import { useSaving } from '../hooks/useSaving.js';
 import { useTiming } from '../hooks/useTiming.js';
 
 const ACCENT = accents.steps;
+const DOUBLE_TAP_MS = 400;
 
-function Running({ timing, failed, onToggle, onEnd, onDiscard }) {
+function Running({ timing, failed, resting, onToggle, onEnd, onDiscard }) {
   const { t } = useTranslation();
   const now = useNow();
   const [asking, setAsking] = useState(false);
@@ -53,6 +55,7 @@ function Running({ timing, failed, onToggle, onEnd, onDiscard }) {
         label={t(paused ? 'watch.workout.resume' : 'watch.workout.pause')}
         accent={ACCENT}
         solid
+        disabled={resting}
         onPress={onToggle}
       />
       <Key icon="stop" label={t('watch.end')} accent={colors.good} onPress={onEnd} />
@@ -67,6 +70,13 @@ export function WorkoutScreen() {
   const [failed, attempt] = useSaving();
   const [kind, setKind] = useState(WORKOUT_KINDS[0]);
   const [saved, setSaved] = useState(null);
+  const [resting, rest] = useRest(DOUBLE_TAP_MS);
+
+  // Start, Pause and Resume take turns in one place.
+  function time(next) {
+    rest();
+    attempt(() => keep(next));
+  }
 
   // Saved before it is forgotten. Its id comes from its start, so ending it twice keeps one.
   async function end() {
@@ -86,7 +96,8 @@ export function WorkoutScreen() {
       <Running
         timing={timing}
         failed={failed}
-        onToggle={() => attempt(() => keep(togglePause(timing, Date.now())))}
+        resting={resting}
+        onToggle={() => time(togglePause(timing, Date.now()))}
         onEnd={() => attempt(end)}
         onDiscard={() => attempt(() => keep(null))}
       />
@@ -101,7 +112,7 @@ export function WorkoutScreen() {
       options={WORKOUT_KINDS}
       chosen={kind}
       onChoose={setKind}
-      onStart={() => attempt(() => keep(beginTiming(kind, Date.now())))}
+      onStart={() => time(beginTiming(kind, Date.now()))}
     />
   );
 }

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { createMemoryStorage } from '../../test/support/memoryStorage.js';
+import { waterWrite } from '../../test/support/records.js';
+import { PAIRING_CODE_MS } from '../core/watch/pairing.js';
+import { BackendError } from '../services/backend/BackendError.js';
+import { createFakeServer } from '../services/backend/fake/index.js';
+import { dropOtherCopies, openAccountSpace } from '../storage/accountSpace.js';
+import { openRecordStore } from '../storage/recordStore.js';
+import { createLinkKeeper } from './linkKeeper.js';
+
+/** A watch on the fake server. While `loses` names a call, the server makes it but the reply never arrives. */
+async function createWorld() {
+  const world = { ahead: 0, loses: null, storage: createMemoryStorage() };
+  const server = createFakeServer({ now: () => Date.now() + world.ahead });
+  const lossy = ([name, call]) => [
+    name,
+    (...args) =>
+      call(...args).then((reply) => (world.loses === name ? Promise.reject(new BackendError('unreachable')) : reply)),
+  ];
+  let link = null;
+
+  world.restart = async () => {
+    world.keeper = createLinkKeeper({
+      vault: { read: async () => link, write: async (next) => (link = next) },
+      lock: (work) => work(),
+      connect: (options) => Object.fromEntries(Object.entries(server.connect(options)).map(lossy)),
+      openStore: (accountId) => openRecordStore({ storage: world.storage, accountId }),
+      newSecret: randomUUID,
+    });
+    await world.keeper.open();
+    world.keeper.keepCode();
+  };
+  world.look = () => world.keeper.refresh().then(world.keeper.state);
+  world.drink = (id) => world.keeper.state().store.save([waterWrite(id, { source: 'watch' })]);
+  world.goOffline = (offline) => server.failWith(offline ? { code: 'unreachable' } : null);
+  world.signUp = async () => {
+    const { token, account } = await server.connect().signUp({ email: randomUUID(), password: 'long enough' });
+    const phone = server.connect({ token });
+    const received = async () => (await phone.changesSince(null)).records.map(({ id }) => id).sort();
+    return { ...phone, id: account.id, received };
+  };
+  world.pairWith = async (phone) => {
+    await phone.pairWatch((await world.look()).code);
+    return world.look();
+  };
+  await world.restart();
+  return world;
+}
+
+test('the code stays through a restart, and is replaced once it has expired', async () => {
+  const world = await createWorld();
+  const { code } = await world.look();
+  await world.restart();
+  assert.equal((await world.look()).code, code);
+  world.ahead = PAIRING_CODE_MS;
+  assert.notEqual((await world.look()).code, code);
+  assert.ok((await world.pairWith(await world.signUp())).glance);
+});
+
+test('unsent entries outlast a disconnect and the phone app’s sign-out, and arrive after a lost reply', async () => {
+  const world = await createWorld();
+  const phone = await world.signUp();
+  await world.pairWith(phone);
+  await phone.disconnectWatch();
+  await world.drink('glass');
+  const { status, token, glance } = await world.look();
+  assert.deepEqual([status, token, glance], ['disconnected', null, null]);
+
+  await openAccountSpace(world.storage, phone.id).clear();
+  await dropOtherCopies(world.storage, 'someone else');
+  await world.restart();
+  await phone.reconnectWatch();
+  world.loses = 'watchToken';
+  assert.equal((await world.look()).problem, 'unreachable');
+  world.loses = null;
+  await world.look();
+  assert.deepEqual(await phone.received(), ['glass']);
+  assert.equal(world.storage.items.size, 0);
+});
+
+test('whatever happens, each entry reaches the account that it was made for and no other', async () => {
+  const moves = fc.constantFrom('drink', 'drink offline', 'disconnect', 'reconnect', 'switch', 'restart', 'look');
+  const losses = fc.constantFrom(null, null, 'watchToken', 'putRecords', 'watchScore');
+  const property = fc.asyncProperty(
+    fc.array(fc.tuple(moves, losses), { maxLength: 25, size: 'max' }),
+    async (steps) => {
+      const world = await createWorld();
+      const phones = [await world.signUp(), await world.signUp()];
+      const made = new Map(phones.map(({ id }) => [id, []]));
+      await world.pairWith(phones[0]);
+
+      async function drink() {
+        const id = randomUUID();
+        made.get(world.keeper.state().accountId).push(id);
+        await world.drink(id);
+      }
+      async function switchAccount() {
+        await phones[0].removeWatch();
+        world.loses = null;
+        await world.pairWith(phones.reverse()[0]);
+      }
+      const MOVES = {
+        drink,
+        'drink offline': async () => {
+          world.goOffline(true);
+          await drink().then(world.look);
+          world.goOffline(false);
+        },
+        disconnect: () => phones[0].disconnectWatch(),
+        reconnect: () => phones[0].reconnectWatch(),
+        switch: switchAccount,
+        restart: () => world.look().then(world.restart),
+        look: world.look,
+      };
+      for (const [move, loses] of steps) {
+        world.loses = loses;
+        await MOVES[move]();
+      }
+      await switchAccount().then(switchAccount);
+      for (const phone of phones) assert.deepEqual(await phone.received(), made.get(phone.id).sort());
+    },
+  );
+  await fc.assert(property, { seed: 6, numRuns: 60 });
+});
