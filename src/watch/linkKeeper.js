@@ -98,7 +98,7 @@ export function createLinkKeeper({ vault, lock, connect, openStore, newSecret })
   return {
     refresh,
     /** Shows what is stored, without waiting for the server. */
-    open: () => turn.then(load),
+    open: load,
     state: () => state,
     subscribe(listener) {
       listeners.add(listener);

@@ -7,7 +7,6 @@ import { waterWrite } from '../../test/support/records.js';
 import { PAIRING_CODE_MS } from '../core/watch/pairing.js';
 import { BackendError } from '../services/backend/BackendError.js';
 import { createFakeServer } from '../services/backend/fake/index.js';
-import { dropOtherCopies, openAccountSpace } from '../storage/accountSpace.js';
 import { openRecordStore } from '../storage/recordStore.js';
 import { createLinkKeeper } from './linkKeeper.js';
 
@@ -69,8 +68,7 @@ test('unsent entries outlast a disconnect and the phone app’s sign-out, and ar
   const { status, token, glance } = await world.look();
   assert.deepEqual([status, token, glance], ['disconnected', null, null]);
 
-  await openAccountSpace(world.storage, phone.id).clear();
-  await dropOtherCopies(world.storage, 'someone else');
+  await (await openRecordStore({ storage: world.storage, accountId: phone.id })).close({ erase: true });
   await world.restart();
   await phone.reconnectWatch();
   world.loses = 'watchToken';

@@ -120,6 +120,7 @@ test.describe('on the watch', () => {
     await expect(score(page, 85)).toBeVisible();
     await button(page, 'Add 250 ml of water').dblclick();
     await addWater(page);
+    await expect(shown(page, '2 entries to send')).toBeVisible();
     await page.reload();
     await expect(shown(page, '2 entries to send')).toBeVisible();
     await server.restart();

@@ -36,6 +36,7 @@ export const ICON_PATHS = {
   pause: 'M8.5 5v14M15.5 5v14',
   stop: 'M6.5 6.5h11v11h-11z',
   stopwatch: `${circle(12, 13.5, 7.5)}M12 13.5V9.5M9.5 2.5h5`,
+  home: 'M4 11.5 12 4l8 7.5M6 10v10h12V10',
   chart: 'M5 20v-7M12 20V5M19 20V10',
   today: 'M12 3a9 9 0 1 1-9 9M12 8a4 4 0 1 1-4 4',
   experiment: 'M8.5 3h7M10 3v6.5L4.8 18.7A1.5 1.5 0 0 0 6.1 21h11.8a1.5 1.5 0 0 0 1.3-2.3L14 9.5V3M7.3 15h9.4',

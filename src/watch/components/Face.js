@@ -6,6 +6,7 @@ import { colors, layout, space } from '../../shared/theme/index.js';
 
 const FACE = 160;
 const LARGEST_FACE = 240;
+const LARGE_WIDTH = 114;
 
 export function Face({ children }) {
   const { width, height } = useWindowDimensions();
@@ -28,11 +29,20 @@ export function Small({ style, ...rest }) {
   return <Text variant="label" centred maxFontSizeMultiplier={1.15} style={[styles.small, style]} {...rest} />;
 }
 
+// Roughly: a Japanese character is a square, and a Latin one 0.6 of it.
+const widthInEm = (text) => [...text].reduce((sum, letter) => sum + (letter >= '\u3000' ? 1 : 0.6), 0);
+
 /** One line of large type, which gets smaller when it is long. */
-export function Large({ children, ...rest }) {
-  const fontSize = Math.max(13, Math.min(24, Math.floor(176 / children.length)));
+export function Large({ children, style, ...rest }) {
+  const fontSize = Math.max(12, Math.min(24, Math.floor(LARGE_WIDTH / widthInEm(children))));
   return (
-    <Text variant="figure" numberOfLines={1} maxFontSizeMultiplier={1} style={[styles.large, { fontSize }]} {...rest}>
+    <Text
+      variant="figure"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      style={[styles.large, { fontSize }, style]}
+      {...rest}
+    >
       {children}
     </Text>
   );

@@ -3,13 +3,13 @@ import { colors } from '../../shared/theme/index.js';
 import { Band, Face, Large, Small, Title } from './Face.js';
 
 /** A few words under an optional `figure`, with the children as buttons. Words that do not fit scroll. */
-export function Message({ title, figure, text, children }) {
+export function Message({ title, figure, figureStyle, text, children }) {
   return (
     <Face>
       {title && <Title text={title} color={colors.brand} />}
       <Band top={32} bottom={children ? 96 : 126} width={126}>
         <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
-          {figure && <Large>{figure}</Large>}
+          {figure && <Large style={figureStyle}>{figure}</Large>}
           <Small role="status" color={colors.text}>
             {text}
           </Small>

@@ -19,7 +19,7 @@ export function Panel({ title, accent, value, valueProps, failed, children }) {
         {children}
       </Band>
       <Band top={110} bottom={154} width={44}>
-        <Key icon="close" label={t('watch.home')} onPress={() => navigation.popTo('Home')} />
+        <Key icon="home" label={t('watch.home')} onPress={() => navigation.popTo('Home')} />
       </Band>
     </Face>
   );

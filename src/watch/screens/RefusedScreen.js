@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../shared/theme/index.js';
+import { DiscardQuestion } from '../components/DiscardQuestion.js';
 import { Key } from '../components/Key.js';
 import { Panel } from '../components/Panel.js';
 import { useLink, useQueueCounts } from '../hooks/useLink.js';
@@ -11,7 +13,17 @@ export function RefusedScreen({ navigation }) {
   const store = useLink('store');
   const { parked } = useQueueCounts();
   const [failed, attempt] = useSaving();
+  const [asking, setAsking] = useState(false);
   const clear = (retry) => attempt(() => store.clearParked({ retry }).then(() => navigation.popTo('Home')));
+  if (asking) {
+    return (
+      <DiscardQuestion
+        text={t('watch.refused.discardQuestion')}
+        onDiscard={() => clear(false)}
+        onClose={() => setAsking(false)}
+      />
+    );
+  }
   return (
     <Panel
       title={t('watch.refused.title')}
@@ -20,7 +32,7 @@ export function RefusedScreen({ navigation }) {
       failed={failed}
     >
       <Key text={t('watch.retry')} onPress={() => clear(true)} />
-      <Key icon="trash" label={t('watch.discard')} accent={colors.bad} onPress={() => clear(false)} />
+      <Key icon="trash" label={t('watch.discard')} accent={colors.bad} onPress={() => setAsking(true)} />
     </Panel>
   );
 }

@@ -10,9 +10,9 @@ import {
   togglePause,
 } from '../../core/watch/stopwatch.js';
 import { accents, colors } from '../../shared/theme/index.js';
+import { DiscardQuestion } from '../components/DiscardQuestion.js';
 import { Face } from '../components/Face.js';
 import { Key } from '../components/Key.js';
-import { Message } from '../components/Message.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';
 import { useHealthStore } from '../hooks/useLink.js';
 import { useNow } from '../hooks/useNow.js';
@@ -30,15 +30,11 @@ function Running({ timing, failed, resting, onToggle, onEnd, onDiscard }) {
   const paused = isPaused(timing);
   if (asking) {
     return (
-      <Message text={t('watch.workout.discardQuestion')}>
-        <Key icon="close" label={t('watch.cancel')} onPress={() => setAsking(false)} />
-        <Key
-          icon="trash"
-          label={t('watch.discard')}
-          accent={colors.bad}
-          onPress={() => onDiscard().then(() => setAsking(false))}
-        />
-      </Message>
+      <DiscardQuestion
+        text={t('watch.workout.discardQuestion')}
+        onDiscard={onDiscard}
+        onClose={() => setAsking(false)}
+      />
     );
   }
   return (
