@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../languages.js';
+import { LIMITS } from '../records/limits.js';
+import { day } from '../records/schemas.js';
+import { UNIT_SYSTEMS } from '../units.js';
+import { coachTopic } from './schemas.js';
+
+export const coachRequest = z.object({
+  id: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .optional()
+    .describe('Chosen by the client, so that a retry adds no second copy'),
+  question: z.string().trim().min(1).max(LIMITS.coachQuestion),
+  topic: coachTopic.optional().describe('For a suggested question. It then decides what is answered'),
+  today: day.describe('The local day of the phone'),
+  language: z.enum(Object.keys(LANGUAGES)).default('en'),
+  units: z.enum(UNIT_SYSTEMS).default('metric'),
+});
