@@ -1,11 +1,14 @@
 // The coach's turn, for the server and its in-memory fake alike.
 import { experimentFacts } from './experimentFacts.js';
 import { numberFacts } from './numberFacts.js';
+import { ANSWER_SUFFIX } from './thread.js';
 import { understand } from './understand.js';
 
 /** The metrics that facts draw on. The score draws on its components. */
 export const metricsIn = (facts) => [
-  ...new Set(facts.flatMap(({ subject, losses = [] }) => [subject ?? [], ...losses.map(({ metric }) => metric)].flat())),
+  ...new Set(
+    facts.flatMap(({ subject, losses = [] }) => [subject ?? [], ...losses.map(({ metric }) => metric)].flat()),
+  ),
 ];
 
 const builtIn = (facts) => ({ by: 'built_in', text: '', facts, metricsCited: metricsIn(facts) });
@@ -47,10 +50,15 @@ export async function converse(request, { read, consult, now }) {
   const { id, question, topic, today: date } = request;
   const reply = await answer(request, { read, consult });
   const at = new Date(now()).toISOString();
-  const message = (messageId, data) => ({ type: 'coachMessage', id: messageId, updatedAt: at, data: { date, at, ...data } });
+  const message = (messageId, data) => ({
+    type: 'coachMessage',
+    id: messageId,
+    updatedAt: at,
+    data: { date, at, ...data },
+  });
   return [
     message(id, { role: 'user', text: question, topic, metricsCited: [] }),
-    message(`${id}.answer`, { role: 'coach', ...reply }),
+    message(id + ANSWER_SUFFIX, { role: 'coach', ...reply }),
   ];
 }
 

@@ -9,7 +9,6 @@ export const coachRequest = z.object({
   id: z
     .string()
     .regex(/^[\w-]{1,64}$/)
-    .optional()
     .describe('Chosen by the client, so that a retry adds no second copy'),
   question: z.string().trim().min(1).max(LIMITS.coachQuestion),
   topic: coachTopic.optional().describe('For a suggested question. It then decides what is answered'),

@@ -30,7 +30,11 @@ function compile(language) {
   // The longest phrase wins, so "heart rate variability" is not read as "heart rate".
   const lengthOf = (words) => words.join(' ').replaceAll('*', '').length;
   const entries = Object.entries(meanings)
-    .flatMap(([meaning, list]) => phrasesIn(list).flatMap(spellingsOf).map((words) => ({ meaning, words })))
+    .flatMap(([meaning, list]) =>
+      phrasesIn(list)
+        .flatMap(spellingsOf)
+        .map((words) => ({ meaning, words })),
+    )
     .sort((a, b) => lengthOf(b.words) - lengthOf(a.words));
   return {
     entries,

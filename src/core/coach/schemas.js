@@ -1,15 +1,14 @@
 // What the built-in coach says, as facts that the app puts into words. Amounts are in stored units.
 import { z } from 'zod';
-import { isDay } from '../days.js';
 import { METRIC_NAMES } from '../metrics.js';
 import { LIMITS, WORKOUT_KINDS } from '../records/limits.js';
 import { PERIOD_NAMES } from './periods.js';
 import { SUGGESTED } from './suggestions.js';
 
-export const REMARKS = ['urgent', 'clinician', 'cannot_answer', 'no_experiment', 'more_experiments'];
+const REMARKS = ['urgent', 'clinician', 'cannot_answer', 'no_experiment', 'more_experiments'];
 const MOST_FACTS = 12;
 
-const day = z.string().refine(isDay);
+const day = z.iso.date();
 const metric = z.enum(METRIC_NAMES);
 const count = z.int().min(0);
 const figure = z.number().nullable();
@@ -28,7 +27,10 @@ const measure = z.object({
   highest: dayValue,
   unfinished: dayValue,
   goal: z.object({ amount: z.number(), met: count.optional() }).optional(),
-  losses: z.array(z.object({ metric, points: z.number() })).max(METRIC_NAMES.length).optional(),
+  losses: z
+    .array(z.object({ metric, points: z.number() }))
+    .max(METRIC_NAMES.length)
+    .optional(),
   before: z.object({ ...span, days: count, mean: z.number() }).optional(),
 });
 

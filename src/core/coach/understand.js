@@ -5,8 +5,8 @@ import { LONGEST_PERIOD_DAYS, lengthInDays, periodOf } from './periods.js';
 import { scanQuestion } from './scan.js';
 import { SUGGESTED } from './suggestions.js';
 
-export const MOST_SUBJECTS = 6;
-export const MOST_PERIODS = 2;
+const MOST_SUBJECTS = 6;
+const MOST_PERIODS = 2;
 
 const SUBJECTS = {
   ...Object.fromEntries([...METRIC_NAMES, 'score', 'workouts', 'breathing'].map((name) => [name, [name]])),

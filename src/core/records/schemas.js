@@ -1,5 +1,6 @@
 // What each type of record holds. A record with a `date` belongs to that day for good; to move it, delete it and make another.
 import { z } from 'zod';
+import { coachFacts, coachTopic } from '../coach/schemas.js';
 import { FIRST_DAY, isDay } from '../days.js';
 import { GOAL_RANGES } from '../goals.js';
 import { LANGUAGES } from '../languages.js';
@@ -75,12 +76,17 @@ export const RECORD_SCHEMAS = {
     source: device,
   }),
   mindfulSession: z.object({ date: day, start: instant, seconds: within([0, 86_400]), source: device }),
+  // A suggested question has a `topic`. The built-in coach answers with `facts` and no text.
   coachMessage: z.object({
     date: day,
     at: instant,
     role: z.enum(['user', 'coach']),
     text: text(LIMITS.coachAnswer),
     metricsCited: z.array(text(20)).max(20),
+    topic: coachTopic.optional(),
+    by: z.enum(['built_in', 'model']).optional(),
+    modelFailed: z.boolean().optional(),
+    facts: coachFacts.optional(),
   }),
   // The end date, the phase and the verdict follow from the start date and the data, so they are not stored.
   experiment: z.object({

@@ -8,10 +8,18 @@ const earlierOf = (a, b) => (a < b ? a : b);
  * the end). `read({ from, to })` gives dated records. `lastDayBefore(day)` gives the last earlier day that may have
  * any, or null, so that empty stretches cost nothing. After `patience` weeks without data the page ends short.
  */
-export async function listReports({ today, before = today, limit, patience = Infinity, goalRecords, read, lastDayBefore }) {
+export async function listReports({
+  today,
+  before = today,
+  limit,
+  patience = Infinity,
+  goalRecords,
+  read,
+  lastDayBefore,
+}) {
   const reports = [];
   let edge = earlierOf(mondayOf(today), mondayOf(shiftDay(before, 6)));
-  for (let emptyWeeks = 0; emptyWeeks < patience; ) {
+  for (let emptyWeeks = 0; emptyWeeks < patience;) {
     const last = await lastDayBefore(edge);
     if (!last) return { reports, next: null };
     // A Sunday night belongs to the week after it.

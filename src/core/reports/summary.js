@@ -4,19 +4,13 @@ import { daySpan } from '../days.js';
 import { meanOf, sumOf } from '../experiments/validDays.js';
 import { goalsOn } from '../goals.js';
 import { METRICS, isValidValue } from '../metrics.js';
-import { DAYLIGHT_GOAL_MIN, SCORE_WEIGHTS, readingDate, scoreOn } from '../score.js';
+import { SCORE_WEIGHTS, readingDate, scoreOn, targetsOf } from '../score.js';
 
 export const SESSION_TYPES = { workouts: 'workout', breathing: 'mindfulSession' };
 export const SUMMARY_TYPES = [...VALUE_TYPES, ...Object.values(SESSION_TYPES)];
 
-const GOAL_AMOUNTS = {
-  steps: (goals) => goals.steps,
-  sleep: (goals) => goals.sleepHours * 60,
-  water: (goals) => goals.waterMl,
-  daylight: () => DAYLIGHT_GOAL_MIN,
-  sugar: (goals) => goals.sugarMaxG,
-  calories: (goals) => goals.kcalTarget,
-};
+// Blood oxygen is held against a level too, but that is no goal to work towards.
+const WITH_GOAL = ['steps', 'sleep', 'water', 'daylight', 'sugar', 'calories'];
 
 const tidy = (number) => Number(number.toFixed(3));
 
@@ -46,7 +40,7 @@ function lossesOver(days) {
 }
 
 function goalOver(metric, days, lastDay, goalRecords) {
-  const amountOn = (date) => GOAL_AMOUNTS[metric](goalsOn(date, goalRecords));
+  const amountOn = (date) => targetsOf(goalsOn(date, goalRecords))[metric];
   const { better } = METRICS[metric];
   const meets = ({ date, value }) => (better === 'up' ? value >= amountOn(date) : value <= amountOn(date));
   return { amount: amountOn(lastDay), ...(better && { met: days.filter(meets).length }) };
@@ -70,14 +64,16 @@ export function summarise(subject, span, known) {
     ...(METRICS[subject]?.daily === 'total' && { total: tidy(sumOf(all, ({ value }) => value)) }),
     ...(ranked[0]?.value < ranked.at(-1)?.value && { lowest: dated(ranked[0]), highest: dated(ranked.at(-1)) }),
     ...(unfinished && { unfinished: dated(unfinished) }),
-    ...(subject in GOAL_AMOUNTS && { goal: goalOver(subject, whole, span.to, known.goalRecords) }),
+    ...(WITH_GOAL.includes(subject) && { goal: goalOver(subject, whole, span.to, known.goalRecords) }),
     ...(subject === 'score' && { losses: lossesOver(whole.length > 0 ? whole : all) }),
   };
 }
 
 /** `{ count, minutes }` of 'workouts' or 'breathing' in a span, and for workouts a count of each of their `kinds`. */
 export function tallySessions(subject, { from, to }, { records }) {
-  const sessions = records.filter(({ type, data }) => type === SESSION_TYPES[subject] && data.date >= from && data.date <= to);
+  const sessions = records.filter(
+    ({ type, data }) => type === SESSION_TYPES[subject] && data.date >= from && data.date <= to,
+  );
   const kinds = {};
   for (const { data } of sessions) if (data.kind) kinds[data.kind] = (kinds[data.kind] ?? 0) + 1;
   const minutes = tidy(sumOf(sessions, ({ data }) => data.seconds) / 60);

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LIMITS } from '../../../core/records/limits.js';
+import { Field, RoundButton } from '../../../shared/components/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
+
+/** `onAsk({ question })` resolves to whether it was answered. If not, the question comes back into the field. */
+export function Composer({ disabled, onAsk }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState('');
+  const question = draft.trim();
+  const canSend = question !== '' && !disabled;
+
+  async function send() {
+    if (!canSend) return;
+    setDraft('');
+    if (!(await onAsk({ question }))) setDraft((typedSince) => `${question} ${typedSince}`.trim());
+  }
+
+  return (
+    <View style={layout.row}>
+      <Field
+        hideLabel
+        label={t('coach.question')}
+        placeholder={t('coach.question')}
+        value={draft}
+        onChangeText={setDraft}
+        maxLength={LIMITS.coachQuestion}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={send}
+        style={layout.fill}
+      />
+      <RoundButton icon="up" accent={colors.brand} label={t('coach.send')} disabled={!canSend} onPress={send} />
+    </View>
+  );
+}

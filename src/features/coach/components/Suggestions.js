@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SUGGESTED } from '../../../core/coach/suggestions.js';
+import { Button, Row, Rows, Section } from '../../../shared/components/index.js';
+import { space } from '../../../shared/theme/index.js';
+
+const suggestionsIn = (t) =>
+  Object.keys(SUGGESTED).map((topic) => ({ topic, question: t(`coach.suggested.${topic}`) }));
+
+export function SuggestionList({ disabled, onAsk }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('coach.suggestions')}>
+      <Rows>
+        {suggestionsIn(t).map((asked) => (
+          <Row key={asked.topic} title={asked.question} disabled={disabled} onPress={() => onAsk(asked)} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+/** The same questions in one line, for when the thread needs the room. */
+export function SuggestionStrip({ disabled, onAsk }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('coach.suggestions')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {suggestionsIn(t).map((asked) => (
+        <Button
+          key={asked.topic}
+          small
+          kind="secondary"
+          label={asked.question}
+          disabled={disabled}
+          onPress={() => onAsk(asked)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  content: { gap: space.sm, paddingHorizontal: space.gutter },
+});

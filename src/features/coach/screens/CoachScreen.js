@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, MedicalNotice, Notice, Screen, Text, Waiting } from '../../../shared/components/index.js';
+import { useErrorText, useIsOffline } from '../../../shared/hooks/index.js';
+import { space } from '../../../shared/theme/index.js';
+import { Composer } from '../components/Composer.js';
+import { SuggestionList, SuggestionStrip } from '../components/Suggestions.js';
+import { Thread } from '../components/Thread.js';
+import { useAsk } from '../hooks/useAsk.js';
+import { useThread } from '../hooks/useThread.js';
+
+function Trouble({ offline, failure }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  if (offline) return <Notice icon="offline" text={t('coach.offline')} />;
+  return (
+    failure && <Notice tone="bad" text={failure.code === 'unreachable' ? t('coach.failed') : errorText(failure)} />
+  );
+}
+
+export function CoachScreen({ navigation }) {
+  const { t } = useTranslation();
+  const offline = useIsOffline();
+  const { exchanges, searching, showEarlier } = useThread();
+  const { ask, pending, failure } = useAsk();
+  const asking = { disabled: offline || Boolean(pending), onAsk: ask };
+  const hasThread = exchanges !== null && (exchanges.length > 0 || Boolean(pending));
+  const earlier = showEarlier && (
+    <Button small kind="quiet" label={t('coach.earlier')} busy={searching} onPress={showEarlier} />
+  );
+
+  return (
+    <Screen
+      fixed
+      overline={t('coach.tagline')}
+      title={t('common.tabs.coach')}
+      action={
+        <Button
+          small
+          kind="secondary"
+          icon="chart"
+          label={t('reports.title')}
+          onPress={() => navigation.navigate('Reports')}
+        />
+      }
+      footer={
+        <>
+          <Trouble offline={offline} failure={failure} />
+          {hasThread && !offline && <SuggestionStrip {...asking} />}
+          <Composer {...asking} />
+        </>
+      }
+    >
+      {exchanges === null && <Waiting />}
+      {hasThread && (
+        <Thread
+          exchanges={exchanges}
+          pending={exchanges.some(({ id }) => id === pending?.id) ? null : pending}
+          earlier={earlier}
+        />
+      )}
+      {exchanges !== null && !hasThread && (
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.opening}>
+          <Text variant="soft">{t('coach.intro')}</Text>
+          <MedicalNotice />
+          <SuggestionList {...asking} />
+          {earlier}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ opening: { gap: space.md } });

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { shiftDay } from '../../../core/days.js';
+import { DayChart } from '../../../shared/charts/DayChart.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { amountText, dayText, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { accents, colors } from '../../../shared/theme/index.js';
+
+const MARKED_DAYS = [0, 2, 4, 6];
+
+export function WeekChart({ weekStart, chart: { subject, values } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spoken = values.map((value, index) =>
+    t('coach.entry', {
+      name: dayText(format, subject, shiftDay(weekStart, index)),
+      amount: value === null ? t('common.noData') : amountText(format, subject, value),
+    }),
+  );
+  return (
+    <DayChart
+      label={t('reports.chartLabel', { subject: subjectName(t, subject), values: format.list(spoken) })}
+      metric={subject === 'score' ? undefined : subject}
+      height={170}
+      dayCount={values.length}
+      marks={MARKED_DAYS.map((x) => ({ x, label: format.day(shiftDay(weekStart, x), 'short', false) }))}
+      series={[{ points: values.map((y, x) => ({ x, y })), color: accents[subject] ?? colors.brand }]}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { weekOf } from '../../../core/reports/weekReport.js';
+import {
+  Card,
+  MedicalNotice,
+  Notice,
+  Row,
+  Rows,
+  Screen,
+  Section,
+  Text,
+  Waiting,
+} from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { subjectName } from '../../../shared/i18n/summaryWords.js';
+import { accents, colors } from '../../../shared/theme/index.js';
+import { WeekChart } from '../components/WeekChart.js';
+import { findingText } from '../components/findingText.js';
+import { useReport } from '../hooks/useReports.js';
+
+function Overview({ report: { weekStart, avgScore, scoredDays, chart } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card testID="overview">
+      {avgScore === null ? (
+        <View>
+          <Text variant="heading">{t('reports.noScore')}</Text>
+          <Text variant="soft">{t('reports.noScoreText')}</Text>
+        </View>
+      ) : (
+        <View>
+          <Text variant="overline">{t('reports.average')}</Text>
+          <Text variant="display" color={colors.brand}>
+            {format.number(avgScore)}
+          </Text>
+          <Text variant="caption">{t('reports.days', { count: scoredDays })}</Text>
+        </View>
+      )}
+      {chart && chart.subject !== 'score' && (
+        <Text variant="overline" color={accents[chart.subject]}>
+          {subjectName(t, chart.subject)}
+        </Text>
+      )}
+      {chart && <WeekChart weekStart={weekStart} chart={chart} />}
+    </Card>
+  );
+}
+
+function Findings({ discoveries }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('reports.findings')}>
+      <Card>
+        {discoveries.map((finding) => (
+          <View key={finding.kind + finding.subject}>
+            <Text variant="strong" color={accents[finding.subject] ?? colors.brand}>
+              {subjectName(t, finding.subject)}
+            </Text>
+            <Text variant="soft">{findingText({ t, format }, finding)}</Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function Averages({ averages }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('reports.averages')}>
+      <Rows>
+        {averages.map(({ metric, mean, days }) => (
+          <Row
+            key={metric}
+            icon={metric}
+            accent={accents[metric]}
+            title={t(`metrics.${metric}`)}
+            detail={t('reports.days', { count: days })}
+            value={format.value(metric, mean)}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+export function ReportScreen({ route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const report = useReport(route.params.weekStart);
+  if (!report) {
+    return (
+      <Screen leave="back" title={t('reports.weekly')}>
+        {report === null ? <Notice text={t('reports.empty.week')} /> : <Waiting />}
+      </Screen>
+    );
+  }
+  const { from, to } = weekOf(report.weekStart);
+  return (
+    <Screen leave="back" overline={t('reports.weekly')} title={format.dayRange(from, to)}>
+      <Overview report={report} />
+      {report.discoveries.length > 0 && <Findings discoveries={report.discoveries} />}
+      {report.averages.length > 0 && <Averages averages={report.averages} />}
+      <MedicalNotice />
+    </Screen>
+  );
+}
