@@ -28,11 +28,14 @@ function answerAlone(asked, facts) {
 async function answer(request, { read, consult }) {
   const asked = understand(request);
   if (asked.care) return remark(asked.care);
-  const facts = await gather(asked, { read, today: request.today });
-  if (!consult) return answerAlone(asked, facts);
+  const source = { read, today: request.today };
+  const exact = await gather(asked, source);
+  if (!consult) return answerAlone(asked, exact);
 
+  // A model can read the words that the built-in coach does not know, so they need not be part of a habit.
+  const facts = exact.length > 0 ? exact : await gather({ ...asked, unknown: [] }, source);
   const reply = await consult(request, facts);
-  if (!reply) return { ...answerAlone(asked, facts), modelFailed: true };
+  if (!reply) return { ...answerAlone(asked, exact), modelFailed: true };
   if (reply.care) return remark(reply.care);
   // Whatever the model says of an experiment, its verdict and how sure it is stand beside that.
   const verdicts = facts.filter(({ kind }) => kind === 'experiment');

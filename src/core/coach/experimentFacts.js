@@ -8,10 +8,12 @@ const MOST_EXPERIMENTS = 3;
 const SHORTEST_STEM = 4;
 const LONGEST_ENDING = 3;
 
-const stemOf = (word) => word.slice(0, Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING));
+// A long word may be inflected or part of a compound. A short one has to begin a word.
+const stemOf = (word) =>
+  /^[a-z]{1,3}$/.test(word) ? ` ${word}` : word.slice(0, Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING));
 
 function isMeant({ data }, { named, unknown, periods, has }) {
-  const habit = plainText(data.habit);
+  const habit = ` ${plainText(data.habit)}`;
   const inHabit = (word) => habit.includes(stemOf(word));
   const { startDate, endDate } = windowsOf(data.startDate);
   return (

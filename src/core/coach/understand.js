@@ -14,6 +14,8 @@ const SUBJECTS = {
 };
 const IMPLIED_SUBJECTS = { drank: 'water', overview: 'score' };
 
+const PRESENT_OF = { yesterday: 'today', lastWeek: 'thisWeek', lastMonth: 'thisMonth' };
+
 const scanTopic = (topic) => ({ found: SUGGESTED[topic].map((meaning) => ({ meaning, said: '' })), unknown: [] });
 
 function subjectsIn(named, has) {
@@ -22,8 +24,11 @@ function subjectsIn(named, has) {
   return implied ? [IMPLIED_SUBJECTS[implied]] : [];
 }
 
-function periodsIn(found, today) {
+function periodsIn(found, today, compares) {
   const periods = found.flatMap((phrase) => periodOf(phrase, today) ?? []);
+  // "Better than last week" is about this week too.
+  const present = compares && periods.length === 1 && PRESENT_OF[periods[0].name];
+  if (present) periods.unshift(periodOf({ meaning: present }, today));
   return [...new Map(periods.map((period) => [period.from + period.to, period])).values()];
 }
 
@@ -38,7 +43,7 @@ export function understand({ question, topic, language, today }) {
   const has = (wanted) => found.some(({ meaning }) => meaning === wanted);
   const named = found.filter(({ meaning }) => meaning in SUBJECTS);
   const subjects = subjectsIn(named, has);
-  const periods = periodsIn(found, today);
+  const periods = periodsIn(found, today, has('better') || has('versus'));
   const about = has('experiment') || has('helped') ? 'experiments' : 'numbers';
 
   const obstacles = [

@@ -54,14 +54,13 @@ const dated = ({ date, value }) => ({ date, value: tidy(value) });
  */
 export function summarise(subject, span, known) {
   const all = daysWith(subject, span, known);
-  if (all.length === 0) return { days: 0, mean: null };
   const whole = all.filter((day) => day.whole);
   const unfinished = all.filter((day) => !day.whole).at(-1);
   const ranked = [...whole].sort((a, b) => a.value - b.value);
   return {
     days: whole.length,
     mean: whole.length > 0 ? tidy(meanOf(whole)) : null,
-    ...(METRICS[subject]?.daily === 'total' && { total: tidy(sumOf(all, ({ value }) => value)) }),
+    ...(METRICS[subject]?.daily === 'total' && all.length > 0 && { total: tidy(sumOf(all, ({ value }) => value)) }),
     ...(ranked[0]?.value < ranked.at(-1)?.value && { lowest: dated(ranked[0]), highest: dated(ranked.at(-1)) }),
     ...(unfinished && { unfinished: dated(unfinished) }),
     ...(WITH_GOAL.includes(subject) && { goal: goalOver(subject, whole, span.to, known.goalRecords) }),

@@ -37,7 +37,8 @@ function goalLine({ t, format }, { subject, goal, days }) {
 function measureLines(words, fact) {
   const { t, format } = words;
   const { subject, period, days, mean, unfinished, before } = fact;
-  if (days === 0 && !unfinished) return [t(subject === 'score' ? 'coach.noScore' : 'coach.noData')];
+  const goal = fact.goal && goalLine(words, fact);
+  if (days === 0 && !unfinished) return [t(subject === 'score' ? 'coach.noScore' : 'coach.noData'), goal];
   const amount = (value) => amountText(format, subject, value);
   const isOneDay = period.from === period.to;
   return [
@@ -55,7 +56,7 @@ function measureLines(words, fact) {
         dates: datesText(format, subject, before),
       }),
     fact.highest && extremesText(words, fact),
-    fact.goal && goalLine(words, fact),
+    goal,
   ];
 }
 

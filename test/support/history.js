@@ -1,0 +1,36 @@
+// Records of a made-up history, for tests of the coach and reports.
+import { shiftDay } from '../../src/core/days.js';
+import { dayValueId } from '../../src/core/records/ids.js';
+
+/** Records of measured values, one for each day from `from` on. A null leaves a gap. */
+export const measured = (metric, from, values, source = 'Test watch') =>
+  values
+    .map((value, index) => ({ date: shiftDay(from, index), metric, value, source }))
+    .filter(({ value }) => value !== null)
+    .map((data) => ({ type: 'healthSample', id: dayValueId(metric, data.date), data }));
+
+/** `count` days from `from` that score 85 under the starting goals: full sleep and water, and half the steps. */
+export const daysScoring85 = (from, count) => [
+  ...measured('sleep', shiftDay(from, -1), Array(count).fill(480)),
+  ...measured('steps', from, Array(count).fill(4000)),
+  ...measured('water', from, Array(count).fill(2000)),
+];
+
+export const session = (type, date, minutes, more) => ({
+  type,
+  id: `${date}-${minutes}`,
+  data: { date, start: `${date}T10:00:00.000Z`, seconds: minutes * 60, source: 'watch', ...more },
+});
+
+/** A steps experiment from `startDate` that goes from 6,000 to 6,600 a day, with its 28 days. */
+export function walkExperiment(startDate, habit = 'Walk after lunch') {
+  const fortnight = (mean) => Array.from({ length: 14 }, (_, index) => mean + (index % 2 ? 100 : -100));
+  return [
+    {
+      type: 'experiment',
+      id: `walk-${startDate}`,
+      data: { habit, targetMetric: 'steps', startDate, status: 'active' },
+    },
+    ...measured('steps', shiftDay(startDate, -14), [...fortnight(6000), ...fortnight(6600)]),
+  ];
+}
