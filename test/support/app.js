@@ -1,11 +1,11 @@
 // Playwright's `test` with a real server, and the steps that many browser tests share.
 import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
-import { FIRST_DAY, daySpan, shiftDay } from '../../src/core/days.js';
+import { FIRST_DAY, shiftDay } from '../../src/core/days.js';
 import { STARTING_GOALS } from '../../src/core/goals.js';
-import { dayValueId } from '../../src/core/records/ids.js';
 import { TEST_PASSWORD, spawnServer } from './server.js';
 
+export { measured } from './history.js';
 export { expect };
 
 export const TIME_ZONE = 'Europe/Amsterdam';
@@ -21,16 +21,6 @@ export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).and(page.locator('input:visible, textarea:visible'));
 /** Text that is on the screen. Screens that lie behind others stay in the page, hidden. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
-
-/** Records of measured values, one for each day from `from` on. A null leaves a gap. */
-export const measured = (metric, from, values, source = 'Test watch') =>
-  daySpan(from, shiftDay(from, values.length - 1))
-    .map((date, index) => ({
-      type: 'healthSample',
-      id: dayValueId(metric, date),
-      data: { date, metric, value: values[index], source },
-    }))
-    .filter(({ data }) => data.value !== null);
 
 /** A new account on the server that is past onboarding and holds `records`. */
 export async function createUser(server, records = []) {
