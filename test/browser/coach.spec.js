@@ -36,7 +36,7 @@ test('the built-in coach answers from the user’s numbers, and says when it can
   await expectAccessible(page);
 
   await button(page, 'How did my last experiment go?').click();
-  await expect(answerWith(page, 'Walk after lunch')).toContainText(/Improved, \+10\.0 %.*fortnights usually differ/);
+  await expect(answerWith(page, 'Walk after lunch')).toContainText(/Improved, \+10\.0\s%.*fortnights usually differ/);
 
   await ask(page, 'What lowered my score last week?');
   const score = answerWith(page, 'Last week');
@@ -45,7 +45,7 @@ test('the built-in coach answers from the user’s numbers, and says when it can
   await expect(field(page, 'Your question')).toHaveValue('');
 
   await button(page, 'How is my recovery?').click();
-  await expect(answerWith(page, '1 breathing session of 3 min')).toBeInViewport();
+  await expect(answerWith(page, '1 breathing session of 3 min').getByText('Built-in coach')).toBeInViewport();
   await ask(page, 'How was my deep sleep?');
   await expect(answerWith(page, 'I can’t answer that')).toBeInViewport();
   await ask(page, 'I have chest pain');

@@ -1,8 +1,8 @@
 import { loadLater } from '../../shared/components/loadLater.js';
 
-const CoachScreen = loadLater(() => import('./coachTab.js'), 'CoachScreen');
+const AskScreen = loadLater(() => import('./coachTab.js'), 'AskScreen');
 
 export const coach = {
-  routes: [{ tab: 'Coach', name: 'CoachHome', path: 'coach', screen: () => CoachScreen }],
-  preload: () => CoachScreen.preload(),
+  routes: [{ tab: 'Coach', name: 'CoachHome', path: 'coach', screen: () => AskScreen }],
+  preload: () => AskScreen.preload(),
 };

@@ -23,7 +23,7 @@ export const Exchange = memo(function Exchange({ messages, onDelete }) {
   const format = useFormat();
   const { date, at } = messages[0].data;
   return (
-    <View>
+    <View style={styles.exchange}>
       <View style={layout.stack}>
         {messages.map(({ id, data }) =>
           data.role === 'user' ? <Question key={id} {...data} /> : <Answer key={id} {...data} />,
@@ -42,6 +42,7 @@ export const Exchange = memo(function Exchange({ messages, onDelete }) {
 });
 
 const styles = StyleSheet.create({
+  exchange: { paddingBottom: space.sm },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '88%',

@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Confirm, MedicalNotice, Text } from '../../../shared/components/index.js';
 import { useSave } from '../../../shared/hooks/index.js';
-import { colors, layout, space } from '../../../shared/theme/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
 import { Exchange, Question } from './Exchange.js';
+
+// A hidden screen measures zero, which must not move the thread.
+const withHeight =
+  (take) =>
+  ({ nativeEvent }) =>
+    nativeEvent.layout.height > 0 && take(nativeEvent.layout.height);
 
 function Pending({ question, topic }) {
   const { t } = useTranslation();
@@ -27,9 +33,14 @@ export function Thread({ exchanges, pending, earlier }) {
   const save = useSave();
   const list = useRef(null);
   const [toDelete, setToDelete] = useState(null);
+  const room = useRef(0);
+  const [footHeight, setFootHeight] = useState(0);
+  const [newestHeight, setNewestHeight] = useState(0);
+  // An answer that is taller than the screen is shown from its beginning.
   useEffect(() => {
-    if (pending) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [pending]);
+    const offset = pending || !room.current ? 0 : Math.max(0, footHeight + newestHeight - room.current);
+    list.current.scrollToOffset({ offset, animated: false });
+  }, [pending, footHeight, newestHeight]);
 
   function remove() {
     save(toDelete.map((message) => ({ ...message, deleted: true })));
@@ -42,7 +53,12 @@ export function Thread({ exchanges, pending, earlier }) {
         ref={list}
         inverted
         data={exchanges}
-        renderItem={({ item }) => <Exchange messages={item.messages} onDelete={setToDelete} />}
+        onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}
+        renderItem={({ item, index }) => (
+          <View onLayout={withHeight((height) => index === 0 && setNewestHeight(height))}>
+            <Exchange messages={item.messages} onDelete={setToDelete} />
+          </View>
+        )}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
         windowSize={5}
@@ -50,7 +66,7 @@ export function Thread({ exchanges, pending, earlier }) {
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={layout.stack}>
+          <View style={layout.stack} onLayout={withHeight(setFootHeight)}>
             {pending && <Pending {...pending} />}
             <MedicalNotice />
           </View>
@@ -70,4 +86,4 @@ export function Thread({ exchanges, pending, earlier }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'flex-end' } });

@@ -6,7 +6,7 @@ import { Card, Icon, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 import { subjectName } from '../../../shared/i18n/summaryWords.js';
 import { colors, layout } from '../../../shared/theme/index.js';
-import { findingText } from './findingText.js';
+import { findingWords } from './findingWords.js';
 
 const FINDINGS_SHOWN = 2;
 
@@ -17,11 +17,9 @@ export function ReportCard({ report: { weekStart, avgScore, discoveries } }) {
   const dates = format.dayRange(weekStart, weekOf(weekStart).to);
   const scoreName = t(avgScore === null ? 'reports.noScore' : 'reports.average');
   const score = avgScore === null ? null : format.number(avgScore);
-  const findings = discoveries
+  const findings = findingWords({ t, format }, discoveries)
     .slice(0, FINDINGS_SHOWN)
-    .map((finding) =>
-      t('reports.finding', { subject: subjectName(t, finding.subject), text: findingText({ t, format }, finding) }),
-    );
+    .map(({ subject, lines }) => t('reports.finding', { subject: subjectName(t, subject), text: lines[0] }));
   return (
     <Card
       label={format.list([dates, scoreName, score, ...findings].filter(Boolean))}

@@ -16,7 +16,7 @@ import { useFormat } from '../../../shared/hooks/index.js';
 import { subjectName } from '../../../shared/i18n/summaryWords.js';
 import { accents, colors } from '../../../shared/theme/index.js';
 import { WeekChart } from '../components/WeekChart.js';
-import { findingText } from '../components/findingText.js';
+import { findingWords } from '../components/findingWords.js';
 import { useReport } from '../hooks/useReports.js';
 
 function Overview({ report: { weekStart, avgScore, scoredDays, chart } }) {
@@ -54,12 +54,16 @@ function Findings({ discoveries }) {
   return (
     <Section title={t('reports.findings')}>
       <Card>
-        {discoveries.map((finding) => (
-          <View key={finding.kind + finding.subject}>
-            <Text variant="strong" color={accents[finding.subject] ?? colors.brand}>
-              {subjectName(t, finding.subject)}
+        {findingWords({ t, format }, discoveries).map(({ subject, lines }) => (
+          <View key={subject}>
+            <Text variant="strong" color={accents[subject] ?? colors.brand}>
+              {subjectName(t, subject)}
             </Text>
-            <Text variant="soft">{findingText({ t, format }, finding)}</Text>
+            {lines.map((line) => (
+              <Text key={line} variant="soft">
+                {line}
+              </Text>
+            ))}
           </View>
         ))}
       </Card>

@@ -18,7 +18,7 @@ function Trouble({ offline, failure }) {
   );
 }
 
-export function CoachScreen({ navigation }) {
+export function AskScreen({ navigation }) {
   const { t } = useTranslation();
   const offline = useIsOffline();
   const { exchanges, searching, showEarlier } = useThread();

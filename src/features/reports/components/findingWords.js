@@ -9,5 +9,11 @@ const WORDERS = {
   sessions: sessionsText,
 };
 
-/** A finding in words, to stand under the name of its subject. */
-export const findingText = (words, finding) => WORDERS[finding.kind](words, finding);
+/** Findings in words, gathered by what they are about: `[{ subject, lines }]`. */
+export const findingWords = (words, findings) =>
+  [...new Set(findings.map(({ subject }) => subject))].map((subject) => ({
+    subject,
+    lines: findings
+      .filter((finding) => finding.subject === subject)
+      .map((finding) => WORDERS[finding.kind](words, finding)),
+  }));
