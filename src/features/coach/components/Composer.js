@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { LIMITS } from '../../../core/records/limits.js';
 import { Field, RoundButton } from '../../../shared/components/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
@@ -14,6 +14,8 @@ export function Composer({ disabled, onAsk }) {
 
   async function send() {
     if (!canSend) return;
+    // On a small phone the keyboard would leave no room for the answer.
+    Keyboard.dismiss();
     setDraft('');
     if (!(await onAsk({ question }))) setDraft((typedSince) => `${question} ${typedSince}`.trim());
   }
@@ -28,8 +30,6 @@ export function Composer({ disabled, onAsk }) {
         onChangeText={setDraft}
         maxLength={LIMITS.coachQuestion}
         enterKeyHint="send"
-        submitBehavior="submit"
-        blurOnSubmit={false}
         onSubmitEditing={send}
         style={layout.fill}
       />

@@ -32,7 +32,6 @@ export function AskScreen({ navigation }) {
   return (
     <Screen
       fixed
-      overline={t('coach.tagline')}
       title={t('common.tabs.coach')}
       action={
         <Button
