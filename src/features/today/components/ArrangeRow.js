@@ -26,7 +26,14 @@ export function ArrangeRow({ card, isFirst, isLast, marked, lifted, onLift, onSt
     <View
       style={[styles.row, marked && tinted(accent), lifted && { backgroundColor: colors.raised, borderColor: accent }]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPressIn={onLift} style={[layout.row, layout.fill, styles.handle]}>
+      {/* With a browser's usual delay, a quick tap would lift the row after the finger had left, and it would stay up. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        delayPressIn={0}
+        onPressIn={onLift}
+        style={[layout.row, layout.fill, styles.handle]}
+      >
         <Icon name="grip" color={colors.faint} size={18} />
         <Icon name={card} color={accent} />
         <Text variant="strong" style={layout.fill}>

@@ -5,7 +5,7 @@ import { NO_VALUE } from '../words.js';
 
 const NUMBER = /(\d(?:[\d.,'’\u00a0\u202f]*\d)?)/;
 
-/** A formatted amount, such as "7 h 30 min", with its numbers big and its units small. */
+/** A formatted amount, such as "7 h 30 min", with its numbers big and its units small. It may wrap before a unit. */
 export function Figure({ text, variant = 'figure', color }) {
   if (text === undefined)
     return (
@@ -19,7 +19,7 @@ export function Figure({ text, variant = 'figure', color }) {
       {text.split(NUMBER).map((part, index) =>
         isUnit(part, index) ? (
           <Text key={index} variant={variant} color={colors.soft} style={styles[variant]}>
-            {part}
+            {part.replaceAll('\u00a0', ' ')}
           </Text>
         ) : (
           part

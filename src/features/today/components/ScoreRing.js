@@ -16,7 +16,7 @@ export function ScoreRing({ total, size, label }) {
         {total === null ? NO_VALUE : format.number(total)}
       </Text>
       <Text variant="caption" centred maxFontSizeMultiplier={1.2} style={styles.caption}>
-        {t(total === null ? 'today.score.title' : 'today.score.outOf')}
+        {t('today.score.title')}
       </Text>
     </Ring>
   );

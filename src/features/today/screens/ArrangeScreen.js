@@ -8,7 +8,7 @@ import { colors } from '../../../shared/theme/index.js';
 import { completeOrder, withCardAt } from '../cardOrder.js';
 import { ARROWS_WIDTH, ArrangeRow, cardName } from '../components/ArrangeRow.js';
 
-const DragList = loadLater(() => import('../components/DragList.js'), 'DragList');
+const Sorter = loadLater(() => import('../components/Sorter.js'), 'Sorter');
 
 const BESIDE_ARROWS = { right: -ARROWS_WIDTH };
 
@@ -53,7 +53,7 @@ export function ArrangeScreen({ navigation, route: { params } }) {
       action={<RoundButton icon="check" accent={colors.brand} label={t('common.done')} onPress={navigation.goBack} />}
       scrollProps={{ scrollEnabled: !dragging }}
     >
-      <DragList
+      <Sorter
         data={order}
         renderItem={renderRow}
         dragHitSlop={BESIDE_ARROWS}
