@@ -103,6 +103,8 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     load: (names) => step(() => load(names)),
     /** Loads shelves and returns their records. */
     read: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).records))),
+    /** Whether a record on a loaded shelf was ever saved, even if it has been deleted since. */
+    hasHeld: (record) => Boolean(view(shelfOf(record))?.byKey.has(recordKey(record))),
     /** Saves all of `writes` ({ type, id, data, deleted? }) or, with a StorageError, none. */
     save: (writes) => step(() => enqueue(writes)),
 

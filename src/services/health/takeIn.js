@@ -6,11 +6,11 @@ import { sessionWrite } from './healthStore.js';
 export async function planIntake({ healthStore, store, from, to, importId }) {
   const { days, sources, workouts, readOn = localDay() } = await healthStore.read({ from, to });
   const held = await store.read(monthSpan(from, to));
-  const heldWorkouts = new Set(held.filter(({ type }) => type === 'workout').map(({ id }) => id));
   const workoutWrites = workouts.map((workout) => sessionWrite('workout', workout));
   return [
     ...sampleWrites({ days, sources, held, importId, readOn }),
-    ...workoutWrites.filter(({ id }) => !heldWorkouts.has(id)),
+    // A workout that the user deleted is still in the health store, and must not come back.
+    ...workoutWrites.filter((write) => !store.hasHeld(write)),
   ];
 }
 
