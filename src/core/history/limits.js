@@ -12,6 +12,7 @@ export const HISTORY_LIMITS = {
   xmlTagBytes: MB,
   xmlDepth: 32,
   sources: 1000,
+  sourcesInDay: 50,
   timeZones: 1000,
   samples: 20_000_000,
   samplesInDay: 100_000,
@@ -21,6 +22,6 @@ export const HISTORY_LIMITS = {
   csvRows: 100_000,
   csvColumns: 500,
   csvCells: 2_000_000,
-  csvTables: 2000,
+  csvColumnsInAll: 5000,
   skippedListed: 500,
 };

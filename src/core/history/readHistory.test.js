@@ -4,7 +4,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   EXPORT_CLOSING,
+  app,
   everydayRecords,
+  steps,
   exportOpening,
   exportXml,
   zipOf,
@@ -44,6 +46,18 @@ const REFUSALS = [
   ['an endless line', `Date,Steps\n${'9'.repeat(100 * KB)}`, 'over_limits', { limit: 'csvLineLength' }],
   ['endless rows', CSV + '\n'.repeat(200_000), 'over_limits', { limit: 'csvRows' }],
   ['endless columns', `Date${',x'.repeat(600)}\n`, 'over_limits', { limit: 'csvColumns' }],
+  [
+    'endless sections',
+    Array.from({ length: 2000 }, (_, n) => `Date,Steps,x${n}\n`).join(''),
+    'over_limits',
+    { limit: 'csvColumnsInAll' },
+  ],
+  [
+    'a crowd of sources',
+    exportXml(Array.from({ length: 60 }, (_, n) => steps(1, '2026-06-01 08:00', undefined, app(`App ${n}`)))),
+    'over_limits',
+    { limit: 'sourcesInDay' },
+  ],
   ['an oversized CSV', 'a'.repeat(17 * MB), 'too_large', { limitMb: 16 }],
 ];
 

@@ -41,6 +41,7 @@ export class DaySamples {
       if (!group) groups.set(source, (group = []));
       group.push({ start: numbers[at], end: numbers[at + 1], value: numbers[at + 2] });
     }
+    enforceLimit('sourcesInDay', groups.size);
     return groups;
   }
 }

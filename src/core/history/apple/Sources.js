@@ -9,7 +9,7 @@ const DEVICES = [
   { label: 'iPhone', inName: /iphone/i },
 ];
 const [WATCH, PHONE, OTHER] = [0, 1, 2];
-const APPLE_MODEL = /manufacturer:Apple[^,]*, model:(?:(Watch)|iPhone)|name:(?:(Apple\sWatch)|iPhone)[,&]/;
+const APPLE_MODEL = /manufacturer:Apple(?: Inc\.)?, model:(?:(Watch)|iPhone)|name:(?:(Apple\sWatch)|iPhone)[,&]/;
 
 function kindIn(device) {
   const match = APPLE_MODEL.exec(device);

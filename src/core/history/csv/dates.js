@@ -41,8 +41,8 @@ function countYears(dates) {
 
 function fillYears(dates, findings) {
   const years = countYears(dates);
-  const position = (index) => years[index] * 366 + dayOf(dates[index]);
-  const newest = dates.reduce((best, _, index) => (position(index) > position(best) ? index : best), 0);
+  const positions = dates.map(({ month, day }, index) => (years[index] * 12 + month) * 31 + day);
+  const newest = positions.indexOf(positions.reduce((a, b) => Math.max(a, b)));
   const thisYear = Number(dayText(findings.today).slice(0, 4));
   const recent = Array.from({ length: 100 }, (_, back) => thisYear - back);
   const options = recent.filter((year) => (dayOf({ ...dates[newest], year }) ?? Infinity) <= findings.today);

@@ -5,6 +5,8 @@ import { HistoryError, enforceLimit } from '../HistoryError.js';
 import { isDate, isFilled, minutesIn, splitAmount } from './cells.js';
 import { isKnownName, isSummaryLabel } from './columnNames.js';
 
+const NAMES_TRIED = 6;
+
 // "7d Avg" starts with a number, but is a name.
 const isValue = (cell) => isDate(cell) || minutesIn(cell) !== null || isQuantity(splitAmount(cell));
 const isQuantity = (amount) => amount !== null && (amount.suffix === '' || isUnit(amount.suffix));
@@ -14,7 +16,9 @@ const isTitle = (cells) => cells.filter(Boolean).length === 1 && !cells.some(isV
 function isHeader({ cells }, next, table) {
   if (cells.length < 2 || cells.some(isDate)) return false;
   const names = cells.filter(isFilled);
-  const known = names.filter((name) => isKnownName(name) && !(name === names[0] && isSummaryLabel(name))).length;
+  const known = names
+    .slice(0, NAMES_TRIED)
+    .filter((name) => isKnownName(name) && !(name === names[0] && isSummaryLabel(name))).length;
   if (known >= 2) return true;
   if (cells.some(isValue) || !next?.cells.some(isValue)) return false;
   // Garmin leaves the dates unnamed.
@@ -26,7 +30,7 @@ function isHeader({ cells }, next, table) {
 /** `[{ title, names, rows }]`. What stands above the first header is a title; a file without any has null for names. */
 export async function findTables(rows, pace) {
   const tables = [];
-  let [table, titles] = [null, []];
+  let [table, titles, columnCount] = [null, [], 0];
   await pace.map(rows, (row, index) => {
     const { cells } = row;
     if (table?.rows.length === 0 && cells.some(isUnit) && cells.slice(1).filter(isFilled).every(isUnit)) {
@@ -36,8 +40,10 @@ export async function findTables(rows, pace) {
       const header = cells.join('\n').trimEnd();
       const title = titles.pop()?.cells.find(Boolean) ?? '';
       table = tables.find((earlier) => earlier.header === header && (title === '' || title === earlier.title));
-      if (!table) tables.push((table = { header, title, names: cells, rows: [] }));
-      enforceLimit('csvTables', tables.length);
+      if (!table) {
+        enforceLimit('csvColumnsInAll', (columnCount += cells.length));
+        tables.push((table = { header, title, names: cells, rows: [] }));
+      }
       titles = [];
     } else if (isTitle(cells)) {
       titles.push(row);
