@@ -7,6 +7,7 @@ import { metricInName, metricInTitle, roleInName, vendorInName } from './columnN
 
 const CHOICES = [...METRIC_NAMES, 'ignore'];
 const CELLS_SAMPLED = 50;
+const LATE_TIME = /^2[0-3]:\d\d/;
 const MOST_ASKED = 8;
 const WHEN_ROLES = ['date', 'night', 'wake', 'end', 'bed', 'start', 'time'];
 
@@ -20,8 +21,10 @@ function sampleCells(rows, index) {
 
 function describe(name, index, rows) {
   const role = roleInName(name);
-  const named = metricInName(name);
   const texts = sampleCells(rows, index);
+  // "Sleep day" holds dates, and a "Sleep time" of 23:30 is a bedtime.
+  const tellsWhen = WHEN_ROLES.includes(role) || texts.some((text) => LATE_TIME.test(text));
+  const named = tellsWhen ? null : metricInName(name);
   // Under "Wake", "7.05" is a time and not the 7th of May.
   const trusted =
     role === 'date' || (WHEN_ROLES.includes(role) && texts.every(({ length }) => length > '07.05'.length));

@@ -21,9 +21,17 @@ export async function readDates({ rows, dateColumns }, pace) {
 }
 
 // An unquoted "8,412" in a file of commas shifts every cell after it.
-function hasExtraCells({ cells }, width, narrowest) {
-  if (cells.slice(width).some(Boolean)) return true;
-  return cells.length > Math.max(width, narrowest) && /(?:^|\n)\d{1,3}\n\d{1,3}(?:\n|$)/.test(cells.join('\n'));
+// An empty extra cell may be just a separator at the end of the line, so it takes a number that looks split.
+function hasExtraCells({ cells }, columns, separator, narrowest) {
+  if (cells.slice(columns.length).some(Boolean)) return true;
+  if (separator !== ',' || cells.length <= columns.length) return false;
+  return columns.some(({ metric, index }) => {
+    const pair = `${cells[index]},${cells[index + 1]}`;
+    return (
+      (metric === 'steps' && /^[1-9]\d?,\d{3}$/.test(pair)) ||
+      (cells.length > narrowest && /^\d{1,3},\d{1,3}$/.test(pair))
+    );
+  });
 }
 
 async function datedRows({ rows, columns, dateColumns }, labels, separator, { findings, pace }) {
@@ -35,7 +43,7 @@ async function datedRows({ rows, columns, dateColumns }, labels, separator, { fi
     if (date?.open) return false;
     if (date?.dayNumber == null) skip(isSummaryLabel(row.cells.find(Boolean)) ? 'summary_row' : 'no_date');
     else if (labels.some(({ index }) => isOnlySummary(row.cells[index] ?? ''))) skip('summary_row');
-    else if (hasExtraCells(row, columns.length, separator === ',' ? narrowest : Infinity)) skip('extra_cells');
+    else if (hasExtraCells(row, columns, separator, narrowest)) skip('extra_cells');
     else if (date.dayNumber > findings.today) skip('future_date');
     else return true;
     return false;

@@ -162,3 +162,14 @@ test("a column's other cells settle its decimal mark, and else the believable re
     calories: 2.125,
   });
 });
+
+test('a name that starts like a metric may hold dates or bedtimes', async () => {
+  assert.deepEqual(await daysIn(lines('SleepDay,TotalMinutesAsleep', `${JUNE_2},400`)), { [JUNE_1]: { sleep: 400 } });
+  const bedtimes = lines('Date,Sleep time,Steps', `${JUNE_1},01:30,800`, `${JUNE_2},23:30,`);
+  assert.deepEqual(await daysIn(bedtimes), { [JUNE_1]: { steps: 800 } });
+});
+
+test('a number split by its own comma is told from a separator at the end of the line', async () => {
+  assert.deepEqual(reasonsOf(await readText(lines('Date,Steps,Sleep', `${JUNE_1},8,412,`))), ['extra_cells']);
+  assert.deepEqual(await daysIn(lines('Date,Steps,HRV', `${JUNE_1},841,52,`)), { [JUNE_1]: { steps: 841, hrv: 52 } });
+});

@@ -113,7 +113,7 @@ export const FILLERS = `total, daily, average, avg, mean, count, number, duratio
 
 // Columns that say when a row was, or what sets it apart from the other rows of its day.
 export const ROLE_COLUMNS = {
-  date: `date, day, timestamp, datetime, calendar date, activity date, summary date, sleep day, log date, date of sleep,
+  date: `date, day, timestamp, datetime, calendar date, activity date, summary date, sleep day, sleep date, log date, date of sleep,
     fecha, día, jour, datum, tag, data, giorno, dag, dzień, tarih, gün, 日付, 日, 日時, 年月日, 月日`,
   night: 'night, night of, evening, noche, nuit, nacht, notte, noite, noc, gece, 夜',
   wake: `wake onset, wake, wake time, wake up, wake up time, woke up, bedtime end, sleep end,
