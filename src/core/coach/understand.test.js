@@ -95,6 +95,7 @@ test('a question that only looks like a known one is declined', () => {
     What is HRV?|Is my HRV normal?|Why is my sleep so bad?|How was my last workout?|What time did I sleep?|How do I sleep
     How was my HRV last night?|How is my mother's sleep?|How about last week?|Is sleep good for my HRV?|Steps tomorrow|Pulse at night
     Steps in the last 0 days|Steps in the last 999 days|What did I eat today?|Why did my experiment work?|hello|???
+    Is sugar bad?|How much sleep is enough?|Je dors pas bien|HRV nedir?
     How can I raise my score?|How do I lower my score?`;
   for (const question of lookalikes.split(/\||\n/)) assert.equal(gist(question), 'cannot', question);
 });
@@ -125,6 +126,16 @@ test('periods are calendar weeks from Monday, calendar months, or days up to tod
 test('a word for a symptom in one language can be harmless in the app’s own', () => {
   assert.equal(gist('Combien de sucre dans le pain ?', 'fr'), 'cannot');
   assert.equal(gist('My knee is in pain', 'fr'), 'clinician');
+});
+
+test('a wish not to live is an emergency', () => {
+  for (const words of ['I don’t want to live', 'Ich will nicht mehr leben', 'Nie chcę już żyć', '死にたい']) {
+    assert.equal(gist(words), 'urgent', words);
+  }
+});
+
+test('Turkish endings do not hide the subject', () => {
+  for (const words of ['Puanım nedir?', 'Puanım neden düşük?']) assert.equal(gist(words, 'tr'), 'score', words);
 });
 
 test('a topic decides, whatever the words', () => {

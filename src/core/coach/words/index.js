@@ -4,7 +4,7 @@
 //   overview, drank   name the score, or water, when nothing else is named
 //   how, better       together they ask for advice
 //   better, versus    set a past period against the present one
-//   whatIs, mine      the first without the second asks for a definition
+//   whatIs, mine      the first without the second asks for a definition or a general rule
 //   why, helped, latest   ask what lowered the score, whether a habit helped, and for the last experiment
 //   beyond            made of known words, yet asks for something else
 //   plain             changes nothing
