@@ -1,4 +1,5 @@
 import { daysFrom } from '../days.js';
+import { METRICS } from '../metrics.js';
 import { compareWindows, isFilled, variationBetweenWindows } from './compare.js';
 import { NO_EVIDENCE, weighEvidence } from './effect.js';
 import { validDays } from './validDays.js';
@@ -7,11 +8,15 @@ import { WINDOW_DAYS, phaseOn, windowsOf } from './windows.js';
 
 export { THRESHOLD_PCT } from './verdict.js';
 
+// Where a metric only ever drifts, an earlier round's effect dwarfs the usual change and would hide this round's.
+const daysForRepeat = (metric, days) => (METRICS[metric].pattern.drift === 1 ? { ...days, history: [] } : days);
+
 /**
  * An experiment as it stands on `today`. Means and the effect are given as soon as they are known; the verdict once
  * day 14 is over; `range`, `evidence` and `variation` (which `combineRounds` pools) only with enough valid days.
+ * `repeat` says that the weeks before the baseline hold an earlier round.
  */
-export function evaluateExperiment({ metric, startDate, today, values, direction, setAside }) {
+export function evaluateExperiment({ metric, startDate, today, values, direction, setAside, repeat = false }) {
   const days = validDays({ metric, startDate, today, values, setAside });
   const phase = phaseOn(today, startDate);
   const soFar = {
@@ -33,6 +38,9 @@ export function evaluateExperiment({ metric, startDate, today, values, direction
   return {
     ...soFar,
     ...decideVerdict({ ...soFar, metric }),
-    ...weighEvidence({ ...soFar, variation: variationBetweenWindows(metric, days) }),
+    ...weighEvidence({
+      ...soFar,
+      variation: variationBetweenWindows(metric, repeat ? daysForRepeat(metric, days) : days),
+    }),
   };
 }

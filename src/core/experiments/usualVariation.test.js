@@ -43,6 +43,13 @@ test('earlier fortnights that swung as far make a change usual', () => {
   assert.equal(evaluate('steps', { ...swinging, ...windows }).evidence, 'within_usual');
 });
 
+test('an earlier round’s effect does not blunt a repeat', () => {
+  const values = daysOf(-42, 13, (offset) => (Math.floor(offset / 14) % 2 === 0 ? 57 : 62) + (offset % 2) / 2);
+  const question = { metric: 'restingHr', startDate: START, today: AFTER, values };
+  assert.equal(evaluateExperiment(question).evidence, 'within_usual');
+  assert.equal(evaluateExperiment({ ...question, repeat: true }).evidence, 'beyond_usual');
+});
+
 test('the size of the effect does not widen its range', () => {
   const [small, large] = [8000, 16_000].map((after) => evaluate('steps', twoLevels(8000, after, { spread: 900 })));
   assert.ok(Math.abs(widthOf(small) - widthOf(large)) < 1e-6);
