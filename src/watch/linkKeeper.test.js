@@ -68,7 +68,7 @@ test('unsent entries outlast a disconnect and the phone app’s sign-out, and ar
   const { status, token, glance } = await world.look();
   assert.deepEqual([status, token, glance], ['disconnected', null, null]);
 
-  await (await openRecordStore({ storage: world.storage, accountId: phone.id })).close({ erase: true });
+  await (await openRecordStore({ storage: world.storage, accountId: phone.id })).close({ erase: 'all' });
   await world.restart();
   await phone.reconnectWatch();
   world.loses = 'watchToken';

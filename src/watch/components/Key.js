@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     borderColor: colors.line,
   },
-  wide: { flex: 1, paddingHorizontal: space.sm },
+  wide: { flex: 1, paddingHorizontal: space.xs },
   text: { fontSize: 13, lineHeight: 15 },
 });
