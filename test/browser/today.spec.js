@@ -1,41 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { dayValueId, sleepRecordId } from '../../src/core/records/ids.js';
-import { button, createUser, expect, field, measured, shown, signIn, test } from '../support/app.js';
+import { button, expect, field, measured, shown, test } from '../support/app.js';
 import { waterWrite } from '../support/records.js';
-
-// The browser's day is fixed, so that no test meets midnight or a clock change by chance.
-const [EARLIER, YESTERDAY, TODAY] = ['2026-02-27', '2026-02-28', '2026-03-01'];
-
-const card = (page, name) => button(page, new RegExp(`^${name.replaceAll(' ', '\\s')}, `));
-const scoreCard = (page) => button(page, /^(Life score|No score yet)/);
-const typed = (metric, date, value) => ({
-  type: 'correction',
-  id: dayValueId(metric, date),
-  data: { date, metric, value },
-});
-const night = (source, hours) => ({
-  type: 'sleepRecord',
-  id: sleepRecordId(source, YESTERDAY),
-  data: {
-    date: YESTERDAY,
-    bedtime: `${YESTERDAY}T23:00:00Z`,
-    wake: `${TODAY}T0${hours - 1}:00:00Z`,
-    durationMin: hours * 60,
-    source,
-  },
-});
-
-async function open(page, server, records, path) {
-  await page.clock.install({ time: `${TODAY}T11:00:00Z` });
-  const past = records?.map((record) => ({ updatedAt: `${TODAY}T10:00:00Z`, ...record }));
-  const user = await createUser(server, past);
-  await signIn(page, server, user, path);
-  return user;
-}
-
-/** The data of the records of a type that the server holds, for `expect.poll`. */
-const onServer = (user, type) => async () =>
-  (await user.syncAll()).records.filter((record) => record.type === type && !record.deleted).map(({ data }) => data);
+import { EARLIER, TODAY, YESTERDAY, card, night, onServer, openToday, scoreCard, typed } from '../support/today.js';
 
 async function enterTimes(page, bedtime, wake) {
   await field(page, 'Bedtime').fill(bedtime);
@@ -45,7 +10,7 @@ async function enterTimes(page, bedtime, wake) {
 test.describe('the score', () => {
   test('acceptance 3: 8 h of sleep, 4,000 steps and 2,000 ml give 85', async ({ page, server }) => {
     const water = waterWrite('w', { amount: 2000 });
-    await open(page, server, [night('manual', 8), ...measured('steps', TODAY, [4000]), water]);
+    await openToday(page, server, [night('manual', 8), ...measured('steps', TODAY, [4000]), water]);
     await expect(scoreCard(page)).toHaveAccessibleName('Life score: 85 out of 100, Sleep: 100, Steps: 50, Water: 100');
     await expect(scoreCard(page).getByText('85', { exact: true })).toBeInViewport();
     await expect(card(page, 'Steps')).toBeInViewport({ ratio: 1 });
@@ -54,7 +19,7 @@ test.describe('the score', () => {
   });
 
   test('acceptance 4: with only water the ring shows a dash and names what is missing', async ({ page, server }) => {
-    await open(page, server);
+    await openToday(page, server);
     await expect(scoreCard(page)).toContainText('No data yet');
     await button(page, 'Add 250 ml of water').click();
     await expect(scoreCard(page)).toContainText(
@@ -64,7 +29,7 @@ test.describe('the score', () => {
   });
 
   test('Today starts afresh at midnight', async ({ page, server }) => {
-    await open(page, server, [waterWrite('w')]);
+    await openToday(page, server, [waterWrite('w')]);
     await expect(card(page, 'Water')).toContainText('250 ml');
     await page.clock.fastForward('12:01:00');
     await expect(card(page, 'Water')).toHaveAccessibleName(/No data/);
@@ -74,7 +39,7 @@ test.describe('the score', () => {
 
 test.describe('sleep', () => {
   test('acceptance 1: 23:30 to 07:00 shows 7 h 30 min', async ({ page, server }) => {
-    const user = await open(page, server);
+    const user = await openToday(page, server);
     await card(page, 'Sleep').click();
     await enterTimes(page, '23:30', '07:00');
     await expect(shown(page, '7 h 30 min')).toBeVisible();
@@ -86,7 +51,7 @@ test.describe('sleep', () => {
   });
 
   test('acceptance 2: a watch record of 7 h replaces a manual 6 h, which is kept', async ({ page, server }) => {
-    const user = await open(page, server, [night('manual', 6)]);
+    const user = await openToday(page, server, [night('manual', 6)]);
     await expect(card(page, 'Sleep')).toHaveAccessibleName('Sleep, 6 h, Typed by you');
     await user.putMany([night('watch', 7)]);
     await button(page, 'Refresh').click();
@@ -98,7 +63,7 @@ test.describe('sleep', () => {
   });
 
   test('the limit holds, a clock change counts, and changed times are not lost silently', async ({ page, server }) => {
-    await open(page, server, [], '/sleep');
+    await openToday(page, server, [], '/sleep');
     await field(page, 'Night that began on').fill('2025-10-25');
     await expect(shown(page, /^9 h$/)).toBeVisible();
     for (const wake of ['23:59', '14:01']) {
@@ -115,7 +80,7 @@ test.describe('sleep', () => {
   });
 
   test('times replace the hours typed for an earlier night, and can be deleted', async ({ page, server }) => {
-    const user = await open(page, server, [typed('sleep', EARLIER, 300)], '/sleep');
+    const user = await openToday(page, server, [typed('sleep', EARLIER, 300)], '/sleep');
     await button(page, 'Previous night').click();
     await expect(shown(page, 'You typed 5 h for this night.')).toBeVisible();
     await enterTimes(page, '00:30', '07:00');
@@ -129,20 +94,25 @@ test.describe('sleep', () => {
 
 test.describe('water and sugar', () => {
   test('each tap adds a glass, and the last can be undone for five seconds', async ({ page, server }) => {
-    const user = await open(page, server);
+    const user = await openToday(page, server);
+    await button(page, 'Arrange cards').waitFor();
+    await page.clock.pauseAt(`${TODAY}T12:00:00Z`);
     await button(page, 'Add 250 ml of water').click({ clickCount: 3 });
     await expect(card(page, 'Water')).toContainText('750 ml');
     await button(page, 'Undo').click();
     await expect(card(page, 'Water')).toContainText('500 ml');
     await button(page, 'Add 5 g of sugar').click();
     await expect(button(page, 'Undo')).toBeVisible();
-    await page.clock.runFor(5000);
-    expect(await button(page, 'Undo').count()).toBe(0);
+    await page.clock.runFor(4900);
+    await expect(button(page, 'Undo')).toBeVisible();
+    await page.clock.runFor(200);
+    await expect(button(page, 'Undo')).toBeHidden();
+    await page.clock.resume();
     await expect.poll(onServer(user, 'intakeLog')).toHaveLength(3);
   });
 
   test('amounts are typed in fluid ounces and kept in millilitres', async ({ page, server }) => {
-    const user = await open(page, server, [{ type: 'setting', id: 'units', data: { units: 'imperial' } }]);
+    const user = await openToday(page, server, [{ type: 'setting', id: 'units', data: { units: 'imperial' } }]);
     await button(page, 'Add 8 fl oz of water').click();
     await card(page, 'Water').click();
     for (const [text, error] of [
@@ -161,7 +131,7 @@ test.describe('water and sugar', () => {
   });
 
   test("an earlier day's entries can be added to, corrected and deleted", async ({ page, server }) => {
-    const user = await open(page, server, [waterWrite('w', { date: YESTERDAY })], '/log/water');
+    const user = await openToday(page, server, [waterWrite('w', { date: YESTERDAY })], '/log/water');
     await button(page, 'Previous day').click();
     await card(page, '250 ml').click();
     await field(page, 'Amount').fill('400');
@@ -174,7 +144,7 @@ test.describe('water and sugar', () => {
   });
 
   test('a typed total says that it overrides the entries, and can be dropped', async ({ page, server }) => {
-    await open(page, server, [waterWrite('w'), typed('water', TODAY, 1800)], '/log/water');
+    await openToday(page, server, [waterWrite('w'), typed('water', TODAY, 1800)], '/log/water');
     await expect(shown(page, 'You typed a total of 1,800 ml for this day.')).toBeVisible();
     await button(page, 'Count the entries instead').click();
     await button(page, 'Back').click();
@@ -182,106 +152,11 @@ test.describe('water and sugar', () => {
   });
 
   test('a sugar-free day counts towards the score', async ({ page, server }) => {
-    await open(page, server);
+    await openToday(page, server);
     await card(page, 'Sugar').click();
     await button(page, 'Log a sugar-free day').click();
     await button(page, 'Back').click();
     await expect(card(page, 'Sugar')).toHaveAccessibleName('Sugar, 0 g, Limit: 50 g');
     await expect(scoreCard(page)).toHaveAccessibleName(/Sugar: 100/);
-  });
-});
-
-test.describe('cards and details', () => {
-  const breathing = { date: TODAY, start: `${TODAY}T08:00:00Z`, seconds: 180, source: 'watch' };
-
-  test('a detail shows its source and its days, and leads to a correction', async ({ page, server }) => {
-    await open(page, server, measured('steps', EARLIER, [9100, 6000, 4000]));
-    await card(page, 'Steps').click();
-    await expect(shown(page, 'Test watch')).toBeVisible();
-    await expect(page.getByRole('img', { name: /from 4,000\ssteps to 9,100\ssteps/ })).toBeVisible();
-    await button(page, 'Enter or correct').click();
-    await page.getByRole('textbox', { name: /Mar 1/ }).fill('5000');
-    await button(page, 'Save 1 day').click();
-    await expect(shown(page, 'Saved.')).toBeVisible();
-    await button(page, 'Close').click();
-    await expect(page.getByRole('img', { name: /from 5,000\ssteps to 9,100\ssteps/ })).toBeVisible();
-  });
-
-  test('mental recovery stays outside the score, and its sessions can be deleted', async ({ page, server }) => {
-    const records = [...measured('hrv', TODAY, [48]), ...measured('restingHr', TODAY, [57])];
-    const user = await open(page, server, [...records, { type: 'mindfulSession', id: 'm', data: breathing }]);
-    await expect(card(page, 'HRV')).toHaveAccessibleName('HRV, 48 ms, Mental recovery, Breathing: 3 min');
-    await expect(scoreCard(page)).toContainText('Add 3 more');
-    await card(page, 'HRV').click();
-    await button(page, /^Delete Breathing/).click();
-    await expect.poll(onServer(user, 'mindfulSession')).toEqual([]);
-    await card(page, 'Resting heart rate').click();
-    await expect(page.getByRole('img', { name: /^Resting heart rate.*57\sbpm/ })).toBeVisible();
-  });
-
-  test('the Calories card counts approved meals and mentions those that wait', async ({ page, server }) => {
-    const items = [{ name: 'Soup', grams: 300, kcal: 450, proteinG: 9, carbsG: 40, fatG: 12, sugarG: 6 }];
-    const meals = ['approved', 'draft', 'discarded'].map((status) => ({
-      type: 'meal',
-      id: status,
-      data: { date: TODAY, eatenAt: breathing.start, inputType: 'photo', items, status },
-    }));
-    await open(page, server, meals);
-    await expect(card(page, 'Calories')).toHaveAccessibleName('Calories, 450 kcal, 1 meal waits for review');
-  });
-
-  test('the manual-mode notice leads to entry and import, and stays hidden', async ({ page, server }) => {
-    await open(page, server);
-    for (const name of ['Enter past days', 'Import a file']) {
-      await button(page, name).click();
-      await expect(page.getByRole('heading', { name })).toBeVisible();
-      await button(page, 'Close').click();
-    }
-    await button(page, 'Hide this notice').click();
-    await page.reload();
-    await expect(button(page, 'Arrange cards')).toBeVisible();
-    await expect(page.getByText('Manual mode')).toHaveCount(0);
-  });
-
-  test('a refresh reads the health store again, and leaves a deleted workout deleted', async ({ page, server }) => {
-    await page.clock.install({ time: `${TODAY}T08:00:00Z` });
-    await page.goto(server.url);
-    await button(page, /sample/).click();
-    await card(page, 'Steps').click();
-    const runs = button(page, /^Delete Run/);
-    await expect(runs).toHaveCount(2);
-    await runs.first().click();
-    await button(page, 'Back').click();
-    const inTheMorning = await card(page, 'Daylight').getAttribute('aria-label');
-    await page.clock.setSystemTime(`${TODAY}T20:00:00Z`);
-    await button(page, 'Refresh').click();
-    await expect(card(page, 'Daylight')).not.toHaveAccessibleName(inTheMorning);
-    await expect(page.getByText('Manual mode')).toHaveCount(0);
-    await card(page, 'Steps').click();
-    await expect(runs).toHaveCount(1);
-  });
-
-  test('every screen fits 320 px and has no serious fault of access', async ({ page, server }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    const session = { type: 'mindfulSession', id: 'm', data: breathing };
-    await open(page, server, [night('manual', 7), waterWrite('w'), session, ...measured('hrv', TODAY, [48])]);
-    const lastParts = {
-      '/': 'Arrange cards',
-      '/score': /^Sugar/,
-      '/sleep': 'Delete my entry',
-      '/log/water': /^250\sml/,
-      '/metric/hrv': /^VO₂ max/,
-      '/arrange': 'Move Experiment up',
-    };
-    for (const [path, name] of Object.entries(lastParts)) {
-      await page.goto(server.url + path);
-      await button(page, name).waitFor();
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-      const edges = await page
-        .getByRole('button')
-        .evaluateAll((all) => all.map((one) => one.getBoundingClientRect().right));
-      expect(Math.max(...edges), path).toBeLessThanOrEqual(320);
-    }
   });
 });

@@ -11,7 +11,7 @@ import { useOpenMetric } from '../hooks/useOpenMetric.js';
 import { MetricCard } from './MetricCard.js';
 
 const CARDS_DRAWN_FIRST = 4;
-const NARROWEST_CARD = 128;
+const NARROWEST_CARD = 144;
 
 /** The cards in the user's order, two abreast where they fit. Those below the fold follow the first frame. */
 export function CardGrid({ facts, ExperimentCards }) {

@@ -50,7 +50,7 @@ export function MetricCard({ metric, facts, style, ...touch }) {
             {name}
           </Text>
         </View>
-        <Figure text={amount} />
+        <Figure text={amount && metric === 'steps' ? format.number(value) : amount} />
         {metric in facts.targets && <Meter share={shareOf(metric, value ?? 0, facts)} accent={accent} />}
         {captions.map((caption) => (
           <Text key={caption} variant="caption">

@@ -7,8 +7,9 @@ import { accents, colors, corners, layout, space } from '../../../shared/theme/i
 import { NO_VALUE } from '../words.js';
 import { ScoreRing, spokenScore } from './ScoreRing.js';
 
-const RING_SIZES = { least: 140, most: 180, ofWidth: 0.4 };
-const BREAKDOWN_WIDTH = 120;
+// The ring takes the width that the gutters and the breakdown leave.
+const RING_SIZES = { least: 104, most: 180, beside: 234 };
+const BREAKDOWN_WIDTH = 112;
 
 /** The ring, the points of each component, and what is missing while there is no score. */
 export function ScoreCard({ score: { total, components }, onPress }) {
@@ -24,7 +25,7 @@ export function ScoreCard({ score: { total, components }, onPress }) {
   const missing = format.list(parts.filter(({ points }) => points === null).map(({ name }) => name));
   const needs = total === null && t('today.score.needs', { count: MIN_COMPONENTS - known.length, missing });
   const spoken = [spokenScore(t, total), ...known.map((part) => t('today.score.part', part)), needs];
-  const size = Math.min(RING_SIZES.most, Math.max(RING_SIZES.least, Math.round(width * RING_SIZES.ofWidth)));
+  const size = Math.min(RING_SIZES.most, Math.max(RING_SIZES.least, width - RING_SIZES.beside));
 
   return (
     <Card label={format.list(spoken.filter(Boolean))} onPress={onPress}>
@@ -33,7 +34,9 @@ export function ScoreCard({ score: { total, components }, onPress }) {
         <View style={[styles.breakdown, { flexBasis: BREAKDOWN_WIDTH * fontScale }]}>
           {parts.map(({ metric, name, points }) => (
             <View key={metric} style={styles.part}>
-              <View style={[styles.dot, { backgroundColor: points === null ? colors.line : accents[metric] }]} />
+              {size > RING_SIZES.least && (
+                <View style={[styles.dot, { backgroundColor: points === null ? colors.line : accents[metric] }]} />
+              )}
               <Text variant="caption" color={points === null ? colors.faint : colors.soft} style={layout.fill}>
                 {name}
               </Text>

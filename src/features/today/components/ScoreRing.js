@@ -5,6 +5,8 @@ import { useFormat } from '../../../shared/hooks/index.js';
 import { colors, space } from '../../../shared/theme/index.js';
 import { NO_VALUE } from '../words.js';
 
+const ROOMY_SIZE = 140;
+
 export const spokenScore = (t, total) => (total === null ? t('today.score.none') : t('today.score.spoken', { total }));
 
 export function ScoreRing({ total, size, label }) {
@@ -12,7 +14,7 @@ export function ScoreRing({ total, size, label }) {
   const format = useFormat();
   return (
     <Ring share={(total ?? 0) / 100} accent={colors.brand} size={size} label={label}>
-      <Text variant="display" color={total === null ? colors.faint : colors.text}>
+      <Text variant={size < ROOMY_SIZE ? 'title' : 'display'} color={total === null ? colors.faint : colors.text}>
         {total === null ? NO_VALUE : format.number(total)}
       </Text>
       <Text variant="caption" centred maxFontSizeMultiplier={1.2} style={styles.caption}>
@@ -22,4 +24,4 @@ export function ScoreRing({ total, size, label }) {
   );
 }
 
-const styles = StyleSheet.create({ caption: { marginTop: -space.xs, paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({ caption: { marginTop: -space.xs, maxWidth: '66%' } });

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
+import { useSingleRun } from '../hooks/useSingleRun.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { sessionLength } from '../words.js';
+
+// The next row slides under the finger, where a double tap would delete it too.
+const DOUBLE_TAP_MS = 500;
 
 const WORDS = {
   workout: { title: 'today.detail.workouts', none: 'today.detail.noWorkouts' },
@@ -14,6 +18,7 @@ export function Sessions({ type, records }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { remove } = useUndoable();
+  const run = useSingleRun(DOUBLE_TAP_MS);
   const title = t(WORDS[type].title);
   const sessions = records
     .filter((record) => record.type === type)
@@ -30,7 +35,7 @@ export function Sessions({ type, records }) {
         title={name}
         detail={when}
         value={sessionLength(format, seconds)}
-        trailing={<RoundButton icon="trash" label={label} onPress={() => remove([record])} />}
+        trailing={<RoundButton icon="trash" label={label} onPress={() => run(() => remove([record]))} />}
       />
     );
   }
