@@ -6,30 +6,25 @@ import { NO_VALUE } from '../words.js';
 const NUMBER = /(\d(?:[\d.,'’\u00a0\u202f]*\d)?)/;
 
 /** A formatted amount, such as "7 h 30 min", with its numbers big and its units small. It may wrap before a unit. */
-export function Figure({ text, variant = 'figure', color }) {
-  if (text === undefined)
-    return (
-      <Text variant={variant} color={colors.faint}>
-        {NO_VALUE}
+export function Figure({ text, variant = 'figure' }) {
+  const partOf = (part, index) =>
+    index % 2 === 1 ? (
+      part
+    ) : (
+      <Text key={index} variant={variant} color={colors.soft} style={styles[variant]}>
+        {part.replaceAll('\u00a0', ' ')}
       </Text>
     );
-  const isUnit = (part, index) => part !== '' && index % 2 === 0;
   return (
-    <Text variant={variant} color={color}>
-      {text.split(NUMBER).map((part, index) =>
-        isUnit(part, index) ? (
-          <Text key={index} variant={variant} color={colors.soft} style={styles[variant]}>
-            {part.replaceAll('\u00a0', ' ')}
-          </Text>
-        ) : (
-          part
-        ),
-      )}
+    <Text variant={variant} color={text === undefined && colors.faint} style={styles.line}>
+      {text?.split(NUMBER).map((part, index) => part && partOf(part, index)) ?? NO_VALUE}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  // A small unit makes its line taller, and figures side by side must line up with or without one.
+  line: { minHeight: 36 },
   figure: { fontSize: 14, letterSpacing: 0 },
   display: { fontSize: 22, letterSpacing: 0 },
 });
