@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAttempt, useSetting, useStoreStatus } from '../shared/hooks/index.js';
+import { useAccount, useAttempt, useSetting, useStoreStatus } from '../shared/hooks/index.js';
 import { showLanguage } from '../shared/i18n/startI18n.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
@@ -9,17 +9,25 @@ import { FEATURES } from './features/index.js';
 // Long enough for the first screen to be drawn and answering taps.
 const SETTLE_MS = 600;
 
-function Backgrounds() {
+function useSettled() {
   const [settled, setSettled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => {
-      setSettled(true);
-      // A failed fetch is tried again when the screen is opened.
-      FEATURES.forEach(({ preload }) => preload?.().catch(() => {}));
-    }, SETTLE_MS);
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
-  return settled && FEATURES.map(({ Background }, index) => Background && <Background key={index} />);
+  return settled;
+}
+
+// One at a time, which leaves room for taps between them. A failed fetch is tried again when its screen opens.
+async function preloadFeatures() {
+  for (const { preload } of FEATURES) await preload?.().catch(() => {});
+}
+
+function Backgrounds() {
+  useEffect(() => {
+    preloadFeatures();
+  }, []);
+  return FEATURES.map(({ Background }, index) => Background && <Background key={index} />);
 }
 
 function useAccountLanguage() {
@@ -33,16 +41,24 @@ function useAccountLanguage() {
 }
 
 export function SignedIn() {
-  const caughtUp = useStoreStatus('caughtUp');
+  const { account, sync } = useAccount();
+  const caughtUp = useStoreStatus('caughtUp') || account.sample;
   const onboarded = useSetting('onboarded');
+  const settled = useSettled();
+  const syncing = settled || !caughtUp;
+  useEffect(() => {
+    if (syncing) sync.start();
+    return sync.stop;
+  }, [sync, syncing]);
   useAccountLanguage();
+
   if (!caughtUp) return <CatchUp />;
   if (!onboarded) return <Onboarding />;
   return (
     <>
       <StatusStrip />
       <Navigation />
-      <Backgrounds />
+      {settled && <Backgrounds />}
     </>
   );
 }

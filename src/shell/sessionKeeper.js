@@ -25,7 +25,6 @@ export function createSessionKeeper() {
     });
     latest = opened;
     show({ opened });
-    opened.sync.start();
   }
 
   // The copy goes even when the queue stays: after a 401 the device may no longer be the user's.

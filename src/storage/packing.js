@@ -10,7 +10,9 @@ function toTable(records, fields) {
   const stamps = records.map(({ updatedAt }) => Date.parse(updatedAt));
   const toColumn = (field) => {
     const values = records.map(({ data }) => data[field]);
-    return values.every(isInstant) ? { field, offsets: values.map((iso, row) => Date.parse(iso) - stamps[row]) } : { field, values };
+    return values.every(isInstant)
+      ? { field, offsets: values.map((iso, row) => Date.parse(iso) - stamps[row]) }
+      : { field, values };
   };
   return {
     type: records[0].type,

@@ -37,13 +37,13 @@ export async function createUser(server, records = []) {
   return user;
 }
 
-export async function signIn(page, server, { email, password }, path = '/') {
+export async function signIn(page, server, { email, password }, path = '/', patience) {
   await page.goto(server.url + path);
   await choice(page, 'Sign in').click();
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
-  await expect(page.getByRole('banner')).toBeAttached();
+  await expect(page.getByRole('banner')).toBeAttached(patience);
 }
 
 /** Creates an account on the open welcome screen and goes through onboarding. Returns the recovery code. */

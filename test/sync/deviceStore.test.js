@@ -20,8 +20,14 @@ async function syncedDevice() {
 }
 
 test('any records survive packing, in their order', () => {
-  const instant = fc.date({ min: new Date(0), max: new Date('2200-01-01'), noInvalidDate: true }).map((date) => date.toISOString());
-  const value = fc.oneof(instant, fc.string({ unit: 'binary' }), fc.constantFrom(null, 0, 1.5, [{ kcal: 1 }], '2025-01-01T10:00:00+02:00', '2025-02-30T10:00:00.000Z'));
+  const instant = fc
+    .date({ min: new Date(0), max: new Date('2200-01-01'), noInvalidDate: true })
+    .map((date) => date.toISOString());
+  const value = fc.oneof(
+    instant,
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom(null, 0, 1.5, [{ kcal: 1 }], '2025-01-01T10:00:00+02:00', '2025-02-30T10:00:00.000Z'),
+  );
   const record = fc.record({
     type: fc.constantFrom('meal', 'checkIn'),
     id: fc.string(),

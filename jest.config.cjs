@@ -1,0 +1,24 @@
+// The phone's own code paths, which the browser tests never reach, against stand-ins for the native modules.
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const onPlatform = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/*.jest.js'],
+  setupFiles: ['<rootDir>/test/native/standIns.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  transform: {
+    '\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: ['dynamic-import-node'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    transformIgnorePatterns[0].replace('(?!(', '(?!(victory|d3-|internmap|intl-pluralrules|'),
+    ...transformIgnorePatterns.slice(1),
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 180_000 };

@@ -1,0 +1,36 @@
+/* global jest */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `healthscorecoach://${path}`, getLinkingURL: () => null }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'US' }],
+  getCalendars: () => [{ timeZone: 'Europe/Amsterdam' }],
+}));
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, text) => void secrets.set(key, text),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+jest.mock('expo-notifications', () => {
+  const scheduled = [];
+  return {
+    scheduled,
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: jest.fn(async () => {}),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    cancelAllScheduledNotificationsAsync: async () => void scheduled.splice(0),
+    scheduleNotificationAsync: async (request) => void scheduled.push(request),
+  };
+});
