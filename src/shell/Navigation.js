@@ -3,7 +3,7 @@ import { DarkTheme, NavigationContainer, createNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { ErrorBoundary } from '../shared/components/ErrorBoundary.js';
 import { InsideTabs } from '../shared/components/Screen.js';
 import { useReducedMotion } from '../shared/hooks/index.js';
@@ -13,7 +13,7 @@ import { linkOptions } from './openingLink';
 import { ADDRESSES, ROUTES_ABOVE_TABS, TABS } from './routes.js';
 
 // In a browser this takes hidden tabs out of the layout and out of the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 export const navigationRef = createNavigationContainerRef();
 

@@ -1,12 +1,14 @@
 /* global expect, jest, test */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { getItemAsync } from 'expo-secure-store';
 import { SESSION_KEY } from '../../src/services/session/savedSession.js';
 import { App } from '../../src/shell/App.js';
 import { navigationRef } from '../../src/shell/Navigation.js';
 import { ROUTES_ABOVE_TABS, TABS } from '../../src/shell/routes.js';
+import { everydayRecords, exportXml, exportZip } from '../support/healthExport.js';
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -15,10 +17,19 @@ const PARAMS = { id: 'sample-lunchWalk', metric: 'water', code: 'ABCD' };
 const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const go = (...route) => act(async () => navigationRef.navigate(...route));
 
-async function expectDrawn() {
+function pickedFile(bytes) {
+  const handle = {
+    offset: 0,
+    readBytes: (count) => Uint8Array.from(bytes.subarray(handle.offset, handle.offset + count)),
+    close() {},
+  };
+  return { name: 'export.zip', size: bytes.length, open: () => handle };
+}
+
+async function expectDrawn(name) {
   await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
-  expect(screen.queryByText('Something went wrong')).toBeNull();
-  expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  const drawn = !screen.queryByText('Something went wrong') && screen.queryAllByRole('heading').length > 0;
+  expect({ name, drawn }).toEqual({ name, drawn: true });
 }
 
 test('the phone app opens the sample, draws every screen, schedules reminders and signs out', async () => {
@@ -47,14 +58,21 @@ test('the phone app opens the sample, draws every screen, schedules reminders an
   for (const { name: tab, routes } of TABS) {
     for (const { name } of routes) {
       await go('Tabs', { screen: tab, params: { screen: name, params: PARAMS, initial: false } });
-      await expectDrawn();
+      await expectDrawn(name);
     }
   }
   for (const { name } of ROUTES_ABOVE_TABS) {
     await go(name, PARAMS);
-    await expectDrawn();
+    await expectDrawn(name);
     await act(async () => navigationRef.goBack());
   }
+
+  await go('Import');
+  const zip = exportZip(exportXml(everydayRecords('2025-06-30', 30)));
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: pickedFile(zip) });
+  await press('Choose a file');
+  await press('Import 31 days');
+  await screen.findByText('90 values imported');
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   await go('Reminders');

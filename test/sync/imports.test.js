@@ -10,11 +10,11 @@ import { fakeAccount, openDevice } from '../support/device.js';
 const SPAN = { from: '2025-01-30', to: '2025-02-02' };
 const DATES = ['2025-01-30', '2025-01-31', '2025-02-01', '2025-02-02'];
 
-async function importSteps({ store }, importId, stepsByDate, exportedOn) {
+async function importSteps({ store }, importId, stepsByDate, readOn) {
   const each = (valueOf) =>
     Object.fromEntries(Object.entries(stepsByDate).map(([date, steps]) => [date, { steps: valueOf(steps) }]));
-  const healthStore = createFileHealthStore({ days: each((steps) => steps), sources: each(() => 'CSV'), exportedOn });
-  const writes = await planIntake({ healthStore, store, importId, ...SPAN });
+  const healthStore = createFileHealthStore({ days: each((steps) => steps), sources: each(() => 'CSV') });
+  const writes = await planIntake({ healthStore, store, importId, readOn, ...SPAN });
   await store.save(writes);
   return writes.length;
 }
@@ -34,7 +34,7 @@ test('importing again writes nothing, and a newer export keeps corrections', asy
   assert.deepEqual([steps[first].value, steps[second].value], [7777, 2000]);
 });
 
-test('the export day is partial until a later export completes it, and an older one does not undo that', async () => {
+test('the day of the import is partial until a later export completes it, and an older one does not undo that', async () => {
   const device = await openDevice(await fakeAccount());
   const [first, second] = DATES;
   await importSteps(device, 'noon', { [first]: 3000 }, first);

@@ -1,5 +1,5 @@
 // Files and text that leave the app through the system's share sheet, and files that come in through its picker.
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -23,5 +23,22 @@ export async function shareText(message) {
   return 'shared';
 }
 
-/** A Blob with a `name`, or null when the user backs out. */
-export const pickFile = async () => (await File.pickFileAsync()).result;
+function readRange(file, start, end) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(Math.min(end, file.size) - start).slice().buffer;
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * As much of a Blob as `readHistory` needs, with a `name`; null when the user backs out.
+ * Expo's own `slice` loads the whole file, which for a health export can be gigabytes.
+ */
+export async function pickFile() {
+  const { result: file } = await File.pickFileAsync();
+  const slice = (start, end) => ({ arrayBuffer: async () => readRange(file, start, end) });
+  return file && { name: file.name, size: file.size, slice };
+}

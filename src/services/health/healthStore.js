@@ -1,8 +1,7 @@
 // HealthStore is the one way that measured data enters the app:
 //
 //   requestPermission()  → 'granted', 'refused' or 'unavailable'
-//   read({ from, to })   → { days, sources, workouts, readOn? }; days and sources map date → metric, sleep by its
-//                          evening, and readOn is the day that they were taken if that was not today
+//   read({ from, to })   → { days, sources, workouts }; days and sources map date → metric, sleep by its evening
 //
 // and, where a device records them, writeWorkout(workout) and writeMindfulSession(session).
 import { localDay } from '../../core/days.js';
@@ -28,7 +27,7 @@ const within = (byDate, from, to) =>
   Object.fromEntries(Object.entries(byDate).filter(([date]) => date >= from && date <= to));
 
 /** A file that `readHistory` has read. */
-export const createFileHealthStore = ({ days, sources, exportedOn }) => ({
+export const createFileHealthStore = ({ days, sources }) => ({
   requestPermission: async () => 'granted',
-  read: async ({ from, to }) => ({ ...NOTHING_READ, days: within(days, from, to), sources, readOn: exportedOn }),
+  read: async ({ from, to }) => ({ ...NOTHING_READ, days: within(days, from, to), sources }),
 });

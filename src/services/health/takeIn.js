@@ -3,8 +3,8 @@ import { sampleWrites, undoWrites } from '../../core/records/imports.js';
 import { sessionWrite } from './healthStore.js';
 
 /** The writes that would bring a span of a HealthStore into the account. Nothing is saved yet. */
-export async function planIntake({ healthStore, store, from, to, importId }) {
-  const { days, sources, workouts, readOn = localDay() } = await healthStore.read({ from, to });
+export async function planIntake({ healthStore, store, from, to, importId, readOn = localDay() }) {
+  const { days, sources, workouts } = await healthStore.read({ from, to });
   const held = await store.read(monthSpan(from, to));
   const workoutWrites = workouts.map((workout) => sessionWrite('workout', workout));
   return [

@@ -19,7 +19,7 @@ export function Skipped({ skipped, skippedCount }) {
             <Row
               key={index}
               title={line ? t('data.import.line', { line, reason: why }) : why}
-              detail={[column, text].filter(Boolean).join(': ')}
+              detail={[line ? column : column && t(`metrics.${column}`), text].filter(Boolean).join(': ')}
             />
           );
         })}
