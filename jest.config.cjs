@@ -16,7 +16,7 @@ const onPlatform = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    transformIgnorePatterns[0].replace('(?!(', '(?!(htmlparser2|entities|victory|d3-|internmap|intl-pluralrules|'),
+    transformIgnorePatterns[0].replace('(?!(', '(?!(htmlparser2|entities|dom|victory|d3-|internmap|intl-pluralrules|'),
     ...transformIgnorePatterns.slice(1),
   ],
 });

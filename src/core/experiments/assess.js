@@ -51,7 +51,7 @@ function notesByDate(experiment, records, wanted) {
 }
 
 function questionOf(experiment, records, today) {
-  const { targetMetric: metric, startDate, direction } = experiment.data;
+  const { targetMetric: metric, startDate, direction, seriesId } = experiment.data;
   const readings = dailyReadings(records);
   const reasons = notesByDate(experiment, records, 'setAside');
   const question = {
@@ -61,6 +61,7 @@ function questionOf(experiment, records, today) {
     direction,
     values: valuesOf(readings[metric]),
     setAside: Object.keys(reasons),
+    repeat: Boolean(seriesId),
   };
   return { question, readings, reasons };
 }
