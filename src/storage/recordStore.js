@@ -67,9 +67,9 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   async function enqueue(writes) {
     await load(writes.map(shelfOf));
     const stamped = new Map();
-    for (const { type, id, data, deleted = false } of writes) {
+    for (const { type, id, data, deleted = false, notBefore = 0 } of writes) {
       const key = recordKey({ type, id });
-      const updatedAt = stampAfter(view(shelfOf({ type, data })).byKey.get(key), now());
+      const updatedAt = stampAfter(view(shelfOf({ type, data })).byKey.get(key), Math.max(now(), notBefore));
       stamped.set(key, { type, id, data: deleted ? { date: data.date } : data, updatedAt, deleted });
     }
     const records = [...stamped.values()];
@@ -105,7 +105,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     read: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).records))),
     /** Whether a record on a loaded shelf was ever saved, even if it has been deleted since. */
     hasHeld: (record) => Boolean(view(shelfOf(record))?.byKey.has(recordKey(record))),
-    /** Saves all of `writes` ({ type, id, data, deleted? }) or, with a StorageError, none. */
+    /** Saves all of `writes` ({ type, id, data, deleted?, notBefore? }) or, with a StorageError, none. */
     save: (writes) => step(() => enqueue(writes)),
 
     queued: queue.entries,
