@@ -7,15 +7,14 @@ export const SOURCE_WATCH = 'watch';
 
 export const VALUE_TYPES = ['healthSample', 'correction', 'sleepRecord', 'intakeLog', 'meal'];
 
-export const sumItems = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+export const sumItems = (items, field) => items.reduce((sum, item) => sum + (item[field] ?? 0), 0);
 
 function logsIn({ type, data }) {
   if (type === 'intakeLog') return [[data.kind, data.amount]];
-  if (type !== 'meal' || data.status !== 'approved' || data.items.length === 0) return [];
-  return [
-    ['calories', sumItems(data.items, 'kcal')],
-    ['sugar', sumItems(data.items, 'sugarG')],
-  ];
+  if (type !== 'meal' || data.status !== 'approved') return [];
+  return Object.entries({ calories: 'kcal', sugar: 'sugarG' })
+    .filter(([, field]) => data.items.some((item) => item[field] !== undefined))
+    .map(([metric, field]) => [metric, sumItems(data.items, field)]);
 }
 
 function gather(records) {

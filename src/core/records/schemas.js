@@ -35,7 +35,11 @@ const reading = {
   importId: recordId.optional(),
 };
 
-export const mealItem = z.object({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) });
+// An amount that the user left empty is missing, not zero.
+export const mealItem = z
+  .object({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) })
+  .partial()
+  .required({ name: true, kcal: true });
 
 export const RECORD_SCHEMAS = {
   // One metric's value for one day, from the health store or a file. `replaced` lets an import be undone.
@@ -67,6 +71,8 @@ export const RECORD_SCHEMAS = {
     transcript: text(LIMITS.transcript).optional(),
     items: z.array(mealItem).max(LIMITS.mealItems),
     status: z.enum(['pending_analysis', 'draft', 'approved', 'discarded']),
+    // Why the analysis left a draft empty, as an error code.
+    problem: text(40).optional(),
   }),
   workout: z.object({
     date: day,
