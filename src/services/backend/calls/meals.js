@@ -1,1 +1,7 @@
-export const mealCalls = () => ({});
+// Longer than the server gives an analysis, so that its failure is heard and not taken for a lost connection.
+const ANALYSIS_TIMEOUT_MS = 300_000;
+
+export const mealCalls = (request) => ({
+  mealAnalysisOffered: () => request('get', '/meals/analysis'),
+  analyseMeal: (data) => request('post', '/meals/analyse', { data, timeout: ANALYSIS_TIMEOUT_MS }),
+});

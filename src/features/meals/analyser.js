@@ -1,0 +1,121 @@
+// Keeps the media of waiting meals, has them analysed when the server can be reached, and erases what is done with.
+import { monthOf } from '../../core/days.js';
+import { draftFrom, isPending, needsMedia } from '../../core/meals.js';
+import { StorageError } from '../../storage/accountSpace.js';
+
+const NOT_THE_MEALS_FAULT = ['unreachable', 'unauthorized', 'rate_limited'];
+const BUSY_TRIES = 3;
+const FIRST_RETRY_MS = 2000;
+const LAST_RETRY_MS = 60_000;
+
+// It starts with the date, which names the meal's shelf.
+export const mediaName = ({ id, data }) => `${data.date}_${id}`;
+
+/**
+ * `status()` is `{ held, waiting }`: the names of the media on this device (null until known), and whether the last
+ * try was put off. `lock(name, work)` keeps other tabs from analysing the same meal.
+ */
+export function createAnalyser({ store, sync, backend, media, language, lock }) {
+  const listeners = new Set();
+  const busyTries = new Map();
+  let status = { held: null, waiting: false };
+  let turn = Promise.resolve();
+  let starts = 0;
+  let retryMs = FIRST_RETRY_MS;
+  let timer;
+
+  async function publish(change) {
+    const held = await media.names();
+    status = { ...status, held, ...change };
+    listeners.forEach((listener) => listener());
+  }
+
+  const find = (records, name) => records.find((record) => record.type === 'meal' && mediaName(record) === name);
+  const mealFor = async (name) => find(await store.read([monthOf(name)]), name);
+
+  async function eraseIfDone(name) {
+    const meal = await mealFor(name);
+    // A meal that is unknown and not deleted was just saved by another tab.
+    const isDone = meal ? !needsMedia(meal) : find(await store.confirmedOn(monthOf(name)), name)?.deleted;
+    if (isDone) await media.remove(name);
+  }
+
+  async function outcomeFor(name, { inputType }) {
+    const request = { inputType, media: await media.read(name), language: language() };
+    try {
+      return await backend.analyseMeal(request);
+    } catch (error) {
+      if (error.code === 'model_busy') busyTries.set(name, (busyTries.get(name) ?? 0) + 1);
+      const mayPass = error.code === 'model_busy' && busyTries.get(name) < BUSY_TRIES;
+      if (mayPass || NOT_THE_MEALS_FAULT.includes(error.code)) throw error;
+      return { problem: error.code };
+    }
+  }
+
+  async function analyse(name) {
+    // Syncing first brings in what other devices did, and the server's own stamp for the meal.
+    const { problem } = await sync.run();
+    if (problem) throw new Error(problem);
+    const meal = await mealFor(name);
+    if (!isPending(meal)) return;
+    await publish({ waiting: false });
+    await backend.putRecords([draftFrom(meal, await outcomeFor(name, meal.data))]);
+    busyTries.delete(name);
+    await sync.run();
+  }
+
+  async function pass() {
+    let waiting = false;
+    await publish();
+    for (const name of status.held) {
+      if (!waiting && isPending(await mealFor(name))) {
+        await lock(`meal/${name}`, () => analyse(name)).catch(() => (waiting = true));
+      }
+      await eraseIfDone(name);
+    }
+    await publish({ waiting });
+  }
+
+  function planNext() {
+    clearTimeout(timer);
+    if (starts > 0) timer = setTimeout(run, status.waiting ? retryMs : LAST_RETRY_MS);
+    retryMs = status.waiting ? Math.min(retryMs * 2, LAST_RETRY_MS) : FIRST_RETRY_MS;
+  }
+
+  /** Resolves, never rejects, after a pass over all media. Storage that failed is tried again by the next pass. */
+  const run = () => (turn = turn.then(pass).then(planNext, planNext));
+
+  function runAfresh() {
+    retryMs = FIRST_RETRY_MS;
+    return run();
+  }
+
+  return {
+    run: runAfresh,
+    status: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Saves a pending meal with its media, or neither. */
+    async add(meal, base64) {
+      await store.save([meal]);
+      await media.write(mediaName(meal), base64).catch(async (cause) => {
+        await store.save([{ ...meal, deleted: true }]);
+        throw new StorageError('The device could not keep the media.', { cause });
+      });
+      await publish();
+      runAfresh();
+    },
+    readMedia: (meal) => media.read(mediaName(meal)),
+    eraseMedia: (meal) => media.remove(mediaName(meal)).then(() => publish()),
+    /** Works in the background until the function that it returns is called. */
+    start() {
+      starts++;
+      runAfresh();
+      return () => {
+        if (--starts === 0) clearTimeout(timer);
+      };
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VOICE_SECONDS } from '../../../core/meals.js';
+import { Button, Sheet, loadLater } from '../../../shared/components/index.js';
+import { accents, layout } from '../../../shared/theme/index.js';
+import { useAnalyser } from '../hooks/useAnalysis.js';
+import { UNSAVED_ID, newMeal } from '../newMeal.js';
+
+const loadCapture = () => import('../capture/index.js');
+const CAPTURES = { photo: loadLater(loadCapture, 'PhotoCapture'), voice: loadLater(loadCapture, 'VoiceCapture') };
+const ICONS = { photo: 'camera', voice: 'microphone' };
+
+export const preloadCapture = CAPTURES.photo.preload;
+
+/** The three ways to add a meal to `date`. One that the server does not `offer` opens manual entry. */
+export function AddButtons({ date, offer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const analyser = useAnalyser();
+  const [inputType, setInputType] = useState(null);
+  const Capture = CAPTURES[inputType];
+  const byHand = (params) => navigation.navigate('Meal', { date, id: UNSAVED_ID, ...params });
+
+  async function keep(base64) {
+    const meal = newMeal(date, inputType);
+    await analyser.add(meal, base64);
+    setInputType(null);
+    navigation.navigate('Meal', { date, id: meal.id });
+  }
+
+  return (
+    <>
+      <View style={layout.wrap}>
+        {Object.entries(ICONS).map(([type, icon]) => (
+          <Button
+            key={type}
+            icon={icon}
+            label={t(`meals.${type}.open`)}
+            style={styles.half}
+            {...(offer[type]
+              ? { accent: accents.calories, onPress: () => setInputType(type) }
+              : { kind: 'secondary', onPress: () => byHand({ instead: type }) })}
+          />
+        ))}
+      </View>
+      <Button kind={offer.photo ? 'secondary' : 'primary'} icon="edit" label={t('meals.byHand')} onPress={byHand} />
+      {Capture && (
+        <Sheet title={t(`meals.${inputType}.title`)} onClose={() => setInputType(null)}>
+          <Capture onCapture={keep} maxSeconds={VOICE_SECONDS} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 120 } });

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sumItems } from '../../../core/dailyValues.js';
+import { isPending, isUnreviewed } from '../../../core/meals.js';
+import { LIMITS } from '../../../core/records/limits.js';
+import { Button, ClockField, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { accents, colors, layout } from '../../../shared/theme/index.js';
+import { useMealActions } from '../hooks/useMealActions.js';
+import { useMealForm } from '../hooks/useMealForm.js';
+import { ItemCard } from './ItemCard.js';
+import { MealNotice } from './MealNotice.js';
+import { MealSource } from './MealSource.js';
+
+function Items({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.rows.map((row, index) => (
+        <ItemCard
+          key={row.key}
+          row={row}
+          number={index + 1}
+          onChange={(texts) => form.change(row.key, texts)}
+          onRemove={form.rows.length > 1 && (() => form.remove(row.key))}
+        />
+      ))}
+      {form.rows.length < LIMITS.mealItems && (
+        <Button small kind="secondary" icon="plus" label={t('meals.item.add')} onPress={form.add} />
+      )}
+      <ClockField mode="time" label={t('meals.time')} value={form.time} onChange={form.setTime} />
+    </>
+  );
+}
+
+function Total({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return form.showsProblems ? (
+    <Text variant="label" color={colors.bad} centred>
+      {t('meals.checkFields')}
+    </Text>
+  ) : (
+    <Text variant="label" centred>
+      {t('meals.total', { amount: format.value('calories', sumItems(form.items, 'kcal')) })}
+    </Text>
+  );
+}
+
+/** A meal at any stage. `isStored` is false for a new one, and for one that was deleted while it was open. */
+export function MealEditor({ meal, isStored, notice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useMealForm(meal.data);
+  const actions = useMealActions(meal);
+  const [byHand, setByHand] = useState(false);
+  const showsForm = !isPending(meal) || form.isTakenOver;
+  const isDraft = isUnreviewed(meal) && meal.data.inputType !== 'manual';
+
+  function enterByHand() {
+    setByHand(true);
+    form.takeOver();
+  }
+  function approve() {
+    const changes = form.read();
+    if (changes) actions.approve(changes);
+  }
+
+  const footer = (
+    <>
+      {showsForm && <Total form={form} />}
+      <View style={layout.wrap}>
+        {isStored && (
+          <Button
+            kind="secondary"
+            label={t(isDraft ? 'meals.discard' : 'common.delete')}
+            onPress={actions.remove}
+            style={styles.action}
+          />
+        )}
+        <Button
+          accent={accents.calories}
+          label={showsForm ? t(isDraft ? 'meals.approve' : 'common.save') : t('meals.byHand')}
+          onPress={showsForm ? approve : enterByHand}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen leave="back" title={t('meals.meal')} overline={format.day(meal.data.date, 'long')} footer={footer}>
+      <MealSource meal={meal} />
+      {notice}
+      {!byHand && <MealNotice meal={meal} onRetry={!form.isTakenOver && actions.analyseAgain} />}
+      {showsForm && <Items form={form} />}
+      <LeaveGuard unsaved={form.isChanged} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { sumItems } from '../../../core/dailyValues.js';
+import { isPending, isUnreviewed } from '../../../core/meals.js';
+import { Row } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { accents, colors } from '../../../shared/theme/index.js';
+import { useProgress } from '../hooks/useAnalysis.js';
+
+const ICONS = { photo: 'camera', voice: 'microphone', manual: 'edit' };
+
+export function MealRow({ meal, withDay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { stage } = useProgress(meal);
+  const { date, eatenAt, inputType, items } = meal.data;
+  const when = withDay ? format.day(date, 'weekday') : format.time(eatenAt);
+  const state = isPending(meal) ? stage : items.length > 0 ? 'draft' : 'failed';
+  const look = isUnreviewed(meal)
+    ? { accent: colors.caution, detail: format.list([when, t(`meals.states.${state}`)]) }
+    : { accent: accents.calories, detail: when, value: format.value('calories', sumItems(items, 'kcal')) };
+  return (
+    <Row
+      icon={ICONS[inputType]}
+      title={format.list(items.map(({ name }) => name).filter(Boolean)) || t('meals.meal')}
+      onPress={() => navigation.navigate('Meal', { date, id: meal.id })}
+      {...look}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shiftDay } from '../../../core/days.js';
+import { isUnreviewed } from '../../../core/meals.js';
+import { Blank, Notice, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
+import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
+import { accents } from '../../../shared/theme/index.js';
+import { AddButtons, preloadCapture } from '../components/AddButtons.js';
+import { DaySteps } from '../components/DaySteps.js';
+import { DayTotal } from '../components/DayTotal.js';
+import { MealRow } from '../components/MealRow.js';
+import { useOffer } from '../hooks/useAnalysis.js';
+import { dayUpTo } from '../newMeal.js';
+
+const REMINDED_DAYS = 14;
+
+const mealsIn = (records) =>
+  (records ?? [])
+    .filter(({ type, data }) => type === 'meal' && data.status !== 'discarded')
+    .sort((a, b) => Date.parse(a.data.eatenAt) - Date.parse(b.data.eatenAt));
+
+const MealRows = ({ meals, withDay }) => (
+  <Rows>
+    {meals.map((meal) => (
+      <MealRow key={meal.id} meal={meal} withDay={withDay} />
+    ))}
+  </Rows>
+);
+
+export function MealLogScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const date = dayUpTo(today, route.params?.date);
+  const offer = useOffer();
+  const records = useRecordsBetween(date, date);
+  const meals = mealsIn(records);
+  const leftOver = mealsIn(useRecordsBetween(shiftDay(today, -REMINDED_DAYS), today)).filter(
+    (meal) => isUnreviewed(meal) && meal.data.date !== date,
+  );
+  useEffect(() => {
+    // A failed fetch is tried again when the sheet opens.
+    preloadCapture().catch(() => {});
+  }, []);
+
+  return (
+    <Screen leave="close" title={t('meals.title')} footer={<AddButtons date={date} offer={offer} />}>
+      <DaySteps date={date} today={today} onChange={(day) => navigation.setParams({ date: day })} />
+      {records ? <DayTotal date={date} records={records} /> : <Waiting />}
+      {meals.length > 0 && <MealRows meals={meals} />}
+      {!offer.voice && <Notice text={t(offer.photo ? 'meals.noVoice' : 'meals.noModel')} />}
+      {leftOver.length > 0 && (
+        <Section title={t('meals.leftOver')}>
+          <MealRows meals={leftOver} withDay />
+        </Section>
+      )}
+      {records && meals.length === 0 && (
+        <Blank icon="calories" accent={accents.calories} title={t('meals.empty.title')} text={t('meals.empty.text')} />
+      )}
+    </Screen>
+  );
+}
