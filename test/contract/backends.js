@@ -6,8 +6,8 @@ import { createFakeServer } from '../../src/services/backend/fake/index.js';
 import { TEST_PASSWORD, startTestServer } from '../support/server.js';
 
 const STARTERS = {
-  'real server': async (now) => {
-    const server = await startTestServer({ now });
+  'real server': async (now, env) => {
+    const server = await startTestServer({ now, env });
     return { connect: (options) => createBackend({ address: server.url, ...options }), close: server.close };
   },
   fake: async (now) => ({ connect: createFakeServer({ now }).connect, close() {} }),
@@ -16,13 +16,14 @@ const STARTERS = {
 /**
  * `suite({ connect, signUp, moveClock })` declares tests. `connect({ token })` gives a backend, `signUp()` a new
  * account's `{ backend, token, account, email, password, recoveryCode }`, and `moveClock(ms)` moves the server's clock on.
+ * `env` holds the real server's settings.
  */
-export function describeBackends(title, suite) {
+export function describeBackends(title, suite, env) {
   for (const [name, start] of Object.entries(STARTERS)) {
     describe(`${title}: ${name}`, () => {
       let server;
       let ahead = 0;
-      before(async () => (server = await start(() => Date.now() + ahead)));
+      before(async () => (server = await start(() => Date.now() + ahead, env)));
       after(() => server.close());
       const connect = (options) => server.connect(options);
       suite({

@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { fakeAccount, openDevice } from '../../../test/support/device.js';
+import { editOf } from '../../core/meals.js';
+import { BackendError } from '../../services/backend/BackendError.js';
+import { createAnalyser } from './analyser.js';
+
+const date = '2025-03-10';
+const PENDING = {
+  type: 'meal',
+  id: 'a_b',
+  data: { date, eatenAt: `${date}T12:00:00Z`, inputType: 'voice', items: [], status: 'pending_analysis' },
+};
+
+const mealOn = async ({ store }) => (await store.read(['2025-03']))[0];
+
+function analyserOn(device, backend, files = new Map(), write = async (name, base64) => files.set(name, base64)) {
+  const media = {
+    names: async () => [...files.keys()],
+    read: async (name) => files.get(name),
+    remove: async (name) => files.delete(name),
+    write,
+  };
+  const parts = { store: device.store, sync: { run: device.sync }, backend, media };
+  return { ...createAnalyser({ ...parts, language: () => 'en', lock: (_, work) => work() }), files };
+}
+
+test('a meal waits offline through a restart, and its recording goes once it is analysed', async () => {
+  const { server, backend } = await fakeAccount();
+  const device = await openDevice({ backend });
+  const first = analyserOn(device, backend);
+  server.failWith({ code: 'unreachable' });
+  await first.add(PENDING, 'c291bmQ=');
+  await first.run();
+  assert.deepEqual([(await mealOn(device)).data.status, first.status().waiting], ['pending_analysis', true]);
+
+  server.failWith(null);
+  const restarted = await device.restart();
+  await analyserOn(restarted, backend, first.files).run();
+  const { status, items } = (await mealOn(restarted)).data;
+  assert.deepEqual([status, items.length, first.files.size], ['draft', 2, 0]);
+});
+
+test('a failure leaves an empty draft and the media, after three tries if the model is busy', async () => {
+  for (const [code, expectedTries] of Object.entries({ analysis_failed: 1, no_analysis: 1, model_busy: 3 })) {
+    const { backend } = await fakeAccount();
+    const device = await openDevice({ backend });
+    let tries = 0;
+    const analyseMeal = () => Promise.reject(new BackendError(code, { status: ++tries }));
+    const analyser = analyserOn(device, { ...backend, analyseMeal });
+    await analyser.add(PENDING, 'c291bmQ=');
+    for (let pass = 0; pass < 4; pass++) await analyser.run();
+    assert.deepEqual((await mealOn(device)).data, { ...PENDING.data, status: 'draft', problem: code });
+    assert.deepEqual([tries, analyser.files.size], [expectedTries, 1]);
+  }
+});
+
+test('a meal whose media cannot be kept is not saved', async () => {
+  const { backend } = await fakeAccount();
+  const device = await openDevice({ backend });
+  const analyser = analyserOn(device, backend, new Map(), () => Promise.reject(new Error('full')));
+  await assert.rejects(analyser.add(PENDING, 'c291bmQ='), { code: 'storage_failed' });
+  assert.equal(await mealOn(device), undefined);
+});
+
+test('media stays while its meal has not yet reached this tab', async () => {
+  const { backend } = await fakeAccount();
+  const analyser = analyserOn(await openDevice({ backend }), backend, new Map([[`${date}_other`, 'c291bmQ=']]));
+  await analyser.run();
+  assert.equal(analyser.files.size, 1);
+});
+
+test('an edit or a discard beats a late analysis, on any device, with any clock, whenever it syncs', async () => {
+  const skew = fc.constantFrom(-3_600_000, 0, 3_600_000);
+  const cases = fc.record({ skews: fc.tuple(skew, skew), here: fc.boolean(), syncsFirst: fc.boolean(), deleted: fc.boolean() });
+  const property = fc.asyncProperty(cases, async ({ skews, here, syncsFirst, deleted }) => {
+    const { backend } = await fakeAccount();
+    const devices = await Promise.all(skews.map((ms) => openDevice({ backend, now: () => Date.now() + ms })));
+    const editor = devices[here ? 0 : 1];
+    async function analyseMeal(request) {
+      await editor.sync();
+      const items = [{ name: 'Mine', kcal: 450 }];
+      await editor.store.save([{ ...editOf(await mealOn(editor), { status: 'approved', items }), deleted }]);
+      if (syncsFirst) await editor.sync();
+      return backend.analyseMeal(request);
+    }
+    const analyser = analyserOn(devices[0], { ...backend, analyseMeal });
+    await analyser.add(PENDING, 'c291bmQ=');
+    await analyser.run();
+    for (const device of [editor, ...devices]) await device.sync();
+    await analyser.run();
+    for (const device of devices) assert.equal((await mealOn(device))?.data.items[0].name, deleted ? undefined : 'Mine');
+    assert.equal(analyser.files.size, 0);
+  });
+  await fc.assert(property, { seed: 6, numRuns: 200 });
+});
