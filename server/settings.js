@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { MODEL_SETTINGS } from './model/settings.js';
 
 const folder = (fallback) =>
   z
@@ -51,6 +52,6 @@ export function readSettings(env, schema = SETTINGS) {
 }
 
 export const describeSettings = () =>
-  Object.entries(SETTINGS.shape)
+  Object.entries({ ...SETTINGS.shape, ...MODEL_SETTINGS.shape })
     .map(([name, { description }]) => `  ${name.padEnd(14)}${description}`)
     .join('\n');

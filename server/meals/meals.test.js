@@ -23,7 +23,17 @@ const analyse = (user, inputType, bytes, language) =>
   user.call('POST', '/meals/analyse', { inputType, media: bytes.toString('base64'), language });
 
 function tone(name, seconds) {
-  execFileSync('ffmpeg', ['-loglevel', 'error', '-f', 'lavfi', '-i', `sine=d=${seconds}`, '-ac', '2', join(made, name)]);
+  execFileSync('ffmpeg', [
+    '-loglevel',
+    'error',
+    '-f',
+    'lavfi',
+    '-i',
+    `sine=d=${seconds}`,
+    '-ac',
+    '2',
+    join(made, name),
+  ]);
   return readFileSync(join(made, name));
 }
 
@@ -51,7 +61,11 @@ test('what is no usable image never reaches the model', async () => {
 test("a model's failure is final or passing, and its words stay out of the log", async () => {
   const user = await server.signUp();
   model.reply(replies.refusal(500, 'private words'), replies.text('private words'), replies.hangUp());
-  for (const expected of [[502, 'analysis_failed'], [502, 'analysis_failed'], [503, 'model_busy']]) {
+  for (const expected of [
+    [502, 'analysis_failed'],
+    [502, 'analysis_failed'],
+    [503, 'model_busy'],
+  ]) {
     assert.deepEqual(refusalOf(await analyse(user, 'photo', png())), expected);
   }
   assert.match(server.logs.join(''), /"code":"refused","modelStatus":500/);
@@ -74,7 +88,11 @@ test('a user gets one analysis at a time and 60 an hour', async () => {
 
 test('recordings become about a minute of 16 kHz mono WAV at most', { skip: WITHOUT_FFMPEG }, async () => {
   const user = await server.signUp();
-  for (const [name, seconds, kept] of [['phone.m4a', 2, 2], ['browser.webm', 2, 2], ['long.m4a', 70, 61]]) {
+  for (const [name, seconds, kept] of [
+    ['phone.m4a', 2, 2],
+    ['browser.webm', 2, 2],
+    ['long.m4a', 70, 61],
+  ]) {
     model.reset();
     const { body } = await analyse(user, 'voice', tone(name, seconds), 'tr');
     assert.deepEqual(body, { ...MODEL_MEAL, transcript: MODEL_TRANSCRIPT });
@@ -100,7 +118,10 @@ test('other formats are refused and leave no files, and silence gives no items',
 });
 
 test('a server says what it cannot analyse without a model or without ffmpeg', async (t) => {
-  for (const [env, photo] of [[{}, false], [{ ...model.env, PATH: TMPDIR }, true]]) {
+  for (const [env, photo] of [
+    [{}, false],
+    [{ ...model.env, PATH: TMPDIR }, true],
+  ]) {
     const limited = await startTestServer({ env });
     t.after(limited.close);
     const user = await limited.signUp();

@@ -35,7 +35,10 @@ test('typed amounts take either decimal mark, and empty ones are left out', () =
 test('only approved meals count, and sugar only where it was given', () => {
   const sweet = [{ name: '', kcal: 100, sugarG: 20 }];
   const plain = meal([{ name: '', kcal: 450 }]);
-  const readings = dailyReadings([plain, ...['draft', 'pending_analysis', 'discarded'].map((state) => meal(sweet, state))]);
+  const readings = dailyReadings([
+    plain,
+    ...['draft', 'pending_analysis', 'discarded'].map((state) => meal(sweet, state)),
+  ]);
   assert.deepEqual([readings.calories[date].value, readings.sugar], [450, {}]);
   assert.equal(dailyReadings([meal([...plain.data.items, ...sweet])]).sugar[date].value, 20);
 });

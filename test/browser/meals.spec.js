@@ -45,7 +45,11 @@ const keptMediaCount = (page) =>
 
 async function pickPhoto(page, buffer = png(), name = 'lunch.png') {
   await button(page, 'Photo').click();
-  await chooseFile(page, button(page, 'Choose from gallery'), { name, mimeType: `image/${name.split('.')[1]}`, buffer });
+  await chooseFile(page, button(page, 'Choose from gallery'), {
+    name,
+    mimeType: `image/${name.split('.')[1]}`,
+    buffer,
+  });
 }
 
 /** Holds back the model's next reply until the function that it returns is called. */
@@ -60,7 +64,12 @@ async function expectAccessible(page) {
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
-test('acceptance 5: an approved draft adds its edited 450 kcal, and a discarded one nothing', async ({ page, server, user, model }) => {
+test('acceptance 5: an approved draft adds its edited 450 kcal, and a discarded one nothing', async ({
+  page,
+  server,
+  user,
+  model,
+}) => {
   await signIn(page, server, user);
   await button(page, /^Calories/).click();
   const release = holdReply(model);
@@ -90,7 +99,13 @@ test('acceptance 5: an approved draft adds its edited 450 kcal, and a discarded 
   await expect.poll(() => keptMediaCount(page)).toBe(0);
 });
 
-test('acceptance 6: a voice meal made offline waits through a restart and is then analysed', async ({ page, context, server, user, model }) => {
+test('acceptance 6: a voice meal made offline waits through a restart and is then analysed', async ({
+  page,
+  context,
+  server,
+  user,
+  model,
+}) => {
   test.skip(Boolean(WITHOUT_FFMPEG), WITHOUT_FFMPEG);
   await signIn(page, server, user, '/meals');
   await keptOffline(page);
@@ -144,7 +159,12 @@ test('a gallery photo is shrunk, turned upright and rid of its location', async 
   expect([sent.includes(PLACE), sent.includes('Exif')]).toEqual([false, false]);
 });
 
-test('a file that is no photo is refused, and a failed analysis leads to manual entry', async ({ page, server, user, model }) => {
+test('a file that is no photo is refused, and a failed analysis leads to manual entry', async ({
+  page,
+  server,
+  user,
+  model,
+}) => {
   await signIn(page, server, user, '/meals');
   await pickPhoto(page, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toContainText('couldn’t be read');
@@ -160,7 +180,12 @@ test('a file that is no photo is refused, and a failed analysis leads to manual 
   await expect(total(page)).toContainText('200 kcal');
 });
 
-test('a late analysis leaves typed text alone, and so does a deletion elsewhere', async ({ page, server, user, model }) => {
+test('a late analysis leaves typed text alone, and so does a deletion elsewhere', async ({
+  page,
+  server,
+  user,
+  model,
+}) => {
   await signIn(page, server, user, '/meals');
   const release = holdReply(model);
   await pickPhoto(page);
@@ -180,7 +205,13 @@ test('a late analysis leaves typed text alone, and so does a deletion elsewhere'
   await expect(button(page, /^My own stew, 610 kcal/)).toBeVisible();
 });
 
-test('a second device shows a waiting meal, and its entry beats the analysis', async ({ page, anotherBrowser, server, user, model }) => {
+test('a second device shows a waiting meal, and its entry beats the analysis', async ({
+  page,
+  anotherBrowser,
+  server,
+  user,
+  model,
+}) => {
   const other = await anotherBrowser();
   await signIn(page, server, user, '/meals');
   const release = holdReply(model);
@@ -207,7 +238,10 @@ test('signing out erases the media that waits', async ({ page, server, user, mod
   await button(page, 'Close').click();
   await tab(page, 'Settings').click();
   await button(page, /^Sign out/).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Sign out/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
   await expect.poll(() => keptMediaCount(page)).toBe(0);
 });
 
@@ -255,7 +289,10 @@ test.describe('without a model', () => {
     await button(page, 'Remove item 2').click();
     await button(page, 'Save').dblclick();
     await expect(total(page)).toContainText('390 kcal');
-    const items = [{ name: 'Porridge', kcal: 300, fatG: 7.5 }, { name: '', kcal: 90 }];
+    const items = [
+      { name: 'Porridge', kcal: 300, fatG: 7.5 },
+      { name: '', kcal: 90 },
+    ];
     await expect.poll(() => storedMeals(user)).toMatchObject([{ data: { date: dayFromToday(-1), items } }]);
 
     await button(page, /^Porridge/).click();

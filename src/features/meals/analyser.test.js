@@ -73,7 +73,12 @@ test('media stays while its meal has not yet reached this tab', async () => {
 
 test('an edit or a discard beats a late analysis, on any device, with any clock, whenever it syncs', async () => {
   const skew = fc.constantFrom(-3_600_000, 0, 3_600_000);
-  const cases = fc.record({ skews: fc.tuple(skew, skew), here: fc.boolean(), syncsFirst: fc.boolean(), deleted: fc.boolean() });
+  const cases = fc.record({
+    skews: fc.tuple(skew, skew),
+    here: fc.boolean(),
+    syncsFirst: fc.boolean(),
+    deleted: fc.boolean(),
+  });
   const property = fc.asyncProperty(cases, async ({ skews, here, syncsFirst, deleted }) => {
     const { backend } = await fakeAccount();
     const devices = await Promise.all(skews.map((ms) => openDevice({ backend, now: () => Date.now() + ms })));
@@ -90,7 +95,8 @@ test('an edit or a discard beats a late analysis, on any device, with any clock,
     await analyser.run();
     for (const device of [editor, ...devices]) await device.sync();
     await analyser.run();
-    for (const device of devices) assert.equal((await mealOn(device))?.data.items[0].name, deleted ? undefined : 'Mine');
+    for (const device of devices)
+      assert.equal((await mealOn(device))?.data.items[0].name, deleted ? undefined : 'Mine');
     assert.equal(analyser.files.size, 0);
   });
   await fc.assert(property, { seed: 6, numRuns: 200 });
