@@ -237,7 +237,8 @@ test('signing out erases the media that waits', async ({ page, server, user, mod
   await button(page, 'Back').click();
   await button(page, 'Close').click();
   await tab(page, 'Settings').click();
-  await button(page, /^Sign out/).click();
+  await button(page, /^Account/).click();
+  await button(page, 'Sign out').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Sign out/ })
