@@ -72,6 +72,9 @@ const ROUTES = {
   },
   'POST /api/records/batch': { body: { records: [OVERWRITE] }, statuses: [401, 200, 200, 200, 200, 200] },
 
+  'GET /api/meals/analysis': { statuses: phones(200) },
+  // This server has no model, which it says only to those who may ask.
+  'POST /api/meals/analyse': { body: { inputType: 'photo', media: '' }, statuses: phones(409) },
   'POST /api/coach/messages': {
     body: { id: 'asked', question: 'How were my steps and water?', today: TODAY },
     statuses: phones(200),
