@@ -32,7 +32,10 @@ export function useRecorder() {
   const isRecording = clock !== null;
 
   useEffect(() => {
-    requestRecordingPermissionsAsync().then(({ granted }) => setAllowed(granted));
+    requestRecordingPermissionsAsync().then(
+      ({ granted }) => setAllowed(granted),
+      () => setAllowed(false),
+    );
   }, []);
 
   useEffect(() => {

@@ -81,8 +81,9 @@ export function MealEditor({ meal, isStored, notice }) {
         )}
         <Button
           accent={accents.calories}
-          label={showsForm ? t(isDraft ? 'meals.approve' : 'common.save') : t('meals.byHand')}
-          onPress={showsForm ? approve : enterByHand}
+          label={t(isDraft ? 'meals.approve' : 'common.save')}
+          disabled={!showsForm}
+          onPress={approve}
           style={styles.action}
         />
       </View>
@@ -94,7 +95,11 @@ export function MealEditor({ meal, isStored, notice }) {
       <MealSource meal={meal} />
       {notice}
       {!byHand && <MealNotice meal={meal} onRetry={!form.isTakenOver && actions.analyseAgain} />}
-      {showsForm && <Items form={form} />}
+      {showsForm ? (
+        <Items form={form} />
+      ) : (
+        <Button kind="secondary" icon="edit" label={t('meals.byHand')} onPress={enterByHand} />
+      )}
       <LeaveGuard unsaved={form.isChanged} />
     </Screen>
   );

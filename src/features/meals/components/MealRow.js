@@ -17,15 +17,14 @@ export function MealRow({ meal, withDay }) {
   const { date, eatenAt, inputType, items } = meal.data;
   const when = withDay ? format.day(date, 'weekday') : format.time(eatenAt);
   const state = isPending(meal) ? stage : items.length > 0 ? 'draft' : 'failed';
-  const look = isUnreviewed(meal)
-    ? { accent: colors.caution, detail: format.list([when, t(`meals.states.${state}`)]) }
-    : { accent: accents.calories, detail: when, value: format.value('calories', sumItems(items, 'kcal')) };
+  const summary = isUnreviewed(meal) ? t(`meals.states.${state}`) : format.value('calories', sumItems(items, 'kcal'));
   return (
     <Row
       icon={ICONS[inputType]}
       title={format.list(items.map(({ name }) => name).filter(Boolean)) || t('meals.meal')}
+      accent={isUnreviewed(meal) ? colors.caution : accents.calories}
+      detail={format.list([summary, when])}
       onPress={() => navigation.navigate('Meal', { date, id: meal.id })}
-      {...look}
     />
   );
 }
