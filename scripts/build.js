@@ -22,6 +22,7 @@ const APPS = {
   web: { base: '/', unused: /^src\/watch\// },
   watch: { base: '/watch/', unused: /^src\/(features|shell)\/|^src\/shared\/locales\/\w+\/(?!(watch|units)\.json)/ },
 };
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 const filesIn = (path) =>
   statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
@@ -39,7 +40,7 @@ function exportApp(app, id) {
   const [folder, { base }] = [`dist/${app}`, APPS[app]];
   execSync(`npx expo export --platform web --output-dir ${folder}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_ROOT: app },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...TREE_SHAKING, APP_ROOT: app },
   });
   const files = filesIn(folder).filter((file) => /\.(html|js|css|woff2|ico)$/.test(file));
   const addresses = files.map((file) => base + withSlashes(relative(folder, file)));

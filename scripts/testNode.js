@@ -8,6 +8,8 @@ const files = folders
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
   .filter((file) => file.endsWith('.test.js'));
 
+if (files.length === 0) throw new Error(`There are no tests in ${folders.join(', ')}.`);
+
 process.exit(
   spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...files], { stdio: 'inherit' }).status ?? 1,
 );

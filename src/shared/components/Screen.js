@@ -11,33 +11,35 @@ import { AboveKeyboard, FormScroll } from './keyboard';
 /** True under the tab bar, which already keeps clear of the home bar. */
 export const InsideTabs = createContext(false);
 
-function LeaveButton({ leave }) {
+// It stays in place, so that the way back is there however far the page is scrolled.
+function TopBar({ leave, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <RoundButton icon={leave} label={t(`common.${leave}`)} onPress={() => navigation.goBack()} />;
+  return (
+    <View style={[styles.column, layout.between, styles.topBar]}>
+      <RoundButton icon={leave} label={t(`common.${leave}`)} onPress={() => navigation.goBack()} />
+      {action}
+    </View>
+  );
 }
 
 function Header({ title, overline, accent, leave, action, masthead }) {
-  const titles = (
-    <View style={[layout.tight, !leave && layout.fill]}>
-      {overline ? (
-        <Text variant="overline" color={accent}>
-          {overline}
-        </Text>
-      ) : null}
-      <Text variant="title" level={1} style={(leave || title.length > 14) && styles.smallerTitle}>
-        {title}
-      </Text>
-    </View>
-  );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, leave && styles.underTopBar]}>
       {masthead}
       <View style={[layout.between, styles.headerRow]}>
-        {leave ? <LeaveButton leave={leave} /> : titles}
-        {action}
+        <View style={[layout.tight, layout.fill]}>
+          {overline ? (
+            <Text variant="overline" color={accent}>
+              {overline}
+            </Text>
+          ) : null}
+          <Text variant="title" level={1} style={(leave || title.length > 12) && styles.smallerTitle}>
+            {title}
+          </Text>
+        </View>
+        {!leave && action}
       </View>
-      {leave && titles}
     </View>
   );
 }
@@ -68,6 +70,7 @@ export function Screen({ footer, list, fixed, children, scrollProps, ...header }
 
   return (
     <AboveKeyboard role="main" style={styles.page}>
+      {header.leave && <TopBar {...header} />}
       {body}
       {footer ? (
         <View style={[styles.column, styles.footer, { paddingBottom: space.md + clearance }]}>{footer}</View>
@@ -81,6 +84,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.page, alignSelf: 'center', paddingHorizontal: space.gutter },
   content: { gap: space.lg },
   header: { paddingTop: space.lg, gap: space.md },
+  topBar: { paddingTop: space.md, paddingBottom: space.sm },
+  underTopBar: { paddingTop: space.xs },
   headerRow: { alignItems: 'flex-end' },
   smallerTitle: { fontSize: 28, lineHeight: 34 },
   footer: { paddingTop: space.md, gap: space.sm },

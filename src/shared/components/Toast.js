@@ -6,7 +6,8 @@ import { Button } from './Button.js';
 import { Text } from './Text.js';
 
 const SHOWN_MS = 5000;
-const ABOVE_FOOTER = 88;
+// At the top, where Undo cannot appear under a finger that is about to tap again.
+const BELOW_STRIP = 48;
 
 const ShowToast = createContext(null);
 
@@ -15,7 +16,7 @@ export const useToast = () => useContext(ShowToast);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
@@ -31,7 +32,7 @@ export function ToastProvider({ children }) {
   return (
     <ShowToast value={setToast}>
       {children}
-      <View role="status" style={[styles.place, { bottom: bottom + ABOVE_FOOTER }]}>
+      <View role="status" style={[styles.place, { top: top + BELOW_STRIP }]}>
         {toast && (
           <View style={[surfaces.well, layout.row, styles.toast, toast.failed && styles.failed]}>
             <Text variant="label" color={colors.text} style={[layout.fill, styles.text]}>

@@ -25,7 +25,7 @@ export function FetchedScreen({ fetched, offlineText, children, ...screen }) {
   const refreshControl = <RefreshControl refreshing={busy} onRefresh={refresh} tintColor={colors.soft} />;
   return (
     <Screen
-      action={<RoundButton icon="repeat" label={t('family.refresh')} disabled={busy} onPress={refresh} />}
+      action={<RoundButton icon="refresh" label={t('family.refresh')} disabled={busy} onPress={refresh} />}
       scrollProps={{ refreshControl, style: layout.fill }}
       {...screen}
     >

@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }) {
           <Row icon="edit" title={t('data.entry.title')} {...to('DataEntry')} />
           <Row icon="file" title={t('data.import.title')} {...to('Import')} />
           <ExportRow />
-          <Row icon="repeat" title={t('account.sync.title')} {...to('Sync')} />
+          <Row icon="refresh" title={t('account.sync.title')} {...to('Sync')} />
           <Row icon="lock" title={t('settings.privacy.title')} {...to('Privacy')} />
         </Rows>
       </Section>
