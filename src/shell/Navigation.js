@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { ErrorBoundary } from '../shared/components/ErrorBoundary.js';
@@ -42,10 +42,11 @@ function ScreenStack({ animation, children }) {
   );
 }
 
-function TabStack({ route }) {
-  return (
-    <ScreenStack animation="default">{screensOf(TABS.find(({ name }) => name === route.name).routes)}</ScreenStack>
-  );
+function TabStack({ route, navigation }) {
+  // A tab that is drawn ahead of its first visit gives way to taps.
+  const drawn = useDeferredValue(true, navigation.isFocused());
+  const { routes } = TABS.find(({ name }) => name === route.name);
+  return drawn && <ScreenStack animation="default">{screensOf(routes)}</ScreenStack>;
 }
 
 function Tabs() {

@@ -1,32 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useAccount, useAttempt, useSetting, useStoreStatus } from '../shared/hooks/index.js';
 import { showLanguage } from '../shared/i18n/startI18n.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
 import { CatchUp, Onboarding } from './entrance.js';
 import { FEATURES } from './features/index.js';
-
-// Long enough for the first screen to be drawn and answering taps.
-const SETTLE_MS = 600;
-
-function useSettled() {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return settled;
-}
-
-// One at a time, which leaves room for taps between them. A failed fetch is tried again when its screen opens.
-async function preloadFeatures() {
-  for (const { preload } of FEATURES) await preload?.().catch(() => {});
-}
+import { useSettled } from './warmUp.js';
 
 function Backgrounds() {
-  useEffect(() => {
-    preloadFeatures();
-  }, []);
   return FEATURES.map(({ Background }, index) => Background && <Background key={index} />);
 }
 

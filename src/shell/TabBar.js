@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touch } from '../shared/components/index.js';
 import { colors, layout, sizes } from '../shared/theme/index.js';
 import { TABS } from './routes.js';
+import { useTabsDrawnAhead } from './warmUp.js';
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  useTabsDrawnAhead(navigation);
 
   function open({ key, name }) {
     // The event lets the tab's stack go back to its home on a second tap.

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { METRICS } from '../../core/metrics.js';
 import { shownUnit } from '../../core/units.js';
@@ -19,7 +19,9 @@ export const preloadCharts = Plot.preload;
  */
 export function DayChart({ label, metric, series, levels = [], bands = [], height = 200, ...plot }) {
   const format = useFormat();
-  const [width, setWidth] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  // Drawing takes longer than the rest of a screen, so it follows the first frame and gives way to taps.
+  const width = useDeferredValue(measured);
   const values = [
     ...series.flatMap(({ points }) => points.map(({ y }) => y)),
     ...levels.map(({ value }) => value),
@@ -31,7 +33,7 @@ export function DayChart({ label, metric, series, levels = [], bands = [], heigh
   );
   const formatValue = (value) => (metric ? format.axis(metric, value) : format.number(value, 1));
   // A hidden screen measures zero; keeping the last width saves drawing the chart again on return.
-  const measure = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width);
+  const measure = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasured(nativeEvent.layout.width);
   return (
     <View accessible role="img" aria-label={label} style={{ height }} onLayout={measure}>
       {width > 0 && <Plot {...{ width, height, ticks, series, levels, bands, formatValue }} {...plot} />}

@@ -1,5 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
 import { useAccount } from './useAccount.js';
+import { useSubscribeInFront } from './useSubscribeInFront.js';
 
 const monthsIn = async (store) => (await store.shelfNames()).filter((name) => /^\d/.test(name)).reverse();
 
@@ -10,6 +11,7 @@ const monthsIn = async (store) => (await store.shelfNames()).filter((name) => /^
  */
 export function useMonthSearch(search) {
   const { store } = useAccount();
+  const subscribe = useSubscribeInFront(store);
   const [last, setLast] = useState({ found: null });
   const [round, searchAgain] = useReducer((count) => count + 1, 0);
 
@@ -38,12 +40,12 @@ export function useMonthSearch(search) {
     }
 
     run().catch((failure) => current && setLast({ failure }));
-    const unsubscribe = store.subscribe(checkForChange);
+    const unsubscribe = subscribe(checkForChange);
     return () => {
       current = false;
       unsubscribe();
     };
-  }, [store, search, round]);
+  }, [store, subscribe, search, round]);
 
   if (last.failure) throw last.failure;
   return { found: last.found, searching: last.search !== search };

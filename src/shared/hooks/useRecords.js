@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { dailyReadings } from '../../core/dailyValues.js';
 import { monthSpan } from '../../core/days.js';
 import { useAccount } from './useAccount.js';
+import { useSubscribeInFront } from './useSubscribeInFront.js';
 
 const NONE = [];
 
@@ -22,10 +23,14 @@ function useShelves(joinedNames) {
   const { store } = useAccount();
   const names = useMemo(() => joinedNames.split(' ').filter(Boolean), [joinedNames]);
   const read = useMemo(() => shelfReader(store, names), [store, names]);
-  const records = useSyncExternalStore(store.subscribe, read);
-  const [failure, setFailure] = useState(null);
+  const records = useSyncExternalStore(useSubscribeInFront(store), read);
+  const [{ failure }, setOutcome] = useState({});
   useEffect(() => {
-    if (!records) store.load(names).catch(setFailure);
+    if (!records)
+      store.load(names).then(
+        () => setOutcome({}),
+        (error) => setOutcome({ failure: error }),
+      );
   }, [store, names, records]);
   if (failure) throw failure;
   return records;
@@ -47,16 +52,4 @@ export function useRecordsBetween(from, to) {
 export function useReadings(from, to) {
   const records = useRecordsBetween(from, to);
   return useMemo(() => records && dailyReadings(records), [records]);
-}
-
-/** The first month (YYYY-MM) with any record: undefined while it is looked up, null when there is none. */
-export function useFirstMonth() {
-  const { store } = useAccount();
-  const [month, setMonth] = useState();
-  useEffect(() => {
-    const look = () => store.shelfNames().then((names) => setMonth(names.find((name) => /^\d/.test(name)) ?? null));
-    look();
-    return store.subscribe(look);
-  }, [store]);
-  return month;
 }

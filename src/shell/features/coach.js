@@ -1,8 +1,10 @@
-import { loadLater } from '../../shared/components/loadLater.js';
+import { lazyRoutes } from '../lazyRoutes.js';
 
-const AskScreen = loadLater(() => import('./coachTab.js'), 'AskScreen');
-
-export const coach = {
-  routes: [{ tab: 'Coach', name: 'CoachHome', path: 'coach', screen: () => AskScreen }],
-  preload: () => AskScreen.preload(),
-};
+export const coach = lazyRoutes(
+  () => import('./coachTab.js'),
+  [
+    { tab: 'Coach', name: 'CoachHome', path: 'coach', screen: 'AskScreen' },
+    { tab: 'Coach', name: 'Reports', path: 'reports', screen: 'ReportsScreen' },
+    { tab: 'Coach', name: 'Report', path: 'reports/:weekStart', screen: 'ReportScreen' },
+  ],
+);

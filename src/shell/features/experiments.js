@@ -1,5 +1,4 @@
 import { ReminderKeeper, endReminders } from '../../features/experiments/components/ReminderKeeper.js';
-import { preloadCharts } from '../../shared/charts/DayChart.js';
 import { lazyRoutes } from '../lazyRoutes.js';
 
 const { routes, preload } = lazyRoutes(
@@ -17,6 +16,6 @@ const { routes, preload } = lazyRoutes(
 export const experiments = {
   routes,
   Background: () => <ReminderKeeper />,
-  preload: () => preload().then(preloadCharts),
+  preload,
   onSignOut: () => endReminders(),
 };

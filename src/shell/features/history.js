@@ -1,14 +1,9 @@
 import { lazyRoutes } from '../lazyRoutes.js';
 
-const entry = lazyRoutes(
-  () => import('../../features/history/screens/DataEntryScreen.js'),
-  [{ name: 'DataEntry', path: 'data', screen: 'DataEntryScreen' }],
+export const history = lazyRoutes(
+  () => import('../../features/history/screens/index.js'),
+  [
+    { name: 'DataEntry', path: 'data', screen: 'DataEntryScreen' },
+    { name: 'Import', path: 'import', screen: 'ImportScreen' },
+  ],
 );
-
-// The file readers are large and seldom needed, so they are not fetched ahead.
-const importing = lazyRoutes(
-  () => import('../../features/history/screens/ImportScreen.js'),
-  [{ name: 'Import', path: 'import', screen: 'ImportScreen' }],
-);
-
-export const history = { routes: [...entry.routes, ...importing.routes], preload: entry.preload };

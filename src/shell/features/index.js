@@ -8,9 +8,8 @@ import { experiments } from './experiments.js';
 import { family } from './family.js';
 import { history } from './history.js';
 import { meals } from './meals.js';
-import { reports } from './reports.js';
 import { settings } from './settings.js';
 import { today } from './today.js';
 import { watchLink } from './watchLink.js';
 
-export const FEATURES = [today, experiments, history, meals, coach, reports, settings, family, watchLink];
+export const FEATURES = [today, experiments, history, meals, coach, settings, family, watchLink];

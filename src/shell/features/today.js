@@ -2,25 +2,24 @@ import { TodayExperiments } from '../../features/experiments/components/TodayExp
 import { HealthReader } from '../../features/today/components/HealthReader.js';
 import { forgetManualNotice } from '../../features/today/components/ManualNotice.js';
 import { TodayScreen } from '../../features/today/screens/TodayScreen.js';
-import { loadLater } from '../../shared/components/loadLater.js';
+import { lazyRoutes } from '../lazyRoutes.js';
 
-const loadScreens = () => import('../../features/today/screens/index.js');
-const LATER = [
-  { tab: 'Today', name: 'Score', path: 'score' },
-  { tab: 'Today', name: 'Metric', path: 'metric/:metric' },
-  { tab: 'Today', name: 'Intake', path: 'log/:metric' },
-  { name: 'Sleep', path: 'sleep' },
-  { name: 'Arrange', path: 'arrange' },
-].map((route) => ({ ...route, Screen: loadLater(loadScreens, `${route.name}Screen`) }));
+const { routes, preload } = lazyRoutes(
+  () => import('../../features/today/screens/index.js'),
+  [
+    { tab: 'Today', name: 'Score', path: 'score', screen: 'ScoreScreen' },
+    { tab: 'Today', name: 'Metric', path: 'metric/:metric', screen: 'MetricScreen' },
+    { tab: 'Today', name: 'Intake', path: 'log/:metric', screen: 'IntakeScreen' },
+    { name: 'Sleep', path: 'sleep', screen: 'SleepScreen' },
+    { name: 'Arrange', path: 'arrange', screen: 'ArrangeScreen' },
+  ],
+);
 
 const Home = () => <TodayScreen ExperimentCards={TodayExperiments} />;
 
 export const today = {
-  routes: [
-    { tab: 'Today', name: 'TodayHome', path: '', screen: () => Home },
-    ...LATER.map(({ Screen, ...route }) => ({ ...route, screen: () => Screen })),
-  ],
+  routes: [{ tab: 'Today', name: 'TodayHome', path: '', screen: () => Home }, ...routes],
+  preload,
   Background: () => <HealthReader />,
-  preload: () => Promise.all(LATER.map(({ Screen }) => Screen.preload())),
   onSignOut: () => forgetManualNotice(),
 };

@@ -1,11 +1,6 @@
-import { loadLater } from '../../shared/components/loadLater.js';
+import { lazyRoutes } from '../lazyRoutes.js';
 
-const WatchLinkScreen = loadLater(
+export const watchLink = lazyRoutes(
   () => import('../../features/watchLink/screens/WatchLinkScreen.js'),
-  'WatchLinkScreen',
+  [{ tab: 'Settings', name: 'WatchLink', path: 'settings/watch', screen: 'WatchLinkScreen' }],
 );
-
-export const watchLink = {
-  routes: [{ tab: 'Settings', name: 'WatchLink', path: 'settings/watch', screen: () => WatchLinkScreen }],
-  preload: WatchLinkScreen.preload,
-};

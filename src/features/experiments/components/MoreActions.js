@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { daysAsCsv } from '../../../core/experiments/daysCsv.js';
 import { shareFile } from '../../../services/files/files';
 import { Confirm, Row, Rows } from '../../../shared/components/index.js';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
@@ -19,7 +18,11 @@ export function MoreActions({ experiment, days, isOver }) {
   const ending = isOver ? 'remove' : 'abandon';
 
   const name = `${account.sample ? 'sample-' : ''}experiment-${metric}-${startDate}.csv`;
-  const exportDays = () => attempt(() => shareFile({ name, type: 'text/csv', text: daysAsCsv(metric, days) }));
+  const exportDays = () =>
+    attempt(async () => {
+      const { daysAsCsv } = await import('../../../services/files/formats.js');
+      await shareFile({ name, type: 'text/csv', text: daysAsCsv(metric, days) });
+    });
 
   function end() {
     setAsking(false);

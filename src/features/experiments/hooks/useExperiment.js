@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { assessExperiment, resultOf } from '../../../core/experiments/assess.js';
 import { windowsOf } from '../../../core/experiments/windows.js';
 import { useAccount, useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
@@ -32,9 +33,12 @@ export function useRevisedFrom({ id }, verdict) {
   const { store } = useAccount();
   const today = useToday();
   const first = useRecordsOf('firstVerdict').find((record) => record.id === id)?.data.verdict;
-  useEffect(() => {
-    // Nobody asked for this write, so a failure stays quiet; it is tried again at the next showing.
-    if (verdict && !first) store.save([{ type: 'firstVerdict', id, data: { verdict, seenOn: today } }]).catch(() => {});
-  }, [store, id, verdict, first, today]);
+  useFocusEffect(
+    useCallback(() => {
+      // Nobody asked for this write, so a failure stays quiet; it is tried again at the next showing.
+      if (verdict && !first)
+        store.save([{ type: 'firstVerdict', id, data: { verdict, seenOn: today } }]).catch(() => {});
+    }, [store, id, verdict, first, today]),
+  );
   return verdict && first && first !== verdict ? first : null;
 }

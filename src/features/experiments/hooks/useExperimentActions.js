@@ -1,10 +1,9 @@
-import { useRef } from 'react';
 import { monthSpan } from '../../../core/days.js';
 import { nextRound } from '../../../core/experiments/assess.js';
 import { findRival } from '../../../core/experiments/holding.js';
 import { windowsOf } from '../../../core/experiments/windows.js';
 import { experimentDayId } from '../../../core/records/ids.js';
-import { useAccount, useAttempt, useOpenInTab, useSave, useToday } from '../../../shared/hooks/index.js';
+import { useAccount, useAttempt, useOpenInTab, useSave, useSingleRun, useToday } from '../../../shared/hooks/index.js';
 import { newId } from '../../../storage/newId.js';
 
 const dayWrite = (type, { id }, date, fields) => ({
@@ -25,7 +24,7 @@ export function useExperimentActions() {
   const save = useSave();
   const attempt = useAttempt();
   const openInTab = useOpenInTab();
-  const starting = useRef(false);
+  const once = useSingleRun();
 
   const open = (id) => openInTab('Experiments', 'Experiment', { id });
   const abandoned = (experiment) => ({
@@ -34,19 +33,14 @@ export function useExperimentActions() {
   });
 
   /** Saves a new experiment, in place of `replaced` if one is given, and opens it. */
-  async function start(data, replaced) {
-    if (starting.current) return;
-    starting.current = true;
+  async function begin(data, replaced) {
     const experiment = { type: 'experiment', id: newId(), data };
     const others = store.shelf('experiment').filter(({ id }) => id !== replaced?.id);
-    await attempt(async () => {
-      if (findRival(experiment, others))
-        throw Object.assign(new Error('The metric is taken.'), { code: 'metric_taken' });
-      await store.save(replaced ? [abandoned(replaced), experiment] : [experiment]);
-      open(experiment.id);
-    });
-    starting.current = false;
+    if (findRival(experiment, others)) throw Object.assign(new Error('The metric is taken.'), { code: 'metric_taken' });
+    await store.save(replaced ? [abandoned(replaced), experiment] : [experiment]);
+    open(experiment.id);
   }
+  const start = (data, replaced) => once(() => attempt(() => begin(data, replaced)));
 
   return {
     open,

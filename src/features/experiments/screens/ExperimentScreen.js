@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { isLookBack, roundsOf, stateOf } from '../../../core/experiments/assess.js';
 import { windowsOf } from '../../../core/experiments/windows.js';
@@ -29,6 +29,7 @@ function Findings({ experiment, assessment, rounds, navigation }) {
   const { targetMetric: metric, lostConflict } = experiment.data;
   const state = stateOf(experiment, today);
   const [finished, abandoned] = [state === 'completed', state === 'abandoned'];
+  const belowTheFold = useDeferredValue(true, false);
   const canRepeat = finished && rounds.every((round) => stateOf(round, today) === 'completed');
   return (
     <>
@@ -46,14 +47,18 @@ function Findings({ experiment, assessment, rounds, navigation }) {
         {...{ metric, days, result, abandoned }}
         onOpenDays={() => navigation.navigate('ExperimentDays', { id: experiment.id })}
       />
-      {!abandoned && <Cautions metric={metric} cautions={cautions} />}
-      {result.phase !== 'scheduled' && <HabitStrip experiment={experiment} assessment={assessment} />}
-      <SideEffects sideEffects={sideEffects} />
-      {rounds.length > 1 && <Rounds rounds={rounds} currentId={experiment.id} />}
-      {canRepeat && <RepeatCard experiment={experiment} />}
-      <MoreActions experiment={experiment} days={days} isOver={finished || abandoned} />
-      {finished && <Text variant="caption">{t('experiments.noCause')}</Text>}
-      <MedicalNotice />
+      {belowTheFold && (
+        <>
+          {!abandoned && <Cautions metric={metric} cautions={cautions} />}
+          {result.phase !== 'scheduled' && <HabitStrip experiment={experiment} assessment={assessment} />}
+          <SideEffects sideEffects={sideEffects} />
+          {rounds.length > 1 && <Rounds rounds={rounds} currentId={experiment.id} />}
+          {canRepeat && <RepeatCard experiment={experiment} />}
+          <MoreActions experiment={experiment} days={days} isOver={finished || abandoned} />
+          {finished && <Text variant="caption">{t('experiments.noCause')}</Text>}
+          <MedicalNotice />
+        </>
+      )}
     </>
   );
 }

@@ -1,21 +1,20 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useSingleRun } from '../../../shared/hooks/index.js';
 
 /** `submit(work)` runs one server call at a time. Its failure stays in `error`, for a place where no toast would show. */
 export function useSubmit() {
   const [state, setState] = useState({ busy: false, error: null });
-  const running = useRef(false);
+  const once = useSingleRun();
 
-  async function submit(work) {
-    if (running.current) return;
-    running.current = true;
-    setState({ busy: true, error: null });
-    const error = await work().then(
-      () => null,
-      (failure) => failure,
-    );
-    running.current = false;
-    setState({ busy: false, error });
-  }
+  const submit = (work) =>
+    once(async () => {
+      setState({ busy: true, error: null });
+      const error = await work().then(
+        () => null,
+        (failure) => failure,
+      );
+      setState({ busy: false, error });
+    });
 
   return { ...state, submit };
 }

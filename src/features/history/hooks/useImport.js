@@ -1,12 +1,11 @@
 // The steps of an import: choose → reading → preview → done. Only `confirm` saves anything.
-import { getCalendars } from 'expo-localization';
 import { useEffect, useRef, useState } from 'react';
 import { localDay } from '../../../core/days.js';
-import { readHistory } from '../../../core/history/readHistory.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { pickFile } from '../../../services/files/files';
 import { createFileHealthStore } from '../../../services/health/healthStore.js';
 import { planIntake } from '../../../services/health/takeIn.js';
+import { deviceTimeZone } from '../../../services/locale/deviceLocale';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
 import { newId } from '../../../storage/newId.js';
 
@@ -35,8 +34,9 @@ export function useImport() {
     const { signal } = reading.current;
     const onProgress = (progress) => signal.aborted || setState((before) => ({ ...before, progress }));
     try {
+      const { readHistory } = await import('../../../services/files/formats.js');
       const history = await readHistory(file, {
-        timeZone: getCalendars()[0].timeZone,
+        timeZone: deviceTimeZone(),
         today: localDay(),
         answers,
         signal,

@@ -6,11 +6,10 @@ import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
 import { METRICS, METRIC_NAMES } from '../../../core/metrics.js';
 import {
   Button,
-  ClockField,
+  DayPicker,
   LeaveGuard,
   MetricChoices,
   Notice,
-  RoundButton,
   Screen,
   Sheet,
   Text,
@@ -20,10 +19,6 @@ import { useReadings, useToday } from '../../../shared/hooks/index.js';
 import { accents, layout } from '../../../shared/theme/index.js';
 import { DayValueRow } from '../components/DayValueRow.js';
 import { useTypedDays } from '../hooks/useTypedDays.js';
-
-const EARLIEST_SHOWN = '1990-01-01';
-const AT_FOOT = { alignItems: 'flex-end' };
-const BESIDE_FIELD = { marginBottom: 4 };
 
 // Tonight has not happened, and today's water, sugar and calories come from their entries.
 const lastTypedDay = (metric, today) => (metric === 'sleep' || METRICS[metric].logged ? shiftDay(today, -1) : today);
@@ -75,31 +70,7 @@ export function DataEntryScreen({ route: { params } }) {
         spoken={`${name}, ${t('data.entry.change')}`}
         onPress={() => setChoosing(true)}
       />
-      <View style={[layout.row, AT_FOOT]}>
-        <RoundButton
-          icon="back"
-          label={t('data.entry.earlier')}
-          style={BESIDE_FIELD}
-          disabled={from <= EARLIEST_SHOWN}
-          onPress={() => setWanted(shiftDay(until, -WINDOW_DAYS))}
-        />
-        <ClockField
-          mode="date"
-          label={t('data.entry.until')}
-          style={layout.fill}
-          min={EARLIEST_SHOWN}
-          max={last}
-          value={until}
-          onChange={setWanted}
-        />
-        <RoundButton
-          icon="forward"
-          label={t('data.entry.later')}
-          style={BESIDE_FIELD}
-          disabled={until === last}
-          onPress={() => setWanted(shiftDay(until, WINDOW_DAYS))}
-        />
-      </View>
+      <DayPicker strings="data.entry" stride={WINDOW_DAYS} value={until} max={last} onChange={setWanted} />
       <Text variant="caption">{t(metric === 'sleep' ? 'data.entry.sleepHint' : 'data.entry.hint')}</Text>
       {metric === 'sleep' && days && Object.values(days).some(({ measured }) => measured) && (
         <Notice icon="lock" text={t('data.entry.measuredSleep')} />

@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDay } from '../../../core/days.js';
 import { isUnreviewed } from '../../../core/meals.js';
-import { Blank, Notice, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
+import { Blank, DayPicker, Notice, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
 import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
 import { accents } from '../../../shared/theme/index.js';
 import { AddButtons, preloadCapture } from '../components/AddButtons.js';
-import { DaySteps } from '../components/DaySteps.js';
 import { DayTotal } from '../components/DayTotal.js';
 import { MealRow } from '../components/MealRow.js';
 import { useOffer } from '../hooks/useAnalysis.js';
@@ -44,7 +43,7 @@ export function MealLogScreen({ navigation, route }) {
 
   return (
     <Screen leave="close" title={t('meals.title')} footer={<AddButtons date={date} offer={offer} />}>
-      <DaySteps date={date} today={today} onChange={(day) => navigation.setParams({ date: day })} />
+      <DayPicker value={date} max={today} onChange={(day) => navigation.setParams({ date: day })} />
       {records ? <DayTotal date={date} records={records} /> : <Waiting />}
       {meals.length > 0 && <MealRows meals={meals} />}
       {!offer.voice && <Notice text={t(offer.photo ? 'meals.noVoice' : 'meals.noModel')} />}

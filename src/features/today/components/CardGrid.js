@@ -10,7 +10,7 @@ import { completeOrder } from '../cardOrder.js';
 import { useOpenMetric } from '../hooks/useOpenMetric.js';
 import { MetricCard } from './MetricCard.js';
 
-const CARDS_DRAWN_FIRST = 4;
+const CARDS_DRAWN_FIRST = 6;
 const NARROWEST_CARD = 144;
 
 /** The cards in the user's order, two abreast where they fit. Those below the fold follow the first frame. */

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { INTAKE_RANGES } from '../../../core/records/limits.js';
 import { AmountField, Button, Labelled, LeaveGuard } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat, useSingleRun } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
 import { useAddIntake } from '../hooks/useAddIntake.js';
-import { useSingleRun } from '../hooks/useSingleRun.js';
 
 /** Logs any amount of water or sugar, typed in the user's units. */
 export function CustomAmount({ metric, day }) {

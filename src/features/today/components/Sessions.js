@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { useSingleRun } from '../hooks/useSingleRun.js';
+import { useFormat, useSingleRun } from '../../../shared/hooks/index.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { sessionLength } from '../words.js';
 

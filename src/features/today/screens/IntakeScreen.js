@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, Waiting } from '../../../shared/components/index.js';
+import { Button, DayPicker, Screen, Waiting } from '../../../shared/components/index.js';
+import { useSingleRun } from '../../../shared/hooks/index.js';
 import { CustomAmount } from '../components/CustomAmount.js';
-import { DayPicker } from '../components/DayPicker.js';
 import { IntakeEntries } from '../components/IntakeEntries.js';
 import { QuickAdd } from '../components/QuickAdd.js';
 import { ReadingCard } from '../components/ReadingCard.js';
 import { Trend } from '../components/Trend.js';
 import { useAddIntake } from '../hooks/useAddIntake.js';
 import { useDetailDay } from '../hooks/useDetailDay.js';
-import { useSingleRun } from '../hooks/useSingleRun.js';
 
 /** Water or sugar on any day: the total, ways to add to it, and each entry. */
 export function IntakeScreen({ route: { params } }) {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
+import { Button, DayPicker, Row, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 import { accents } from '../../../shared/theme/index.js';
-import { DayPicker } from '../components/DayPicker.js';
 import { ReadingCard } from '../components/ReadingCard.js';
 import { Sessions } from '../components/Sessions.js';
 import { Trend } from '../components/Trend.js';

@@ -2,13 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localTime, shiftDay } from '../../../core/days.js';
 import { manualSleepWrites, nightBetween, recordsOfNight } from '../../../core/sleep.js';
-import { Button, Confirm, LeaveGuard, Notice, Screen, Waiting, useToast } from '../../../shared/components/index.js';
-import { useFormat, useSave, useToday } from '../../../shared/hooks/index.js';
-import { DayPicker } from '../components/DayPicker.js';
+import {
+  Button,
+  Confirm,
+  DayPicker,
+  LeaveGuard,
+  Notice,
+  Screen,
+  Waiting,
+  useToast,
+} from '../../../shared/components/index.js';
+import { useFormat, useSave, useSingleRun, useToday } from '../../../shared/hooks/index.js';
 import { MeasuredNight } from '../components/MeasuredNight.js';
 import { SleepTimes } from '../components/SleepTimes.js';
 import { useDay } from '../hooks/useDay.js';
-import { useSingleRun } from '../hooks/useSingleRun.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 
 const USUAL_CLOCKS = { bedtime: '23:00', wake: '07:00' };
@@ -57,7 +64,7 @@ export function SleepScreen({ navigation }) {
       title={t('metrics.sleep')}
       footer={editable && <Button label={t('common.save')} disabled={!night.allowed} onPress={() => run(submit)} />}
     >
-      <DayPicker nights value={date} max={lastNight} onChange={unsaved ? setWantedDate : showNight} />
+      <DayPicker strings="today.sleep" value={date} max={lastNight} onChange={unsaved ? setWantedDate : showNight} />
       {!facts && <Waiting />}
       {facts && !editable && <MeasuredNight facts={facts} held={held} />}
       {editable && <SleepTimes clocks={clocks} night={night} onChange={setEdited} />}

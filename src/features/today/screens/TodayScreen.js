@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen, Waiting } from '../../../shared/components/index.js';
+import { Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
 import { CardGrid } from '../components/CardGrid.js';
 import { ManualNotice } from '../components/ManualNotice.js';
 import { ScoreCard } from '../components/ScoreCard.js';
-import { refreshControl } from '../components/refreshControl';
 import { useDay } from '../hooks/useDay.js';
 import { useRefresh } from '../hooks/useRefresh.js';
 

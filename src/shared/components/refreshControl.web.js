@@ -1,4 +1,4 @@
-import { RoundButton } from '../../../shared/components/index.js';
+import { RoundButton } from './Button.js';
 
 // A browser has no pull-to-refresh, so it gets a button.
 export const refreshControl = ({ label, refreshing, onRefresh }) => ({

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shiftDay } from '../../../core/days.js';
-import { ClockField, RoundButton } from '../../../shared/components/index.js';
-import { layout, space } from '../../../shared/theme/index.js';
+import { shiftDay } from '../../core/days.js';
+import { layout, space } from '../theme/index.js';
+import { RoundButton } from './Button.js';
+import { ClockField } from './ClockField';
 
 const EARLIEST = '1990-01-01';
 
-/** Steps or jumps to any day up to `max`. With `nights` it speaks of nights. */
-export function DayPicker({ value, max, onChange, nights }) {
+/** Steps by `stride` days, or jumps to any day up to `max`. Under the key `strings` stand `label`, `earlier` and `later`. */
+export function DayPicker({ value, max, onChange, strings = 'today.day', stride = 1 }) {
   const { t } = useTranslation();
   const step = (icon, way, days, disabled) => (
     <RoundButton
       icon={icon}
-      label={t(nights ? `today.sleep.${way}` : `today.day.${way}`)}
+      label={t(`${strings}.${way}`)}
       disabled={disabled}
       style={styles.step}
       onPress={() => onChange(shiftDay(value, days))}
@@ -20,15 +21,15 @@ export function DayPicker({ value, max, onChange, nights }) {
   );
   return (
     <View style={styles.row}>
-      {step('back', 'earlier', -1, value <= EARLIEST)}
+      {step('back', 'earlier', -stride, value <= EARLIEST)}
       <ClockField
         mode="date"
-        label={t(nights ? 'today.sleep.night' : 'today.day.label')}
+        label={t(`${strings}.label`)}
         min={EARLIEST}
         style={layout.fill}
         {...{ value, max, onChange }}
       />
-      {step('forward', 'later', 1, value >= max)}
+      {step('forward', 'later', stride, value >= max)}
     </View>
   );
 }

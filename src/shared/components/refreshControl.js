@@ -1,5 +1,5 @@
 import { RefreshControl } from 'react-native';
-import { colors } from '../../../shared/theme/index.js';
+import { colors } from '../theme/index.js';
 
 /** The props that let a `Screen` be refreshed: here, by pulling it down. */
 export const refreshControl = ({ refreshing, onRefresh }) => ({

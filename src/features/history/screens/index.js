@@ -1,0 +1,2 @@
+export { DataEntryScreen } from './DataEntryScreen.js';
+export { ImportScreen } from './ImportScreen.js';
