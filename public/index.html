@@ -22,9 +22,17 @@
       #root {
         display: flex;
       }
+      #root > p {
+        margin: auto;
+        color: #939cab;
+        font:
+          800 13px system-ui,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <!-- Shown while the script arrives, which also has the browser set up its text layout in that idle time. -->
+    <div id="root"><p>Health Score Coach</p></div>
   </body>
 </html>
