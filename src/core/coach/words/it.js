@@ -9,7 +9,7 @@ export default {
   restingHr: 'frequenza cardiaca, battito cardiaco, battito, battiti',
   spo2: 'spo2, ossigeno, ossigeno nel sangue, saturazione, ossigenazione',
   vo2max: 'vo2, vo2max, vo2 max',
-  score: 'punteggio, punteggi',
+  score: 'punteggio, punteggi, punteggio salute',
   experiment: 'esperimento, esperimenti, verdetto',
   recovery: 'recupero, recupero mentale, recuperato, recuperando',
   breathing: 'respirazione, esercizio/esercizi di respirazione, medita*',
