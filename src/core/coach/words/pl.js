@@ -47,7 +47,7 @@ export default {
   urgent: `klat*/piersi* + ból*/boli/ucisk*/kłu*, zawał*, atak serca, nie mogę oddychać,
     trudno*/ciężko/problem* + oddych*, duszno*, duszę się, udar*, drgawk*, zemdl*, omdl*, nieprzytomn*, przytomność,
     przedawkow*, samobój*, zabić się, się zabić, chcę umrzeć, krzywdę, kaszlę/wymiotuję + krwią, pogotowi*, karetk*,
-    nie chcę + żyć`,
+    nie chcę + żyć, brak*/złapać + tchu/oddechu/powietrza`,
   clinician: `ból, bóle, bólu, bólem, boli, bolą, zawrot*, kręci + głowie, mdłości, nudności, wymiot*, gorączk*,
     kaszel, kaszl*, obrzęk*, spuchn*, krwaw*, kołata*, arytmi*, migren*, bezsenno*, bezdech*, cukrzyc*, rak, raka,
     nowotw*, astm*, gryp*, infekcj*, chor*, kontuzj*, objaw*, diagno*, depresj*, lęk*, zmęczeni*, ciąż*, *ciśnieni*,
