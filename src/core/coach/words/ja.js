@@ -8,7 +8,7 @@ export default {
   hrv: 'hrv, 心拍変動',
   restingHr: '心拍数, 心拍, 脈拍',
   spo2: 'spo2, 血中酸素, 酸素',
-  vo2max: 'vo2, vo2max, 最大酸素摂取量',
+  vo2max: 'vo2, vo2max, vo2 max, 最大酸素摂取量',
   score: 'スコア, ライフスコア, 健康スコア, ヘルススコア, 点数',
   experiment: '実験, 判定',
   recovery: '回復, リカバリー, 心の回復',
