@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { mondayOf, shiftDay } from '../../src/core/days.js';
+import { expectAccessible } from '../support/access.js';
 import { button, createUser, dayFromToday, expect, field, shown, signIn, test } from '../support/app.js';
 import { daysScoring85, measured, session, walkExperiment } from '../support/history.js';
 import { replies, startModelServer } from '../support/modelServer.js';
@@ -19,11 +19,6 @@ async function open(page, server, records, path = '/coach') {
 async function ask(page, question) {
   await field(page, 'Your question').fill(question);
   await button(page, 'Send').click();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
 test('the built-in coach answers from the user’s numbers, and says when it cannot', async ({ page, server }) => {

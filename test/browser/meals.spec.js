@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { imageSize } from 'image-size';
+import { expectAccessible } from '../support/access.js';
 import {
   button,
   chooseFile,
@@ -57,11 +57,6 @@ function holdReply(model, reply = replies.json(MODEL_MEAL)) {
   let release;
   model.reply(replies.after(new Promise((resolve) => (release = resolve)), reply));
   return release;
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
 test('acceptance 5: an approved draft adds its edited 450 kcal, and a discarded one nothing', async ({

@@ -43,13 +43,18 @@ function priorTrend(metric, days) {
   return shift === 0 ? [] : [{ kind: 'prior_trend', direction: shift < 0 ? 'down' : 'up' }];
 }
 
+// One that ran in both windows is named once, for the window in which it could pass for the habit.
 function overlaps(windows, otherExperiments) {
-  const spans = { baseline: [windows.baselineStart, windows.baselineEnd], test: [windows.startDate, windows.endDate] };
-  return otherExperiments.flatMap(({ id, startDate, lastDay }) =>
-    Object.entries(spans)
-      .filter(([, [from, to]]) => startDate <= lastDay && startDate <= to && lastDay >= from)
-      .map(([window]) => ({ kind: 'other_experiment', id, window })),
-  );
+  return otherExperiments
+    .filter(
+      ({ startDate, lastDay }) =>
+        startDate <= lastDay && startDate <= windows.endDate && lastDay >= windows.baselineStart,
+    )
+    .map(({ id, lastDay }) => ({
+      kind: 'other_experiment',
+      id,
+      window: lastDay < windows.startDate ? 'baseline' : 'test',
+    }));
 }
 
 function mainSource(readings) {

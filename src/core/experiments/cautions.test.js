@@ -41,7 +41,7 @@ test('a trend is found within the baseline, or over the four weeks before day 1'
   assert.deepEqual(trend(-80, -28), [{ kind: 'prior_trend', direction: 'down' }]);
 });
 
-test('another experiment is named for each window in which it ran', () => {
+test('another experiment is named once, for the later window in which it ran', () => {
   const spans = { before: [-28, -15], edge: [-27, -14], both: [-1, 0], last: [13, 26], later: [14, 27], never: [3, 2] };
   const otherExperiments = Object.entries(spans).map(([id, [from, to]]) => ({
     id,
@@ -50,7 +50,7 @@ test('another experiment is named for each window in which it ran', () => {
   }));
   assert.deepEqual(
     cautionsOf(steady, { otherExperiments }).map(({ kind, id, window }) => `${kind} ${id} ${window}`),
-    ['edge baseline', 'both baseline', 'both test', 'last test'].map((named) => `other_experiment ${named}`),
+    ['edge baseline', 'both test', 'last test'].map((named) => `other_experiment ${named}`),
   );
 });
 

@@ -4,10 +4,15 @@ import { shiftDay } from '../days.js';
 export const START = '2024-03-04';
 export const AFTER = '2024-03-18';
 
-/** A source of standard normal numbers: Box–Muller over the Park–Miller generator. */
-export function normalNoise(seed) {
+/** A source of numbers between 0 and 1: the Park–Miller generator. */
+export function uniformNoise(seed) {
   let state = seed * 7919 + 104_729;
-  const uniform = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+/** A source of standard normal numbers, by Box–Muller. */
+export function normalNoise(seed) {
+  const uniform = uniformNoise(seed);
   return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
 }
 

@@ -1,5 +1,3 @@
-export const NO_VALUE = '—';
-
 const TARGET_KINDS = { sugar: 'limit', spo2: 'from' };
 
 /** "Goal: 8,000 steps", or undefined for a metric outside the score. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { unstable_createElement as createElement } from 'react-native';
 import { FIRST_DAY, LAST_DAY, isDay } from '../../core/days.js';
-import { surfaces, type } from '../theme/index.js';
+import { enlarged, surfaces, type } from '../theme/index.js';
 import { Labelled, fieldBox } from './Field.js';
 
 export function ClockField({ mode, label, value, onChange, min = FIRST_DAY, max = LAST_DAY, ...frame }) {
@@ -22,7 +22,12 @@ export function ClockField({ mode, label, value, onChange, min = FIRST_DAY, max 
         'aria-label': label,
         onChange: change,
         onBlur: () => setHalfTyped(null),
-        style: [surfaces.well, fieldBox, type.body, { width: '100%', boxSizing: 'border-box', borderStyle: 'solid' }],
+        style: [
+          surfaces.well,
+          fieldBox,
+          enlarged(type.body),
+          { width: '100%', boxSizing: 'border-box', borderStyle: 'solid' },
+        ],
       })}
     </Labelled>
   );

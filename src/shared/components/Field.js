@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, layout, space, surfaces, type } from '../theme/index.js';
+import { colors, enlarged, layout, space, surfaces, type } from '../theme/index.js';
 import { Text } from './Text.js';
 
 /** A label above a control, with its hint or its error below. */
@@ -36,7 +36,7 @@ export function Field({ label, hideLabel, hint, error, invalid = Boolean(error),
           keyboardAppearance="dark"
           onFocus={() => setFocused(true)}
           onBlur={blur}
-          style={[type.body, layout.fill, styles.input]}
+          style={enlarged([type.body, layout.fill, styles.input])}
           {...input}
         />
         {unit ? <Text variant="soft">{unit}</Text> : null}

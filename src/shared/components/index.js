@@ -6,6 +6,7 @@ export { Choices } from './Choices.js';
 export { ClockField } from './ClockField';
 export { DayPicker } from './DayPicker.js';
 export { Field, Labelled } from './Field.js';
+export { Figure, NO_VALUE } from './Figure.js';
 export { Icon } from './Icon.js';
 export { LanguageList } from './LanguageList.js';
 export { LeaveGuard } from './LeaveGuard.js';

@@ -2,3 +2,5 @@
 export function announceLanguage(language) {
   document.documentElement.lang = language;
 }
+
+export const inCapitals = (text) => text;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
+import { stringTree } from '../../../test/support/words.js';
 import { LANGUAGES } from '../../core/languages.js';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -11,13 +12,8 @@ const flatten = (tree, path) =>
     typeof value === 'string' ? [[`${path}.${key}`, value]] : flatten(value, `${path}.${key}`),
   );
 
-function stringsOf(language) {
-  const folder = new URL(`${language}/`, import.meta.url);
-  const files = readdirSync(folder).filter((name) => name.endsWith('.json'));
-  return new Map(
-    files.flatMap((name) => flatten(JSON.parse(readFileSync(new URL(name, folder))), name.replace('.json', ''))),
-  );
-}
+const stringsOf = (language) =>
+  new Map(Object.entries(stringTree(language)).flatMap(([group, tree]) => flatten(tree, group)));
 
 const placeholdersIn = (text) => [...new Set(text.match(/{{.*?}}/g))].sort();
 const english = stringsOf('en');
@@ -49,12 +45,14 @@ test('every key that the code spells out exists', () => {
   const used = readdirSync(SOURCE, { recursive: true })
     .filter((file) => /^(features|shared|shell|watch)\b.*(?<!\.test)\.js$/.test(file))
     .flatMap((file) => [
-      ...readFileSync(new URL(file, SOURCE), 'utf8').matchAll(new RegExp(`'((?:${groups})\\.[\\w.]+)'`, 'g')),
-    ])
-    .map((match) => match[1]);
+      ...readFileSync(new URL(file, SOURCE), 'utf8').matchAll(new RegExp(`(t\\()?'((?:${groups})\\.[\\w.]+)'`, 'g')),
+    ]);
+  // Outside a call of `t`, it may also be the start of several keys.
+  const startsKeys = (start) => [...known].some((key) => key.startsWith(`${start}.`));
+  const missing = used.filter(([, called, key]) => !known.has(key) && (called || !startsKeys(key)));
   assert.ok(used.length > 100);
   assert.deepEqual(
-    used.filter((key) => !known.has(key)),
+    missing.map(([, , key]) => key),
     [],
   );
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { THRESHOLD_PCT } from '../../../core/experiments/verdict.js';
 import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
 import { DayChart } from '../../../shared/charts/DayChart.js';
-import { Button, Card, Text } from '../../../shared/components/index.js';
+import { Button, Card, Figure, Text } from '../../../shared/components/index.js';
 import { effectText } from '../../../shared/i18n/resultWords.js';
 import { accents, colors, layout, tint } from '../../../shared/theme/index.js';
 import { useWords } from '../hooks/useWords.js';
@@ -91,12 +91,12 @@ export function Comparison({ metric, days, result, abandoned, onOpenDays }) {
   return (
     <Card testID="comparison">
       <View style={[layout.row, TOP]}>
-        {sides.map(({ window, name, figure, validDays, color }) => (
+        {sides.map(({ window, name, mean, figure, validDays, color }) => (
           <View key={window} style={[layout.fill, layout.tight]}>
             <Text variant="overline" color={color}>
               {name}
             </Text>
-            <Text variant="heading">{figure}</Text>
+            <Figure text={mean === null ? undefined : figure} />
             <Text variant="caption">{validDays}</Text>
           </View>
         ))}

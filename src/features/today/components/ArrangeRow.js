@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.field,
   },
   // `touchAction` keeps a browser from scrolling the page with a finger that holds a row.
-  handle: { paddingLeft: space.md, touchAction: 'none', userSelect: 'none' },
+  handle: { gap: 6, paddingLeft: space.sm, touchAction: 'none', userSelect: 'none' },
 });

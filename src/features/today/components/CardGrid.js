@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { liftHaptic } from '../../../shared/components/haptics';
 import { Button } from '../../../shared/components/index.js';
 import { useSetting } from '../../../shared/hooks/index.js';
-import { space } from '../../../shared/theme/index.js';
+import { space, useFontScale } from '../../../shared/theme/index.js';
 import { completeOrder } from '../cardOrder.js';
 import { useOpenMetric } from '../hooks/useOpenMetric.js';
 import { MetricCard } from './MetricCard.js';
@@ -20,7 +20,7 @@ export function CardGrid({ facts, ExperimentCards }) {
   const openMetric = useOpenMetric();
   const order = completeOrder(useSetting('cardOrder'));
   const drawn = useDeferredValue(order.length, CARDS_DRAWN_FIRST);
-  const half = [styles.half, { minWidth: NARROWEST_CARD * useWindowDimensions().fontScale }];
+  const half = [styles.half, { minWidth: NARROWEST_CARD * useFontScale() }];
 
   const arrange = (card) => navigation.navigate('Arrange', card && { card });
   const liftOf = (card) => () => {

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sumItems } from '../../../core/dailyValues.js';
 import { INTAKE_RANGES } from '../../../core/records/limits.js';
-import { Icon, Meter, Text, Touch } from '../../../shared/components/index.js';
+import { Figure, Icon, Meter, Text, Touch } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
 import { sessionLength, targetText } from '../words.js';
-import { Figure } from './Figure.js';
 import { QuickAdd } from './QuickAdd.js';
 
 const UNREVIEWED = ['draft', 'pending_analysis'];

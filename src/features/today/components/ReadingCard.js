@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Tag, Text } from '../../../shared/components/index.js';
+import { Card, Figure, Tag, Text } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout } from '../../../shared/theme/index.js';
 import { targetText } from '../words.js';
-import { Figure } from './Figure.js';
 
 /** A day's value of a metric, where it came from, and what it is held against. */
 export function ReadingCard({ metric, facts, children }) {

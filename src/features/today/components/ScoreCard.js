@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { MIN_COMPONENTS } from '../../../core/score.js';
-import { Card, Text } from '../../../shared/components/index.js';
+import { Card, NO_VALUE, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { accents, colors, corners, layout, space } from '../../../shared/theme/index.js';
-import { NO_VALUE } from '../words.js';
+import { accents, colors, corners, layout, space, useFontScale } from '../../../shared/theme/index.js';
 import { ScoreRing, spokenScore } from './ScoreRing.js';
 
 // The ring takes the width that the gutters and the breakdown leave.
@@ -15,7 +14,8 @@ const BREAKDOWN_WIDTH = 112;
 export function ScoreCard({ score: { total, components }, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const parts = Object.entries(components).map(([metric, exact]) => ({
     metric,
     name: t(`metrics.${metric}`),

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Ring, Text } from '../../../shared/components/index.js';
+import { NO_VALUE, Ring, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 import { colors, space } from '../../../shared/theme/index.js';
-import { NO_VALUE } from '../words.js';
 
 const ROOMY_SIZE = 140;
 

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { localDay } from '../../../core/days.js';
 import { METRICS } from '../../../core/metrics.js';
-import { Card, ClockField, Text } from '../../../shared/components/index.js';
+import { Card, ClockField, Figure, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 import { accents, colors, space } from '../../../shared/theme/index.js';
-import { Figure } from './Figure.js';
 
 /** The two pickers, and the length of the `night` that their `clocks` describe. */
 export function SleepTimes({ clocks, night, onChange }) {

@@ -1,6 +1,7 @@
 // A thorough user's records, with values, times and ids as varied as real ones, since the device compresses them.
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { daySpan, shiftDay } from '../../src/core/days.js';
+import { uniformNoise } from '../../src/core/experiments/madeUpDays.js';
 import { STARTERS } from '../../src/core/experiments/starters.js';
 import { windowsOf } from '../../src/core/experiments/windows.js';
 import { dayValueId, experimentDayId } from '../../src/core/records/ids.js';
@@ -18,10 +19,12 @@ const MEASURED = {
   vo2max: [390, 430, 10],
 };
 
+let random;
+const randomInt = (low, high) => low + Math.floor(random() * (high - low));
 const appId = () => randomBytes(9).toString('base64url');
-const pick = (list) => list[randomInt(list.length)];
+const pick = (list) => list[randomInt(0, list.length)];
 const momentOn = (date) => new Date(Date.parse(date) + randomInt(6 * 3_600_000, 21 * 3_600_000)).toISOString();
-const tenths = (most) => randomInt(most * 10) / 10;
+const tenths = (most) => randomInt(0, most * 10) / 10;
 
 const food = () => ({
   name: `${pick(FOODS)} with ${pick(FOODS)}`,
@@ -34,11 +37,11 @@ const food = () => ({
 });
 
 /** Seven measured values, eight drinks, a sweet and three meals. */
-function recordsOn(date, newId) {
+function recordsOn(date) {
   const entries = (count, type, dataAt) =>
     Array.from({ length: count }, () => momentOn(date)).map((at) => ({
       type,
-      id: newId(),
+      id: appId(),
       data: { date, ...dataAt(at) },
       updatedAt: at,
     }));
@@ -88,7 +91,8 @@ function experimentFrom(startDate, starter, today) {
 }
 
 /** `days` of history up to `today`, with a running experiment and a finished one for every 30 days. */
-export function historyUpTo(today, days, newId = appId) {
+export function historyUpTo(today, days, seed = 1) {
+  random = uniformNoise(seed);
   const finished = Array.from({ length: Math.floor(days / 30) }, (_, index) =>
     experimentFrom(
       shiftDay(today, -15 - 30 * index),
@@ -97,7 +101,7 @@ export function historyUpTo(today, days, newId = appId) {
     ),
   );
   return [
-    ...daySpan(shiftDay(today, 1 - days), today).flatMap((date) => recordsOn(date, newId)),
+    ...daySpan(shiftDay(today, 1 - days), today).flatMap((date) => recordsOn(date)),
     ...experimentFrom(shiftDay(today, -5), 'noLateCaffeine', today),
     ...finished.flat(),
   ];

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../shared/components/index.js';
-import { colors } from '../../../shared/theme/index.js';
-import { NO_VALUE } from '../words.js';
+import { colors } from '../theme/index.js';
+import { Text } from './Text.js';
+
+export const NO_VALUE = '—';
 
 const NUMBER = /(\d(?:[\d.,'’\u00a0\u202f]*\d)?)/;
 

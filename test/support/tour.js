@@ -1,0 +1,128 @@
+// A way through every screen and sheet of the phone app. A stop is `[name, address, ...taps]`, where a tap is the key of a
+// button's label or a function of the page.
+import { historyUpTo } from './thoroughUser.js';
+import { mondayOf, shiftDay } from '../../src/core/days.js';
+import { button, chooseFile, createUser, shown } from './app.js';
+import { session } from './history.js';
+import { experimentWrite } from './records.js';
+
+// A Thursday in September has long names in most languages.
+export const TODAY = '2026-09-24';
+
+const SHARED = ['score', 'alert', 'steps', 'sleep', 'restingHr'];
+const UNCLEAR_CSV =
+  'Date,Steps,Sleep,Mood\n01/02/2024,8100,7:30,fine\n02/03/2024,many,6:45,good\n03/04/2024,9300,8:05,\n';
+
+const startingWith = (text) => (page) => page.locator(`button[aria-label^="${text}"]:visible`).last().click();
+
+/** An account with 70 days of everything, an experiment in each state, and relatives in both directions. */
+export async function fullAccount(server, locale) {
+  const planned = (id, targetMetric, days, more) =>
+    experimentWrite(id, { targetMetric, startDate: shiftDay(TODAY, days), createdOn: shiftDay(TODAY, -20), ...more });
+  const records = [
+    { type: 'setting', id: 'locale', data: { locale } },
+    ...historyUpTo(TODAY, 70),
+    planned('scheduled', 'water', 3, { starter: 'waterWithMeals' }),
+    planned('abandoned', 'sugar', -9, { starter: 'noSweetDrinks', status: 'abandoned', abandonedOn: TODAY }),
+    planned('sparse', 'restingHr', -66, { starter: 'earlyDinner' }),
+    session('workout', TODAY, 35, { kind: 'strength' }),
+    session('mindfulSession', TODAY, 3),
+  ];
+  const user = await createUser(server, records);
+  const relative = await createUser(server, historyUpTo(TODAY, 3));
+  const stranger = await createUser(server);
+
+  const invite = async (carer, alias) => (await carer.call('POST', '/care/invites', { alias, metrics: SHARED })).body;
+  async function follow(carer, member) {
+    const { id, code } = await invite(carer, 'Mum');
+    await member.call('POST', '/care/accept', { code, metrics: SHARED });
+    return id;
+  }
+  await invite(user, 'Dad');
+  const experimentOf = (starter) => records.find(({ data }) => data.starter === starter).id;
+  return {
+    user,
+    finished: experimentOf('lunchWalk'),
+    running: experimentOf('noLateCaffeine'),
+    meal: records.findLast(({ type }) => type === 'meal'),
+    member: await follow(user, relative),
+    carer: await follow(relative, user),
+    code: (await invite(stranger, 'Aunt')).code,
+  };
+}
+
+export const fullStops = (t, { finished, running, meal, member, carer, code }) => [
+  ['today', '/'],
+  ['score', '/score'],
+  ['steps', '/metric/steps'],
+  ['hrv', '/metric/hrv'],
+  ['resting-heart-rate', '/metric/restingHr'],
+  ['blood-oxygen', '/metric/spo2'],
+  ['water', '/log/water'],
+  ['sugar-entry', '/log/sugar', startingWith('5')],
+  ['measured-sleep', '/sleep'],
+  ['arrange', '/arrange'],
+  ['experiments', '/experiments'],
+  ['finished', `/experiments/${finished}`],
+  ['running', `/experiments/${running}`],
+  ['day', `/experiments/${running}`, startingWith(t('experiments.dayOf', { day: 2, total: 14 }))],
+  ['abandon', `/experiments/${running}`, 'experiments.abandon.action'],
+  ['scheduled', '/experiments/scheduled'],
+  ['abandoned', '/experiments/abandoned'],
+  ['too-few-days', '/experiments/sparse'],
+  ['all-days', `/experiments/${running}/days`],
+  ['method', '/experiments/method'],
+  ['ideas', '/experiments/new', 'experiments.new.ideas'],
+  ['new-experiment', '/experiments/new', 'experiments.new.ideas', startingWith(t('experiments.starters.lunchWalk'))],
+  ['reminders', '/reminders'],
+  ['past-days', '/data'],
+  ['metrics', '/data', startingWith(t('metrics.steps'))],
+  ['import', '/import'],
+  [
+    'import-preview',
+    '/import',
+    (page) =>
+      chooseFile(page, button(page, t('data.import.choose')), {
+        name: 'days.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(UNCLEAR_CSV),
+      }),
+    (page) => shown(page, t('data.import.nothingSaved')).waitFor(),
+  ],
+  ['meals', '/meals'],
+  ['meal', `/meals/${meal.data.date}/${meal.id}`],
+  ['coach', '/coach'],
+  ['answer', '/coach', 'coach.suggested.experiment', (page) => shown(page, t('coach.by.built_in')).waitFor()],
+  ['reports', '/reports'],
+  ['report', `/reports/${shiftDay(mondayOf(TODAY), -7)}`],
+  ['family', '/family'],
+  ['invite-code', '/family', 'family.code.title'],
+  ['invite', '/family/invite'],
+  ['member', `/family/members/${member}`],
+  ['invitation', `/invite/${code}`],
+  ['settings', '/settings'],
+  ['account', '/settings/account'],
+  ['delete-account', '/settings/account', 'settings.delete.action'],
+  ['goals', '/settings/goals'],
+  ['language', '/settings/language'],
+  ['privacy', '/settings/privacy'],
+  ['sharing', '/settings/sharing'],
+  ['change-sharing', `/settings/sharing/${carer}`],
+  ['watch', '/settings/watch'],
+  ['sync', '/sync'],
+];
+
+export const emptyStops = (t) => [
+  ['empty-today', '/'],
+  ['empty-score', '/score'],
+  ['empty-steps', '/metric/steps'],
+  ['empty-sugar', '/log/sugar'],
+  ['sleep', '/sleep'],
+  ['empty-experiments', '/experiments'],
+  ['no-baseline', '/experiments/new', 'experiments.new.ideas', startingWith(t('experiments.starters.lunchWalk'))],
+  ['empty-meals', '/meals'],
+  ['new-meal', '/meals', 'meals.byHand'],
+  ['empty-reports', '/reports'],
+  ['empty-family', '/family'],
+  ['empty-sharing', '/settings/sharing'],
+];
