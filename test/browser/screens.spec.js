@@ -39,7 +39,11 @@ function isDrawn() {
 async function keepPicture(page, path) {
   const viewport = page.viewportSize();
   const hidden = await page.evaluate(() =>
-    Math.max(...[...document.querySelectorAll('div')].map((node) => node.scrollHeight - node.clientHeight)),
+    Math.max(
+      ...[...(document.querySelector('[aria-modal=true]') ?? document).querySelectorAll('div')].map(
+        (node) => node.scrollHeight - node.clientHeight,
+      ),
+    ),
   );
   await page.setViewportSize({ ...viewport, height: viewport.height + hidden });
   await page.screenshot({ path });

@@ -117,6 +117,14 @@ test('a running or abandoned experiment has no verdict', async () => {
   assert.deepEqual([abandoned.state, abandoned.result.verdict], ['abandoned', null]);
 });
 
+test('the last experiment is the last with a verdict, before one that was abandoned since', async () => {
+  const [dropped] = walkExperiment('2026-02-20', 'Take the stairs');
+  dropped.data.status = 'abandoned';
+  const habits = async (records) => (await factsOf('my last experiment', records)).map(({ habit }) => habit);
+  assert.deepEqual(await habits([dropped, ...walkExperiment('2026-02-01')]), ['Walk after lunch']);
+  assert.deepEqual(await habits([dropped]), ['Take the stairs']);
+});
+
 test('a symptom is answered with no numbers', async () => {
   const { facts, metricsCited } = await ask('Is my sleep why I feel dizzy?', daysScoring85('2026-03-01', 10));
   assert.deepEqual([facts, metricsCited], [[{ kind: 'clinician' }], []]);

@@ -25,10 +25,10 @@ function isMeant({ data }, { named, unknown, periods, has }) {
   );
 }
 
-/** "The last experiment" may mean the one that runs or the one that ended, so both are told. */
+/** "The last experiment" may mean the one that runs or the last with a verdict, so both are told. */
 function latestOf(newestFirst, today) {
-  const firstIn = (...states) => newestFirst.find((experiment) => states.includes(stateOf(experiment, today)));
-  const begun = [firstIn('running'), firstIn('completed', 'abandoned')].filter(Boolean);
+  const firstIn = (state) => newestFirst.find((experiment) => stateOf(experiment, today) === state);
+  const begun = [firstIn('running'), firstIn('completed') ?? firstIn('abandoned')].filter(Boolean);
   return begun.length > 0 ? begun : newestFirst.slice(-1);
 }
 

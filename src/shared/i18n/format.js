@@ -5,6 +5,7 @@ import { readTypedValue } from '../../core/typedValue.js';
 import { shownUnit } from '../../core/units.js';
 
 const DAY_STYLES = {
+  initial: { weekday: 'narrow' },
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -38,7 +39,7 @@ export function createFormat({ t, locale, units }) {
     return t(`units.amount.${unit}`, { amount: number(count, decimals), count });
   }
 
-  /** A day, with its year unless that is this year. `style` is short, weekday or long. */
+  /** A day, with its year unless that is this year. `style` is a key of DAY_STYLES. */
   function day(date, style = 'short', withYear = !date.startsWith(localDay().slice(0, 4))) {
     const options = { ...DAY_STYLES[style], timeZone: 'UTC', ...(withYear && { year: 'numeric' }) };
     return formatter(Intl.DateTimeFormat, options).format(new Date(date));

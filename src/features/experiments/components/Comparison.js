@@ -14,6 +14,7 @@ const TEST = { from: WINDOW_DAYS, to: 2 * WINDOW_DAYS - 1 };
 const BAND = tint(colors.text, 0.13);
 const MARKED_DAYS = [2, WINDOW_DAYS, 2 * WINDOW_DAYS - 4];
 const TOP = { alignItems: 'flex-start' };
+const BOTTOM = { alignItems: 'flex-end' };
 
 function Chart({ metric, days, result: { baselineMean, testMean }, label }) {
   const { t, format } = useWords();
@@ -90,16 +91,23 @@ export function Comparison({ metric, days, result, abandoned, onOpenDays }) {
 
   return (
     <Card testID="comparison">
-      <View style={[layout.row, TOP]}>
-        {sides.map(({ window, name, mean, figure, validDays, color }) => (
-          <View key={window} style={[layout.fill, layout.tight]}>
-            <Text variant="overline" color={color}>
+      <View style={layout.tight}>
+        {/* The names have a row of their own, so that the means line up when one name wraps. */}
+        <View aria-hidden style={[layout.row, BOTTOM]}>
+          {sides.map(({ window, name, color }) => (
+            <Text key={window} variant="overline" color={color} style={layout.fill}>
               {name}
             </Text>
-            <Figure text={mean === null ? undefined : figure} />
-            <Text variant="caption">{validDays}</Text>
-          </View>
-        ))}
+          ))}
+        </View>
+        <View style={[layout.row, TOP]}>
+          {sides.map(({ window, mean, figure, validDays }, index) => (
+            <View key={window} accessible role="group" aria-label={[baseline, test][index]} style={layout.fill}>
+              <Figure text={mean === null ? undefined : figure} />
+              <Text variant="caption">{validDays}</Text>
+            </View>
+          ))}
+        </View>
       </View>
       {effect ? <Text variant="soft">{t('experiments.effectSoFar', { effect })}</Text> : null}
       {result.baselineDays + result.testDays > 0 && (

@@ -6,7 +6,7 @@ import { isPending, isUnreviewed } from '../../../core/meals.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { Button, ClockField, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { accents, colors, layout } from '../../../shared/theme/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
 import { useMealActions } from '../hooks/useMealActions.js';
 import { useMealForm } from '../hooks/useMealForm.js';
 import { ItemCard } from './ItemCard.js';
@@ -80,7 +80,6 @@ export function MealEditor({ meal, isStored, notice }) {
           />
         )}
         <Button
-          accent={accents.calories}
           label={t(isDraft ? 'meals.approve' : 'common.save')}
           disabled={!showsForm}
           onPress={approve}

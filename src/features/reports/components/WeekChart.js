@@ -5,8 +5,6 @@ import { useFormat } from '../../../shared/hooks/index.js';
 import { amountText, dayText, subjectName } from '../../../shared/i18n/summaryWords.js';
 import { accents, colors } from '../../../shared/theme/index.js';
 
-const MARKED_DAYS = [0, 2, 4, 6];
-
 export function WeekChart({ weekStart, chart: { subject, values } }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,7 +20,7 @@ export function WeekChart({ weekStart, chart: { subject, values } }) {
       metric={subject === 'score' ? undefined : subject}
       height={170}
       dayCount={values.length}
-      marks={MARKED_DAYS.map((x) => ({ x, label: format.day(shiftDay(weekStart, x), 'short', false) }))}
+      marks={values.map((_, x) => ({ x, label: format.day(shiftDay(weekStart, x), 'initial', false) }))}
       series={[{ points: values.map((y, x) => ({ x, y })), color: accents[subject] ?? colors.brand }]}
     />
   );

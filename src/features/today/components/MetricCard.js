@@ -6,7 +6,7 @@ import { Figure, Icon, Meter, Text, Touch } from '../../../shared/components/ind
 import { useFormat } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
-import { sessionLength, targetText } from '../words.js';
+import { figureText, sessionLength, targetText } from '../words.js';
 import { QuickAdd } from './QuickAdd.js';
 
 const UNREVIEWED = ['draft', 'pending_analysis'];
@@ -49,7 +49,7 @@ export function MetricCard({ metric, facts, style, ...touch }) {
             {name}
           </Text>
         </View>
-        <Figure text={amount && metric === 'steps' ? format.number(value) : amount} />
+        <Figure text={amount && figureText(format, metric, value)} />
         {metric in facts.targets && <Meter share={shareOf(metric, value ?? 0, facts)} accent={accent} />}
         {captions.map((caption) => (
           <Text key={caption} variant="caption">

@@ -4,7 +4,7 @@ import { Card, Figure, Tag, Text } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout } from '../../../shared/theme/index.js';
-import { targetText } from '../words.js';
+import { figureText, targetText } from '../words.js';
 
 /** A day's value of a metric, where it came from, and what it is held against. */
 export function ReadingCard({ metric, facts, children }) {
@@ -20,7 +20,7 @@ export function ReadingCard({ metric, facts, children }) {
           accent={accents[metric]}
           label={reading ? sourceText(t, reading.source) : t('common.noData')}
         />
-        <Figure variant="display" text={reading && format.value(metric, reading.value)} />
+        <Figure variant="display" text={reading && figureText(format, metric, reading.value)} />
         <Text variant="soft">{targetText(t, format, metric, facts.targets[metric]) ?? t('today.detail.outside')}</Text>
         {reading?.partial && facts.day < today && <Text variant="caption">{t('today.detail.partial')}</Text>}
       </View>
