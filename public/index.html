@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#0A0C10" />
     <title>%WEB_TITLE%</title>
+    <script src="/warmUp.js" async></script>
     <style>
       html,
       body,

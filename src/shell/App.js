@@ -14,22 +14,32 @@ import { SignedIn } from './SignedIn.js';
 import { Welcome } from './entrance.js';
 import { keepAppOffline } from './offlineApp';
 import { createSessionKeeper } from './sessionKeeper.js';
+import { useSettled } from './warmUp.js';
 
 const keeper = createSessionKeeper();
 const launch = Promise.all([startI18n(phoneStrings), loadFonts()]).then(keeper.resume);
+
+function OfflineKeeper() {
+  const settled = useSettled();
+  useEffect(() => {
+    if (settled) keepAppOffline();
+  }, [settled]);
+  return null;
+}
 
 function Session() {
   const { ready, opened, expired } = useSyncExternalStore(keeper.subscribe, keeper.state);
   const session = useMemo(() => ({ begin: keeper.begin, end: keeper.end, expired }), [expired]);
   const [failed, setFailed] = useState(false);
   useEffect(() => {
-    launch.catch(() => setFailed(true)).then(keepAppOffline);
+    launch.catch(() => setFailed(true));
   }, []);
 
   if (!ready) return failed && <Crashed onRetry={keeper.resume} />;
   return (
     <SessionContext value={session}>
       <AccountContext value={opened}>{opened ? <SignedIn key={opened.account.id} /> : <Welcome />}</AccountContext>
+      <OfflineKeeper />
     </SessionContext>
   );
 }

@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { FEATURES } from './features/index.js';
 
 const ROUTES = FEATURES.flatMap(({ routes }) => routes);
@@ -28,3 +29,9 @@ export const ADDRESSES = {
     ...pathsOf(ROUTES_ABOVE_TABS),
   },
 };
+
+const nested = (name, ...inner) => ({ routes: [{ name, ...(inner.length > 0 && { state: nested(...inner) }) }] });
+
+// Most starts are at Today, which need not wait until every address has been compiled.
+export const stateAt = (path, options) =>
+  path === '/' ? nested('Tabs', TABS[0].name, TABS[0].routes[0].name) : getStateFromPath(path, options);

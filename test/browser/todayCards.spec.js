@@ -48,6 +48,7 @@ test.describe('cards and details', () => {
       await button(page, 'Close').click();
     }
     await button(page, 'Hide this notice').click();
+    await expect(page.getByText('Manual mode')).toHaveCount(0);
     await page.reload();
     await expect(button(page, 'Arrange cards')).toBeVisible();
     await expect(page.getByText('Manual mode')).toHaveCount(0);

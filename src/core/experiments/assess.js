@@ -85,6 +85,11 @@ function dayState({ metric, date, today, reading, reason }) {
   return isValidValue(metric, reading.value) ? 'valid' : 'no_reading';
 }
 
+const spansOf = (experiments) =>
+  experiments.map((one) => ({ id: one.id, startDate: one.data.startDate, lastDay: lastDayOf(one) }));
+
+const valuesIn = (readings) => Object.fromEntries(METRIC_NAMES.map((name) => [name, valuesOf(readings[name])]));
+
 /** The result, with each of the 28 days, the adherence, the days to spare and what could mislead. */
 export function assessExperiment({ experiment, experiments, records, today }) {
   const { question, readings, reasons } = questionOf(experiment, records, today);
@@ -112,11 +117,7 @@ export function assessExperiment({ experiment, experiments, records, today }) {
   const withEveryDay =
     result.verdict && question.setAside.length > 0 ? evaluateExperiment({ ...question, setAside: [] }) : null;
   const differs = withEveryDay && ['verdict', 'reason', 'evidence'].some((key) => withEveryDay[key] !== result[key]);
-  const otherExperiments = experiments
-    .filter(({ id }) => id !== experiment.id)
-    .map((other) => ({ id: other.id, startDate: other.data.startDate, lastDay: lastDayOf(other) }))
-    .filter((other) => other.startDate <= other.lastDay);
-  const valuesByMetric = Object.fromEntries(METRIC_NAMES.map((name) => [name, valuesOf(readings[name])]));
+  let cautions, sideEffects;
 
   return {
     result,
@@ -125,7 +126,15 @@ export function assessExperiment({ experiment, experiments, records, today }) {
     withEveryDay: differs ? withEveryDay : null,
     adherence: Object.fromEntries(CHECK_IN_ANSWERS.map((answer) => [answer, count(answer)])),
     spare: { baseline: spareBaselineDays(question), test: spareDays({ ...question, from: startDate, to: endDate }) },
-    cautions: findCautions({ ...question, readings: wholeDays(readings[metric]), otherExperiments }),
-    sideEffects: result.verdict ? findSideEffects({ ...question, valuesByMetric }) : [],
+    // These two read all the earlier weeks, so they wait until they are asked for and the verdict shows first.
+    get cautions() {
+      const otherExperiments = spansOf(experiments.filter(({ id }) => id !== experiment.id));
+      return (cautions ??= findCautions({ ...question, readings: wholeDays(readings[metric]), otherExperiments }));
+    },
+    get sideEffects() {
+      return (sideEffects ??= result.verdict
+        ? findSideEffects({ ...question, valuesByMetric: valuesIn(readings) })
+        : []);
+    },
   };
 }

@@ -124,6 +124,7 @@ export const RECORD_SCHEMAS = {
     units: z.enum(UNIT_SYSTEMS).optional(),
     cardOrder: z.array(z.enum(TODAY_CARDS)).max(TODAY_CARDS.length).optional(),
     onboarded: z.boolean().optional(),
+    manualNoticeHidden: z.boolean().optional(),
   }),
 };
 

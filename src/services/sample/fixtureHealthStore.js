@@ -41,6 +41,7 @@ export function createFixtureHealthStore({ habits = [], permission = 'granted', 
 
   return {
     requestPermission: async () => permission,
+    permission: () => permission,
     async read({ from, to }) {
       if (permission !== 'granted') return NOTHING_READ;
       const today = localDay(now());

@@ -5,7 +5,7 @@ const NO_ACCOUNT = () => () => {};
 
 export const settingWrite = (name, value) => ({ type: 'setting', id: name, data: { [name]: value } });
 
-/** A setting that follows the account: locale, units, cardOrder or onboarded. Undefined until it is set. */
+/** A setting that follows the account, as named in its record's schema. Undefined until it is set. */
 export function useSetting(name) {
   const store = useAccount()?.store;
   return useSyncExternalStore(

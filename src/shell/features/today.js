@@ -1,6 +1,5 @@
 import { TodayExperiments } from '../../features/experiments/components/TodayExperiments.js';
 import { HealthReader } from '../../features/today/components/HealthReader.js';
-import { forgetManualNotice } from '../../features/today/components/ManualNotice.js';
 import { TodayScreen } from '../../features/today/screens/TodayScreen.js';
 import { lazyRoutes } from '../lazyRoutes.js';
 
@@ -21,5 +20,4 @@ export const today = {
   routes: [{ tab: 'Today', name: 'TodayHome', path: '', screen: () => Home }, ...routes],
   preload,
   Background: () => <HealthReader />,
-  onSignOut: () => forgetManualNotice(),
 };

@@ -24,7 +24,7 @@ import { useWords } from '../hooks/useWords.js';
 function Findings({ experiment, assessment, rounds, navigation }) {
   const { t } = useWords();
   const today = useToday();
-  const { result, days, cautions, sideEffects } = assessment;
+  const { result, days } = assessment;
   const revisedFrom = useRevisedFrom(experiment, result.verdict);
   const { targetMetric: metric, lostConflict } = experiment.data;
   const state = stateOf(experiment, today);
@@ -49,9 +49,9 @@ function Findings({ experiment, assessment, rounds, navigation }) {
       />
       {belowTheFold && (
         <>
-          {!abandoned && <Cautions metric={metric} cautions={cautions} />}
+          {!abandoned && <Cautions metric={metric} cautions={assessment.cautions} />}
           {result.phase !== 'scheduled' && <HabitStrip experiment={experiment} assessment={assessment} />}
-          <SideEffects sideEffects={sideEffects} />
+          <SideEffects sideEffects={assessment.sideEffects} />
           {rounds.length > 1 && <Rounds rounds={rounds} currentId={experiment.id} />}
           {canRepeat && <RepeatCard experiment={experiment} />}
           <MoreActions experiment={experiment} days={days} isOver={finished || abandoned} />

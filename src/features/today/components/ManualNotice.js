@@ -1,33 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Text, Touch } from '../../../shared/components/index.js';
-import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { settingWrite, useAccount, useSave, useSetting } from '../../../shared/hooks/index.js';
 import { layout, space } from '../../../shared/theme/index.js';
-import { deviceValue } from '../../../storage/deviceStore.js';
-
-// Health access belongs to a device, so the choice to hide the notice does too.
-const hidden = deviceValue('manualNoticeHidden');
-
-export const forgetManualNotice = () => hidden.write(null);
 
 /** Says that nothing is measured for the user, and leads to typing and import. */
 export function ManualNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { healthStore } = useAccount();
-  const attempt = useAttempt();
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    attempt(async () => setShown(!(await hidden.read()) && (await healthStore.requestPermission()) !== 'granted'));
-  }, [attempt, healthStore]);
-  if (!shown) return null;
+  const save = useSave();
+  if (useSetting('manualNoticeHidden') || healthStore.permission() === 'granted') return null;
 
-  function hide() {
-    setShown(false);
-    attempt(() => hidden.write('yes'));
-  }
+  const hide = () => save(settingWrite('manualNoticeHidden', true));
   const way = (screen, label) => (
     <Button small kind="secondary" label={label} style={styles.way} onPress={() => navigation.navigate(screen)} />
   );
