@@ -1,5 +1,5 @@
 // Each hook reads its own shelves of the device's copy, so a change redraws only its readers.
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { dailyReadings } from '../../core/dailyValues.js';
 import { monthSpan } from '../../core/days.js';
 import { useAccount } from './useAccount.js';
@@ -7,22 +7,27 @@ import { useSubscribeInFront } from './useSubscribeInFront.js';
 
 const NONE = [];
 
-function shelfReader(store, names) {
+const areSame = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+
+// It gives the same array until one of the wanted records changes, whatever else happens on their shelves.
+function shelfReader(store, names, isWanted) {
   let shelves = [];
-  let records = null;
+  let records = NONE;
   return () => {
     const current = names.map(store.shelf);
     if (current.includes(null)) return null;
-    if (!records || current.some((shelf, index) => shelf !== shelves[index])) records = current.flat();
+    if (areSame(current, shelves)) return records;
+    const wanted = NONE.concat(...current).filter(isWanted);
     shelves = current;
+    if (!areSame(wanted, records)) records = wanted;
     return records;
   };
 }
 
-function useShelves(joinedNames) {
+function useShelves(joinedNames, isWanted = Boolean) {
   const { store } = useAccount();
   const names = useMemo(() => joinedNames.split(' ').filter(Boolean), [joinedNames]);
-  const read = useMemo(() => shelfReader(store, names), [store, names]);
+  const read = useMemo(() => shelfReader(store, names, isWanted), [store, names, isWanted]);
   const records = useSyncExternalStore(useSubscribeInFront(store), read);
   const [{ failure }, setOutcome] = useState({});
   useEffect(() => {
@@ -41,11 +46,8 @@ export const useRecordsOf = (type) => useShelves(type) ?? NONE;
 
 /** The dated records from one day to another, both included; null for the moment that they take to load. */
 export function useRecordsBetween(from, to) {
-  const records = useShelves(monthSpan(from, to).join(' '));
-  return useMemo(
-    () => records && records.filter(({ data }) => data.date >= from && data.date <= to),
-    [records, from, to],
-  );
+  const isWanted = useCallback(({ data }) => data.date >= from && data.date <= to, [from, to]);
+  return useShelves(monthSpan(from, to).join(' '), isWanted);
 }
 
 /** `dailyReadings` of a span, or null while it loads. */
