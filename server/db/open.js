@@ -14,7 +14,7 @@ async function getMigrations() {
 /** Opens the database that the settings name, and brings its tables up to date. */
 export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
   const db = new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR) });
-  const migrator = new Migrator({ db, provider: { getMigrations }, allowUnorderedMigrations: true });
+  const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return db;
   await db.destroy();

@@ -1,0 +1,74 @@
+// An account's worth of writes that uses every type of record, most optional fields and awkward text.
+import { FIRST_DAY } from '../../src/core/days.js';
+import { STARTING_GOALS } from '../../src/core/goals.js';
+import { dayValueId, experimentDayId, sleepRecordId } from '../../src/core/records/ids.js';
+import { TODAY_CARDS } from '../../src/core/records/limits.js';
+import { drink } from '../support/device.js';
+import { daysScoring85, session, walkExperiment } from '../support/history.js';
+
+export const DAY = '2026-03-20';
+export const MOMENT = `${DAY}T12:00:00.000Z`;
+
+const START = '2026-03-02';
+const AWKWARD = 'Żurek, 味噌汁 🍜 "quoted"\n=1+1';
+
+const [experiment, ...experimentDays] = walkExperiment(START);
+const write = (type, id, data) => ({ type, id, data });
+const onExperimentDay = (type, date, more) =>
+  write(type, experimentDayId(experiment.id, date), { experimentId: experiment.id, date, ...more });
+const settings = { onboarded: true, locale: 'en', units: 'metric', cardOrder: TODAY_CARDS.toReversed() };
+const message = (id, more) => write('coachMessage', id, { date: DAY, at: MOMENT, metricsCited: [], ...more });
+
+export const EVERY_RECORD = [
+  experiment,
+  ...experimentDays,
+  write('firstVerdict', experiment.id, { verdict: 'improved', seenOn: DAY }),
+  onExperimentDay('checkIn', START, { answer: 'partly', note: AWKWARD }),
+  onExperimentDay('setAside', '2026-03-04', { reason: 'ill' }),
+  write('experiment', 'given-up', {
+    habit: 'Smaller plates',
+    targetMetric: 'calories',
+    direction: 'down',
+    startDate: '2026-01-05',
+    createdOn: '2026-01-04',
+    status: 'abandoned',
+    abandonedOn: '2026-01-08',
+  }),
+  ...daysScoring85(DAY, 1),
+  write('importRun', 'run', { name: 'export.zip', at: MOMENT, from: DAY, to: DAY, count: 1 }),
+  write('healthSample', dayValueId('hrv', DAY), {
+    date: DAY,
+    metric: 'hrv',
+    value: 48.25,
+    source: 'Apple Watch',
+    importId: 'run',
+    replaced: [{ value: 41, source: 'CSV' }],
+  }),
+  write('correction', dayValueId('daylight', START), { date: START, metric: 'daylight', value: 0 }),
+  write('sleepRecord', sleepRecordId('manual', START), {
+    date: START,
+    bedtime: '2026-03-02T22:00:00.000Z',
+    wake: '2026-03-03T05:30:00.000Z',
+    durationMin: 450,
+    source: 'manual',
+  }),
+  drink('kept', 330, START),
+  { ...drink('undone', 250, START), deleted: true },
+  write('meal', 'lunch', {
+    date: START,
+    eatenAt: `${START}T11:30:00.000Z`,
+    inputType: 'voice',
+    transcript: AWKWARD,
+    items: [
+      { name: 'Soup', grams: 350, kcal: 240, proteinG: 9.5, carbsG: 30, fatG: 8, sugarG: 4 },
+      { name: 'Bread', kcal: 120 },
+    ],
+    status: 'approved',
+  }),
+  session('workout', START, 25, { kind: 'walk' }),
+  session('mindfulSession', START, 3),
+  message('question', { role: 'user', text: 'Will it rain?' }),
+  message('answer', { role: 'coach', text: '', by: 'built_in', facts: [{ kind: 'cannot_answer' }] }),
+  write('goals', FIRST_DAY, { from: FIRST_DAY, ...STARTING_GOALS }),
+  ...Object.entries(settings).map(([name, value]) => write('setting', name, { [name]: value })),
+];

@@ -1,0 +1,33 @@
+// Each folder of `stored/` holds what one release wrote: a database, and beside it the devices' storage.
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { backUp } from '../../server/db/backup.js';
+import { startTestServer } from '../support/server.js';
+import { createStorage, onPostgres } from '../support/storage.js';
+
+const STORED = fileURLToPath(new URL('stored', import.meta.url));
+const SQLITE_FILE = 'health-score-coach.db';
+const folderOf = (release) => join(STORED, release, onPostgres ? 'postgres' : 'sqlite');
+
+export const releases = () => readdirSync(STORED);
+
+export function saveSnapshot(release, { env }, snapshot) {
+  const folder = folderOf(release);
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'snapshot.json'), JSON.stringify(snapshot, null, 1), { flag: 'wx' });
+  if (onPostgres) execFileSync('pg_dump', ['--no-owner', `--file=${join(folder, 'dump.sql')}`, env.DATABASE_URL]);
+  else backUp(env, folder);
+}
+
+/** The snapshot, with today's `server` on a copy of its database and with the clock of its making. */
+export async function openSnapshot(release) {
+  const file = (name) => join(folderOf(release), name);
+  const snapshot = JSON.parse(readFileSync(file('snapshot.json'), 'utf8'));
+  const { env, remove } = await createStorage();
+  if (onPostgres) execFileSync('psql', ['--set=ON_ERROR_STOP=1', `--file=${file('dump.sql')}`, env.DATABASE_URL]);
+  else copyFileSync(file(SQLITE_FILE), join(env.DATA_DIR, SQLITE_FILE));
+  const server = await startTestServer({ env, now: () => Date.parse(snapshot.at) });
+  return { ...snapshot, server, close: () => server.close().then(remove) };
+}
