@@ -2,7 +2,7 @@
 import { stampAfter } from '../core/records/settle.js';
 import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
 import { createConfirmedCopy } from './confirmedCopy.js';
-import { groupByShelf, overlay, recordKey, shelfOf } from './shelves.js';
+import { groupByShelf, overlay, recordKey, reusingUnchanged, shelfOf } from './shelves.js';
 import { createWriteQueue } from './writeQueue.js';
 
 /** `lock(name, work)` keeps other tabs out while `work` runs. */
@@ -60,7 +60,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   const confirm = (records) =>
     copy.merge(records, (name, shelf, changed) => {
       if (!confirmed.has(name)) return;
-      confirmed.set(name, shelf);
+      confirmed.set(name, reusingUnchanged(confirmed.get(name), shelf));
       if (changed) redraw([name]);
     });
 

@@ -39,6 +39,12 @@ export function mergeIntoShelf(shelf, name, records) {
   return changed;
 }
 
+/** `fresh` with the objects of `held` where nothing changed, since screens compare records by identity. */
+export const reusingUnchanged = (held, fresh) =>
+  new Map(
+    [...fresh].map(([key, record]) => [key, held.has(key) && isSame(held.get(key), record) ? held.get(key) : record]),
+  );
+
 /** A shelf as the user sees it: unsent writes lie over what the server has confirmed. */
 export function overlay(confirmed, unsent) {
   const shown = new Map(confirmed);

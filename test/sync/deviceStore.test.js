@@ -190,3 +190,14 @@ test('a server that lost its data gets the device’s copy back', async () => {
   await (await device.restart({ backend })).sync();
   assert.equal((await backend.changesSince(null)).records.length, 3);
 });
+
+test('a sync keeps the very objects of unchanged records, so that their readers are not drawn again', async () => {
+  const { store, sync } = await openDevice(await fakeAccount());
+  await store.save([drink('first')]);
+  await sync();
+  const [first] = store.shelf('2025-03');
+  await store.save([drink('second')]);
+  await sync();
+  assert.equal(store.shelf('2025-03').length, 2);
+  assert.ok(store.shelf('2025-03').includes(first));
+});
