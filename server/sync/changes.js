@@ -34,16 +34,22 @@ const selectPart = compileOnce((db, slot) =>
 async function readPage(db, userId, after, until) {
   const bodies = [];
   let bytes = 0;
-  for (let last = after; ;) {
-    const rows = await selectPart(db, { userId, after: last, until });
+  let span = PART_RECORDS;
+  for (let last = after; last < until;) {
+    // A narrow range: without fresh statistics, PostgreSQL sorts all of it before it applies the limit.
+    const end = Math.min(last + span, until);
+    const rows = await selectPart(db, { userId, after: last, until: end });
     for (const { seq, body } of rows) {
       bytes += Buffer.byteLength(body);
       if (bodies.length === PAGE_RECORDS || (bytes > PAGE_BYTES && bodies.length > 0)) return { bodies, cutAt: last };
       bodies.push(body);
       last = seq;
     }
-    if (rows.length < PART_RECORDS) return { bodies };
+    if (rows.length < PART_RECORDS) last = end;
+    // Edits and repeated writes leave unused numbers, which are crossed in growing steps.
+    span = rows.length === 0 ? span * 2 : PART_RECORDS;
   }
+  return { bodies };
 }
 
 /** One page of what changed after the cursor `since`. `bodies` are the records as JSON text. */

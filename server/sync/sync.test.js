@@ -49,6 +49,16 @@ test('pages end at the record limit, also inside a batch, and an edit between pa
   assert.deepEqual([more, restored], [false, undefined]);
 });
 
+test('records on both sides of a long run of repeated writes all arrive, once and in order', async () => {
+  const user = await server.signUp();
+  const [early, late] = [manyWrites(300, 'early'), manyWrites(700, 'late')];
+  const stamped = early.map((write) => ({ ...write, updatedAt: '2026-03-01T09:00:00.000Z' }));
+  for (let count = 0; count < 8; count++) await user.putMany(stamped);
+  await user.putMany(late);
+  const { records, more } = await page(user, 0);
+  assert.deepEqual([idsOf(records), more], [idsOf([...early, ...late]), false]);
+});
+
 test('pages of large records end at the size limit, and are compressed on request', async () => {
   const user = await server.signUp();
   const writes = Array.from({ length: 100 }, (_, index) => messageWrite(`m${index}`, '語'.repeat(8000)));
