@@ -24,8 +24,8 @@ test('acceptance 12: each language changes the labels and plural forms without a
     await expect(page.getByRole('tab')).toHaveText(TABS.map((name) => t(`common.tabs.${name}`)));
     await expect(page.locator('html')).toHaveAttribute('lang', language);
     await tab(page, t('common.tabs.experiments')).click();
-    await expect(shown(page, t('experiments.verdicts.too_few_days'))).toBeVisible();
-    for (const count of [1, 3]) await expect(shown(page, t('experiments.validDays', { count }))).toBeVisible();
+    await expect(shown(page, t('results.verdicts.too_few_days'))).toBeVisible();
+    for (const count of [1, 3]) await expect(shown(page, t('results.validDays', { count }))).toBeVisible();
     if (language === 'pl')
       for (const text of ['1 wliczony dzień', '3 wliczone dni', '7000 kroków'])
         await expect(shown(page, text)).toBeVisible();

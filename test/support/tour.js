@@ -66,7 +66,7 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['finished', `/experiments/${finished}`],
   ['running', `/experiments/${running}`],
   ['day', `/experiments/${running}`, startingWith(t('experiments.dayOf', { day: 2, total: 14 }))],
-  ['abandon', `/experiments/${running}`, 'experiments.abandon.action'],
+  ['abandon', `/experiments/${running}`, 'results.abandon.action'],
   ['scheduled', '/experiments/scheduled'],
   ['abandoned', '/experiments/abandoned'],
   ['too-few-days', '/experiments/sparse'],

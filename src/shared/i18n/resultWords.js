@@ -22,15 +22,15 @@ export function rangeEnds(format, metric, { lowPct, highPct, low, high }) {
 /** `{ verdict, effect, headline, sureness, explanation }` for a result that has a verdict. */
 export function resultWords({ t, format }, metric, result) {
   const tooFew = result.reason === 'too_few_days';
-  const verdict = t(`experiments.verdicts.${tooFew ? 'too_few_days' : result.verdict}`);
+  const verdict = t(`results.verdicts.${tooFew ? 'too_few_days' : result.verdict}`);
   const effect = tooFew ? null : effectText(format, metric, result);
   const kind = tooFew ? 'too_few_days' : `${result.reason ?? 'change'}_${result.evidence}`;
   return {
     verdict,
     effect,
-    headline: effect ? t('experiments.headline', { verdict, effect }) : verdict,
-    sureness: t(`experiments.sureness.${result.evidence ?? 'unknown'}`),
-    explanation: t(`experiments.explanations.${kind}`, {
+    headline: effect ? t('results.headline', { verdict, effect }) : verdict,
+    sureness: t(`results.sureness.${result.evidence ?? 'unknown'}`),
+    explanation: t(`results.explanations.${kind}`, {
       needed: MIN_VALID_DAYS,
       baseline: result.baselineDays,
       test: result.testDays,

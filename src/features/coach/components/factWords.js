@@ -72,12 +72,12 @@ function sessionLines(words, fact) {
 function experimentLines(words, { subject, state, from, result }) {
   const { t, format } = words;
   if (state === 'scheduled') return [t('experiments.startsOn', { date: format.day(from, 'weekday') })];
-  if (state === 'abandoned') return [t('experiments.abandonedText')];
+  if (state === 'abandoned') return [t('results.abandonedText')];
   if (!result.verdict) {
     const effect = effectText(format, subject, result);
     return [
       t('experiments.dayOf', { day: result.day, total: WINDOW_DAYS }),
-      effect && t('experiments.effectSoFar', { effect }),
+      effect && t('results.effectSoFar', { effect }),
     ];
   }
   const { headline, effect, explanation } = resultWords(words, subject, result);
@@ -89,8 +89,8 @@ function experimentLines(words, { subject, state, from, result }) {
       baseline: format.value(subject, result.baselineMean),
       test: format.value(subject, result.testMean),
     }),
-    result.range && t('experiments.range', rangeEnds(format, subject, result.range)),
-    t('experiments.noCause'),
+    result.range && t('results.range', rangeEnds(format, subject, result.range)),
+    t('results.noCause'),
   ];
 }
 

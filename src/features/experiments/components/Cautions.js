@@ -5,7 +5,7 @@ import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { useWords } from '../hooks/useWords.js';
 
 export function cautionText({ t, format }, { metric, experiments }, caution) {
-  const key = `experiments.cautions.${caution.kind}`;
+  const key = `results.cautions.${caution.kind}`;
   switch (caution.kind) {
     case 'unusual_baseline':
       return t(`${key}_${caution.side}`, { usual: format.value(metric, caution.usualMean) });
@@ -27,7 +27,7 @@ export function Cautions({ metric, cautions }) {
   const experiments = useRecordsOf('experiment');
   if (cautions.length === 0) return null;
   return (
-    <Section title={words.t('experiments.cautions.title')}>
+    <Section title={words.t('results.cautions.title')}>
       {cautions.map((caution, index) => (
         <Notice key={index} tone="caution" text={cautionText(words, { metric, experiments }, caution)} />
       ))}

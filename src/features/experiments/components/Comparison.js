@@ -54,11 +54,11 @@ function Chart({ metric, days, result: { baselineMean, testMean }, label }) {
       />
       <Legend
         items={[
-          { label: t('experiments.legend.day'), shape: 'dot', color: colors.soft },
-          { label: t('experiments.legend.mean'), shape: 'line', color: colors.soft },
-          { label: t('experiments.legend.band'), shape: 'box', color: BAND },
+          { label: t('results.legend.day'), shape: 'dot', color: colors.soft },
+          { label: t('results.legend.mean'), shape: 'line', color: colors.soft },
+          { label: t('results.legend.band'), shape: 'box', color: BAND },
           setAside.some(({ y }) => y !== null) && {
-            label: t('experiments.dayStates.set_aside'),
+            label: t('results.dayStates.set_aside'),
             shape: 'ring',
             color: colors.faint,
           },
@@ -82,9 +82,9 @@ export function Comparison({ metric, days, result, abandoned, onOpenDays }) {
     { window: 'test', mean: result.testMean, count: result.testDays, color: accents[metric], open: soFar },
   ].map((side) => ({
     ...side,
-    name: t(`experiments.windows.${side.window}`),
+    name: t(`results.sides.${side.window}`),
     figure: side.mean === null ? t('common.noData') : format.value(metric, side.mean),
-    validDays: t(side.open ? 'experiments.validDaysSoFar' : 'experiments.validDays', { count: side.count }),
+    validDays: t(side.open ? 'results.validDaysSoFar' : 'results.validDays', { count: side.count }),
   }));
   const [baseline, test] = sides.map(({ name, figure, validDays }) => format.list([name, figure, validDays]));
   const effect = soFar && !abandoned && effectText(format, metric, result);
@@ -109,14 +109,14 @@ export function Comparison({ metric, days, result, abandoned, onOpenDays }) {
           ))}
         </View>
       </View>
-      {effect ? <Text variant="soft">{t('experiments.effectSoFar', { effect })}</Text> : null}
+      {effect ? <Text variant="soft">{t('results.effectSoFar', { effect })}</Text> : null}
       {result.baselineDays + result.testDays > 0 && (
         <Chart
           {...{ metric, days, result }}
-          label={t('experiments.chartLabel', { metric: t(`metrics.${metric}`), baseline, test })}
+          label={t('results.chartLabel', { metric: t(`metrics.${metric}`), baseline, test })}
         />
       )}
-      <Button small kind="secondary" icon="calendar" label={t('experiments.days.open')} onPress={onOpenDays} />
+      <Button small kind="secondary" icon="calendar" label={t('results.days.open')} onPress={onOpenDays} />
     </Card>
   );
 }

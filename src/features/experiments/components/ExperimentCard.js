@@ -19,9 +19,7 @@ function Summary({ experiment, look, headline, detail, revised, ...touch }) {
     first: t(`metrics.${metric}`),
     second: format.dayRange(startDate, windowsOf(startDate).endDate),
   });
-  const tags = [isLookBack(experiment) && t('experiments.lookBack'), revised && t('experiments.revised')].filter(
-    Boolean,
-  );
+  const tags = [isLookBack(experiment) && t('results.lookBack'), revised && t('results.revised')].filter(Boolean);
   return (
     <Card
       label={format.list([habit, when, headline, detail, ...tags].filter(Boolean))}
@@ -86,8 +84,8 @@ export function ExperimentCard(card) {
     <Summary
       {...card}
       look={look}
-      headline={t('experiments.abandoned')}
-      detail={lostConflict && t('experiments.lostConflict')}
+      headline={t('results.abandoned')}
+      detail={lostConflict && t('results.lostConflict')}
     />
   );
 }

@@ -36,25 +36,21 @@ export function MoreActions({ experiment, days, isOver }) {
         {!isOver && (
           <Row icon="bell" title={t('experiments.reminders.title')} onPress={() => navigation.navigate('Reminders')} />
         )}
-        <Row icon="file" title={t('experiments.exportDays')} trailing={null} onPress={exportDays} />
-        <Row
-          icon="info"
-          title={t('experiments.method.title')}
-          onPress={() => navigation.navigate('ExperimentMethod')}
-        />
+        <Row icon="file" title={t('results.exportDays')} trailing={null} onPress={exportDays} />
+        <Row icon="info" title={t('results.method.title')} onPress={() => navigation.navigate('ExperimentMethod')} />
         <Row
           icon={isOver ? 'trash' : 'close'}
           accent={colors.bad}
-          title={t(`experiments.${ending}.action`)}
+          title={t(`results.${ending}.action`)}
           trailing={null}
           onPress={() => setAsking(true)}
         />
       </Rows>
       {asking && (
         <Confirm
-          title={t(`experiments.${ending}.title`)}
-          message={t(`experiments.${ending}.text`)}
-          action={t(`experiments.${ending}.action`)}
+          title={t(`results.${ending}.title`)}
+          message={t(`results.${ending}.text`)}
+          action={t(`results.${ending}.action`)}
           onConfirm={end}
           onClose={() => setAsking(false)}
         />

@@ -24,7 +24,7 @@ export function RangeBar({ metric, result: { range, effectPct, difference }, acc
   return (
     <View style={layout.tight}>
       <Text variant="label" color={colors.text}>
-        {t('experiments.range', rangeEnds(format, metric, range))}
+        {t('results.range', rangeEnds(format, metric, range))}
       </Text>
       <View aria-hidden style={styles.plot}>
         <View style={[styles.band, stretch(-band, band)]} />
@@ -38,9 +38,9 @@ export function RangeBar({ metric, result: { range, effectPct, difference }, acc
       </View>
       <Legend
         items={[
-          { label: t('experiments.legend.measured'), shape: 'dot', color: accent },
-          { label: t('experiments.legend.likely'), shape: 'line', color: tint(accent, 0.55) },
-          inPercent && { label: t('experiments.legend.band'), shape: 'box', color: BAND },
+          { label: t('results.legend.measured'), shape: 'dot', color: accent },
+          { label: t('results.legend.likely'), shape: 'line', color: tint(accent, 0.55) },
+          inPercent && { label: t('results.legend.band'), shape: 'box', color: BAND },
         ]}
       />
     </View>

@@ -11,10 +11,10 @@ export function RepeatCard({ experiment }) {
   return (
     <Card>
       <Text variant="strong" level={2}>
-        {t('experiments.repeat.title')}
+        {t('results.repeat.title')}
       </Text>
-      <Text variant="soft">{t('experiments.repeat.text', { date: format.day(startDate, 'weekday') })}</Text>
-      <Button icon="repeat" label={t('experiments.repeat.action')} onPress={() => repeat(experiment, startDate)} />
+      <Text variant="soft">{t('results.repeat.text', { date: format.day(startDate, 'weekday') })}</Text>
+      <Button icon="repeat" label={t('results.repeat.action')} onPress={() => repeat(experiment, startDate)} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useWords } from '../hooks/useWords.js';
 
 export function everyDayText(words, metric, { withEveryDay, days }) {
   const count = days.filter(({ reason }) => reason).length;
-  return words.t('experiments.withEveryDay', { count, ...resultWords(words, metric, withEveryDay) });
+  return words.t('results.withEveryDay', { count, ...resultWords(words, metric, withEveryDay) });
 }
 
 export function ResultNotes({ experiment, assessment, revisedFrom }) {
@@ -22,19 +22,15 @@ export function ResultNotes({ experiment, assessment, revisedFrom }) {
       {revisedFrom && (
         <Notice
           icon="edit"
-          title={t('experiments.revised')}
-          text={t('experiments.revisedFrom', { verdict: t(`experiments.verdicts.${revisedFrom}`) })}
+          title={t('results.revised')}
+          text={t('results.revisedFrom', { verdict: t(`results.verdicts.${revisedFrom}`) })}
         />
       )}
       {withEveryDay && (
-        <Notice
-          tone="caution"
-          title={t('experiments.withEveryDayTitle')}
-          text={everyDayText(words, metric, assessment)}
-        />
+        <Notice tone="caution" title={t('results.withEveryDayTitle')} text={everyDayText(words, metric, assessment)} />
       )}
       {result.reason === 'too_few_days' && (
-        <Notice text={t('experiments.fillIn')}>
+        <Notice text={t('results.fillIn')}>
           <Button
             small
             kind="secondary"

@@ -29,20 +29,20 @@ export function Rounds({ rounds, currentId }) {
   const pooled = combineRounds(results);
 
   function outcome(result) {
-    if (!result.verdict) return t(`experiments.groups.${result.phase}`);
+    if (!result.verdict) return t(`results.groups.${result.phase}`);
     const { headline, sureness } = resultWords(words, metric, result);
     return `${headline}\n${sureness}`;
   }
 
   return (
-    <Section title={t('experiments.rounds.title')}>
+    <Section title={t('results.rounds.title')}>
       {pooled.rounds > 1 && (
         <Card testID="pooled">
           <View>
-            <Text variant="label">{t('experiments.rounds.together', { count: pooled.rounds })}</Text>
+            <Text variant="label">{t('results.rounds.together', { count: pooled.rounds })}</Text>
             <Text variant="title">{effectText(format, metric, pooled)}</Text>
           </View>
-          <Text>{t(`experiments.rounds.${pooled.evidence}`)}</Text>
+          <Text>{t(`results.rounds.${pooled.evidence}`)}</Text>
           <RangeBar metric={metric} result={pooled} accent={accents[metric]} />
         </Card>
       )}
@@ -51,7 +51,7 @@ export function Rounds({ rounds, currentId }) {
           <Row
             key={id}
             title={t('experiments.pair', {
-              first: t('experiments.rounds.round', { number: index + 1 }),
+              first: t('results.rounds.round', { number: index + 1 }),
               second: format.day(data.startDate),
             })}
             detail={outcome(results[index])}

@@ -16,25 +16,25 @@ function resultAsText(words, { experiment, experiments, assessment, sample }) {
   const { headline, explanation } = resultWords(words, metric, result);
   const windowLine = (window, mean, count) =>
     mean !== null &&
-    t('experiments.windowLine', {
-      window: t(`experiments.windows.${window}`),
+    t('results.windowLine', {
+      window: t(`results.sides.${window}`),
       mean: format.value(metric, mean),
-      days: t('experiments.validDays', { count }),
+      days: t('results.validDays', { count }),
     });
   return [
     sample && t('account.strip.sample'),
     habitText(t, experiment.data),
     t('experiments.pair', { first: t(`metrics.${metric}`), second: format.dayRange(startDate, result.endDate) }),
-    isLookBack(experiment) && t('experiments.lookBack'),
+    isLookBack(experiment) && t('results.lookBack'),
     headline,
     explanation,
-    result.range && t('experiments.range', rangeEnds(format, metric, result.range)),
+    result.range && t('results.range', rangeEnds(format, metric, result.range)),
     windowLine('baseline', result.baselineMean, result.baselineDays),
     windowLine('test', result.testMean, result.testDays),
     adherenceText(words, assessment),
     withEveryDay && everyDayText(words, metric, assessment),
     ...cautions.map((caution) => cautionText(words, { metric, experiments }, caution)),
-    t('experiments.noCause'),
+    t('results.noCause'),
     t('common.notMedicalAdvice'),
   ]
     .filter(Boolean)
@@ -52,5 +52,5 @@ export function ShareButton({ experiment, assessment }) {
       const outcome = await shareText(resultAsText(words, { experiment, experiments, assessment, sample }));
       if (outcome === 'copied') toast({ text: words.t('common.copied') });
     });
-  return <RoundButton icon="share" label={words.t('experiments.share')} onPress={share} />;
+  return <RoundButton icon="share" label={words.t('results.share')} onPress={share} />;
 }

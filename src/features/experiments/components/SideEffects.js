@@ -10,7 +10,7 @@ export function SideEffects({ sideEffects }) {
   const moved = sideEffects.filter((effect) => effect.moved);
   const steady = sideEffects.filter((effect) => !effect.moved).map(({ metric }) => t(`metrics.${metric}`));
   return (
-    <Section title={t('experiments.sideEffects.title')}>
+    <Section title={t('results.sideEffects.title')}>
       {moved.length > 0 && (
         <Rows>
           {moved.map((effect) => (
@@ -19,7 +19,7 @@ export function SideEffects({ sideEffects }) {
               icon={effect.metric}
               accent={accents[effect.metric]}
               title={t(`metrics.${effect.metric}`)}
-              detail={t('experiments.fromTo', {
+              detail={t('results.fromTo', {
                 from: format.value(effect.metric, effect.baselineMean),
                 to: format.value(effect.metric, effect.testMean),
               })}
@@ -29,9 +29,9 @@ export function SideEffects({ sideEffects }) {
         </Rows>
       )}
       {steady.length > 0 && (
-        <Text variant="soft">{t('experiments.sideEffects.steady', { metrics: format.list(steady) })}</Text>
+        <Text variant="soft">{t('results.sideEffects.steady', { metrics: format.list(steady) })}</Text>
       )}
-      <Text variant="caption">{t('experiments.sideEffects.note')}</Text>
+      <Text variant="caption">{t('results.sideEffects.note')}</Text>
     </Section>
   );
 }

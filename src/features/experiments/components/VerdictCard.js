@@ -23,7 +23,7 @@ export function VerdictCard({ metric, result }) {
         {effect ? <Text variant={result.effectPct === null ? 'title' : 'display'}>{effect}</Text> : null}
         {effect && result.effectPct !== null ? (
           <Text variant="soft">
-            {words.t('experiments.perDay', { amount: words.format.difference(metric, result.difference) })}
+            {words.t('results.perDay', { amount: words.format.difference(metric, result.difference) })}
           </Text>
         ) : null}
       </View>

@@ -20,11 +20,11 @@ function Days({ experiment }) {
       leave="back"
       accent={accents[metric]}
       overline={habitText(t, experiment.data)}
-      title={t('experiments.days.title')}
+      title={t('results.days.title')}
     >
-      <Text variant="soft">{t('experiments.days.intro')}</Text>
+      <Text variant="soft">{t('results.days.intro')}</Text>
       {['baseline', 'test'].map((window) => (
-        <Section key={window} title={t(`experiments.windows.${window}`)}>
+        <Section key={window} title={t(`results.sides.${window}`)}>
           <Rows>
             {days
               .filter((day) => day.window === window)

@@ -36,8 +36,8 @@ function Findings({ experiment, assessment, rounds, navigation }) {
       {abandoned && (
         <Notice
           tone={lostConflict ? 'caution' : 'info'}
-          title={t('experiments.abandoned')}
-          text={t(lostConflict ? 'experiments.lostConflict' : 'experiments.abandonedText')}
+          title={t('results.abandoned')}
+          text={t(lostConflict ? 'results.lostConflict' : 'results.abandonedText')}
         />
       )}
       {!finished && !abandoned && <StatusCard experiment={experiment} assessment={assessment} />}
@@ -55,7 +55,7 @@ function Findings({ experiment, assessment, rounds, navigation }) {
           {rounds.length > 1 && <Rounds rounds={rounds} currentId={experiment.id} />}
           {canRepeat && <RepeatCard experiment={experiment} />}
           <MoreActions experiment={experiment} days={days} isOver={finished || abandoned} />
-          {finished && <Text variant="caption">{t('experiments.noCause')}</Text>}
+          {finished && <Text variant="caption">{t('results.noCause')}</Text>}
           <MedicalNotice />
         </>
       )}
@@ -71,8 +71,8 @@ function Experiment({ experiment, navigation }) {
   const { targetMetric: metric, startDate, direction } = experiment.data;
   const number = rounds.indexOf(experiment) + 1;
   const tags = [
-    isLookBack(experiment) && t('experiments.lookBack'),
-    rounds.length > 1 && number > 0 && t('experiments.rounds.round', { number }),
+    isLookBack(experiment) && t('results.lookBack'),
+    rounds.length > 1 && number > 0 && t('results.rounds.round', { number }),
     direction && t(`experiments.directions.${direction}`),
   ].filter(Boolean);
   return (

@@ -27,7 +27,7 @@ function ListRow({ experiment, group, first }) {
   const { t } = useTranslation();
   const card =
     group === 'running' ? <RunningCard experiment={experiment} /> : <ExperimentCard experiment={experiment} />;
-  return first ? <Section title={t(`experiments.groups.${group}`)}>{card}</Section> : card;
+  return first ? <Section title={t(`results.groups.${group}`)}>{card}</Section> : card;
 }
 
 const renderItem = ({ item: { key, ...row } }) => <ListRow {...row} />;
@@ -39,16 +39,14 @@ export function ExperimentsScreen({ navigation }) {
   const rows = useMemo(() => listRows(experiments, today), [experiments, today]);
   return (
     <Screen
-      overline={t('experiments.tagline')}
+      overline={t('results.tagline')}
       title={t('common.tabs.experiments')}
       list={{ data: rows, renderItem, initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 }}
       footer={
         <Button icon="plus" label={t('experiments.new.title')} onPress={() => navigation.navigate('NewExperiment')} />
       }
     >
-      {rows.length === 0 && (
-        <Blank icon="experiment" title={t('experiments.empty.title')} text={t('experiments.empty.text')} />
-      )}
+      {rows.length === 0 && <Blank icon="experiment" title={t('results.empty.title')} text={t('results.empty.text')} />}
       <View style={layout.wrap}>
         <Button
           small
