@@ -1,14 +1,13 @@
 // What could mislead about a result. Each check gives a list, which is empty unless it applies.
 import { daySpan } from '../days.js';
-import { isFilled } from './compare.js';
+import { SIDE_DAYS, designOf } from './design.js';
 import { marginOf } from './effect.js';
 import { usualVariation } from './usualVariation.js';
-import { checkMap, checkQuestion, meanOf, validDays } from './validDays.js';
-import { WINDOW_DAYS, windowsOf } from './windows.js';
+import { checkMap, isFilled, meanOf, validDays } from './validDays.js';
 
 // A baseline need not be extreme for the return to normal to look like an effect.
 const UNUSUAL_BASELINE_RATE = 0.1;
-const LEAST_USUAL_DAYS = 2 * WINDOW_DAYS;
+const LEAST_USUAL_DAYS = 2 * SIDE_DAYS;
 const LEAST_DAYS_TO_COMPARE = 5;
 const FEWER_ENTRIES_SHARE = 0.8;
 
@@ -30,7 +29,7 @@ const halvesOf = (days) => [days.slice(0, days.length >> 1), days.slice(days.len
 
 // A slow trend hides in the baseline's own noise, but shows as four weeks that each go further.
 function fourWeekShift(metric, days) {
-  const earlier = days.history.filter(({ offset }) => offset >= -2 * WINDOW_DAYS);
+  const earlier = days.history.filter(({ offset }) => offset >= -SIDE_DAYS);
   if (!isFilled(earlier)) return 0;
   const shift = shiftBetween(metric, days, earlier, days.baseline);
   const weeks = [earlier, days.baseline].flatMap(halvesOf).map(meanOf);
@@ -43,18 +42,19 @@ function priorTrend(metric, days) {
   return shift === 0 ? [] : [{ kind: 'prior_trend', direction: shift < 0 ? 'down' : 'up' }];
 }
 
-// One that ran in both windows is named once, for the window in which it could pass for the habit.
-function overlaps(windows, otherExperiments) {
-  return otherExperiments
-    .filter(
-      ({ startDate, lastDay }) =>
-        startDate <= lastDay && startDate <= windows.endDate && lastDay >= windows.baselineStart,
-    )
-    .map(({ id, lastDay }) => ({
-      kind: 'other_experiment',
-      id,
-      window: lastDay < windows.startDate ? 'baseline' : 'test',
-    }));
+// Chance spreads a coin-flip round's two sides over the same weeks, so what led up to them favours neither.
+const leadUp = (design, metric, days) =>
+  design.kind === 'coin_flip' ? [] : [...unusualBaseline(metric, days), ...priorTrend(metric, days)];
+
+// One that ran on both sides is named once, for the side on which it could pass for the habit.
+function overlaps(design, otherExperiments) {
+  return otherExperiments.flatMap(({ id, startDate, lastDay }) => {
+    const shared = design.days.filter(({ date }) => date >= startDate && date <= lastDay);
+    if (shared.length === 0) return [];
+    return [
+      { kind: 'other_experiment', id, window: shared.some(({ side }) => side === 'habit') ? 'test' : 'baseline' },
+    ];
+  });
 }
 
 function mainSource(readings) {
@@ -62,8 +62,8 @@ function mainSource(readings) {
   return readings.length < LEAST_DAYS_TO_COMPARE ? undefined : readings.find(holdsMost)?.source;
 }
 
-function sourceChange(baseline, test) {
-  const [from, to] = [baseline, test].map(mainSource);
+function sourceChange(baseline, habit) {
+  const [from, to] = [baseline, habit].map(mainSource);
   return from === undefined || to === undefined || from === to ? [] : [{ kind: 'source_changed', from, to }];
 }
 
@@ -72,27 +72,25 @@ function entriesADay(readings) {
   return logged.length < LEAST_DAYS_TO_COMPARE ? null : meanOf(logged.map(({ entries }) => ({ value: entries })));
 }
 
-function fewerEntries(baseline, test) {
-  const [before, during] = [baseline, test].map(entriesADay);
+function fewerEntries(baseline, habit) {
+  const [before, during] = [baseline, habit].map(entriesADay);
   const fell = before !== null && during !== null && during <= FEWER_ENTRIES_SHARE * before;
   return fell ? [{ kind: 'fewer_entries', before, during }] : [];
 }
 
 /** `readings` is one metric of `dailyReadings`; `otherExperiments` are `{ id, startDate, lastDay }` as they ran. */
-export function findCautions({ metric, startDate, today, readings, setAside, otherExperiments = [] }) {
-  checkQuestion({ metric, startDate, today, setAside });
+export function findCautions({ metric, startDate, habitDays, lag, today, readings, setAside, otherExperiments = [] }) {
+  const design = designOf({ startDate, habitDays, lag });
   checkMap('readings', readings);
-  const windows = windowsOf(startDate);
   const values = Object.fromEntries(
-    daySpan(windows.historyStart, windows.endDate).map((date) => [date, readings[date]?.value]),
+    daySpan(design.historyStart, design.lastValueDate).map((date) => [date, readings[date]?.value]),
   );
-  const days = validDays({ metric, startDate, today, values, setAside });
-  const [baseline, test] = [days.baseline, days.test].map((window) => window.map(({ date }) => readings[date]));
+  const days = validDays(design, { metric, today, values, setAside });
+  const [baseline, habit] = [days.baseline, days.habit].map((side) => side.map(({ date }) => readings[date]));
   return [
-    ...unusualBaseline(metric, days),
-    ...priorTrend(metric, days),
-    ...overlaps(windows, otherExperiments),
-    ...sourceChange(baseline, test),
-    ...fewerEntries(baseline, test),
+    ...leadUp(design, metric, days),
+    ...overlaps(design, otherExperiments),
+    ...sourceChange(baseline, habit),
+    ...fewerEntries(baseline, habit),
   ];
 }

@@ -1,9 +1,9 @@
 // A difference from the baseline, with its range and what the range shows.
-import { inv as studentQuantile } from 'jstat-esm/lib/distribution/studentt.js';
+import { cdf as studentCdf, inv as studentQuantile } from 'jstat-esm/lib/distribution/studentt.js';
 
 export const FALSE_ALARM_RATE = 0.05;
 
-export const NO_EVIDENCE = { range: null, evidence: null, variation: null };
+export const NO_EVIDENCE = { range: null, evidence: null, chance: null, variation: null };
 
 /** `amount` as a percentage of the baseline mean. A zero baseline has none. */
 export function percentOf(amount, baselineMean) {
@@ -12,11 +12,15 @@ export function percentOf(amount, baselineMean) {
 }
 
 /** The amount that usual variation stays under with this probability. */
-export const usualLimit = ({ standardError, freedom }, probability) =>
-  standardError * studentQuantile(probability, freedom);
+export const usualLimit = ({ standardError, degreesOfFreedom }, probability) =>
+  standardError * studentQuantile(probability, degreesOfFreedom);
 
 /** How far a difference must be from zero for usual variation to reach it only at `rate`. */
 export const marginOf = (variation, rate = FALSE_ALARM_RATE) => usualLimit(variation, 1 - rate / 2);
+
+/** How often usual variation alone gives a difference this large, either way. */
+export const chanceOf = (difference, { standardError, degreesOfFreedom }) =>
+  Math.min(1, 2 * studentCdf(-Math.abs(difference) / standardError, degreesOfFreedom));
 
 export function weighEvidence({ difference, baselineMean, variation }) {
   const margin = marginOf(variation);
@@ -26,6 +30,7 @@ export function weighEvidence({ difference, baselineMean, variation }) {
   return {
     range: { lowPct: percentOf(low, baselineMean), highPct: percentOf(high, baselineMean), low, high },
     evidence: low > 0 || high < 0 ? 'beyond_usual' : 'within_usual',
+    chance: chanceOf(difference, variation),
     variation,
   };
 }

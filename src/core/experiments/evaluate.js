@@ -1,10 +1,11 @@
-import { daysFrom } from '../days.js';
 import { METRICS } from '../metrics.js';
-import { compareWindows, isFilled, variationBetweenWindows } from './compare.js';
+import { compareSides } from './compare.js';
+import { dayOn, designOf, phaseOf } from './design.js';
 import { NO_EVIDENCE, weighEvidence } from './effect.js';
-import { validDays } from './validDays.js';
+import { nextRoundOf } from './forecast.js';
+import { usualVariation } from './usualVariation.js';
+import { isFilled, validDays } from './validDays.js';
 import { decideVerdict, resolveDirection } from './verdict.js';
-import { WINDOW_DAYS, phaseOn, windowsOf } from './windows.js';
 
 export { THRESHOLD_PCT } from './verdict.js';
 
@@ -13,34 +14,34 @@ const daysForRepeat = (metric, days) => (METRICS[metric].pattern.drift === 1 ? {
 
 /**
  * An experiment as it stands on `today`. Means and the effect are given as soon as they are known; the verdict once
- * day 14 is over; `range`, `evidence` and `variation` (which `combineRounds` pools) only with enough valid days.
- * `repeat` says that the weeks before the baseline hold an earlier round.
+ * the last day is over; `range`, `evidence`, `chance` and `variation` (which `combineRounds` and `adviseNext` read)
+ * only with enough valid days. `repeat` says that the earlier weeks hold another round.
  */
-export function evaluateExperiment({ metric, startDate, today, values, direction, setAside, repeat = false }) {
-  const days = validDays({ metric, startDate, today, values, setAside });
-  const phase = phaseOn(today, startDate);
+export function evaluateExperiment({ metric, startDate, habitDays, lag, today, values, direction, setAside, repeat }) {
+  const design = designOf({ startDate, habitDays, lag });
+  const days = validDays(design, { metric, today, values, setAside });
+  const phase = phaseOf(design, today);
   const soFar = {
+    design: design.kind,
     phase,
-    day: phase === 'scheduled' ? null : Math.min(daysFrom(startDate, today) + 1, WINDOW_DAYS),
-    endDate: windowsOf(startDate).endDate,
+    day: phase === 'scheduled' ? null : (dayOn(design, today)?.number ?? design.length),
+    endDate: design.endDate,
     direction: resolveDirection(metric, direction),
     baselineDays: days.baseline.length,
-    testDays: days.test.length,
-    ...compareWindows(days),
+    testDays: days.habit.length,
+    ...compareSides(days),
     verdict: null,
     reason: null,
     ...NO_EVIDENCE,
   };
   if (phase !== 'completed') return soFar;
-  if (!isFilled(days.baseline) || !isFilled(days.test)) {
+  if (!isFilled(days.baseline) || !isFilled(days.habit)) {
     return { ...soFar, verdict: 'no_clear_change', reason: 'too_few_days' };
   }
-  return {
-    ...soFar,
-    ...decideVerdict({ ...soFar, metric }),
-    ...weighEvidence({
-      ...soFar,
-      variation: variationBetweenWindows(metric, repeat ? daysForRepeat(metric, days) : days),
-    }),
+  const known = repeat ? daysForRepeat(metric, days) : days;
+  const variation = {
+    ...usualVariation(metric, known, days.baseline, days.habit),
+    nextRound: nextRoundOf(metric, known),
   };
+  return { ...soFar, ...decideVerdict({ ...soFar, metric }), ...weighEvidence({ ...soFar, variation }) };
 }

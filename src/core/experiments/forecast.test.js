@@ -45,6 +45,7 @@ test('under ten recent days give no forecast', () => {
     thresholdReachable: null,
     detectable: null,
     detectablePct: null,
+    coinFlip: null,
   });
 });
 

@@ -1,8 +1,8 @@
 // How far two means of one person's days lie apart when nothing has changed. The metric's pattern says how much one
-// day resembles another, and the person's own days give the scale. docs/experiments.md explains each step.
+// day resembles another, and the person's own days give the scale. docs/method.md explains each step.
 import { METRICS } from '../metrics.js';
 import { meanOf, sumOf } from './validDays.js';
-import { WINDOW_DAYS } from './windows.js';
+import { SIDE_DAYS } from './design.js';
 
 // Calm earlier weeks must not explain away the wild days that moved a window's mean.
 const LEAST_SHARE_OF_RECENT_VARIANCE = 0.75;
@@ -33,7 +33,7 @@ function dayVariance(pattern, runs) {
   let expected = 0;
   for (const days of runs) {
     days.forEach((one, index) => {
-      for (let next = index + 1; next < days.length && days[next].offset - one.offset <= WINDOW_DAYS; next += 1) {
+      for (let next = index + 1; next < days.length && days[next].offset - one.offset <= SIDE_DAYS; next += 1) {
         seen += (days[next].value - one.value) ** 2;
         expected += 2 * (1 - correlation(pattern, one, days[next]));
       }
@@ -54,22 +54,22 @@ function tameFreaks(history, baseline) {
 }
 
 /**
- * `{ standardError, freedom }` of the mean of `after` less the mean of `before`, of which only offsets are read.
+ * `{ standardError, degreesOfFreedom }` of the mean of `after` less the mean of `before`, of which only offsets are read.
  * The spread comes from the valid days given, and never from a pair across day 1, where the habit may show.
  */
-export function usualVariation(metric, { history, baseline, test = [] }, before, after) {
+export function usualVariation(metric, { history, baseline, habit = [] }, before, after) {
   const { pattern, daily } = METRICS[metric];
   const variance = Math.max(
-    dayVariance(pattern, [[...tameFreaks(history, baseline), ...baseline], test]),
-    LEAST_SHARE_OF_RECENT_VARIANCE * dayVariance(pattern, [baseline, test]),
+    dayVariance(pattern, [[...tameFreaks(history, baseline), ...baseline], habit]),
+    LEAST_SHARE_OF_RECENT_VARIANCE * dayVariance(pattern, [baseline, habit]),
   );
-  const dayCount = history.length + baseline.length + test.length;
+  const dayCount = history.length + baseline.length + habit.length;
   return {
     standardError: Math.max(
       Math.sqrt(variance * varianceOfDifference(pattern, before, after)),
       LEAST_ERROR_IN_UNITS,
       daily === 'total' ? LEAST_ERROR_SHARE_OF_TOTAL * meanOf(baseline) : 0,
     ),
-    freedom: Math.min((dayCount - 2) * (1 - FREEDOM_LOST_TO_DRIFT * pattern.drift), MOST_FREEDOM),
+    degreesOfFreedom: Math.min((dayCount - 2) * (1 - FREEDOM_LOST_TO_DRIFT * pattern.drift), MOST_FREEDOM),
   };
 }

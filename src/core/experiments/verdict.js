@@ -17,7 +17,7 @@ export function resolveDirection(metric, direction) {
   return resolved;
 }
 
-export function decideVerdict({ metric, direction, difference, effectPct }) {
+export function decideVerdict({ metric = 'these rounds', direction, difference, effectPct }) {
   if (direction === null) throw new RangeError(`A verdict on ${metric} needs a direction, "up" or "down".`);
   const changed = effectPct === null ? difference !== 0 : reachesThreshold(effectPct);
   if (!changed) return { verdict: 'no_clear_change', reason: 'small_change' };
