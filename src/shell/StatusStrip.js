@@ -1,7 +1,7 @@
 // The line above every screen that marks the sample account, or says that sync needs patience or attention.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Text, Touch } from '../shared/components/index.js';
+import { AboveToasts, Button, Icon, Text, Touch } from '../shared/components/index.js';
 import { useAccount, useSession, useStoreStatus, useSyncProblem } from '../shared/hooks/index.js';
 import { colors, layout, space, tint } from '../shared/theme/index.js';
 import { navigationRef } from './Navigation.js';
@@ -42,10 +42,10 @@ function SyncStrip() {
 export function StatusStrip() {
   const { account } = useAccount();
   return (
-    <View role="banner">
+    <AboveToasts role="banner">
       {account.sample && <SampleStrip />}
       <SyncStrip />
-    </View>
+    </AboveToasts>
   );
 }
 

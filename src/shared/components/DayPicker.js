@@ -15,6 +15,7 @@ export function DayPicker({ value, max, onChange, strings = 'today.day', stride 
       icon={icon}
       label={t(`${strings}.${way}`)}
       disabled={disabled}
+      repeats
       style={styles.step}
       onPress={() => onChange(shiftDay(value, days))}
     />

@@ -5,6 +5,7 @@ import { colors, corners, layout, sizes, space } from '../theme/index.js';
 import { Button, RoundButton } from './Button.js';
 import { Text } from './Text.js';
 import { AboveKeyboard } from './keyboard';
+import { admitTap } from './secondTap';
 
 /** A bottom sheet for a short entry. It is open while it is rendered. `holdsText` stops a stray tap from closing it. */
 export function Sheet({ title, onClose, holdsText, children }) {
@@ -16,7 +17,7 @@ export function Sheet({ title, onClose, holdsText, children }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={holdsText ? undefined : onClose}
+          onPress={(event) => !holdsText && admitTap(event) && onClose()}
           style={[layout.fill, { minHeight: top + space.xl }]}
         />
         <View style={styles.panel}>

@@ -6,16 +6,25 @@ import { Button } from './Button.js';
 import { Text } from './Text.js';
 
 const SHOWN_MS = 5000;
-// At the top, where Undo cannot appear under a finger that is about to tap again.
-const BELOW_STRIP = 48;
+// Over a screen's title: clear of Back above it, and of the buttons at the foot.
+const BELOW_TOP_BAR = 64;
 
 const ShowToast = createContext(null);
+const SetStripHeight = createContext(null);
 
 /** `toast({ text, failed?, action?: { label, onPress } })` shows a line for five seconds. */
 export const useToast = () => useContext(ShowToast);
 
+/** For a strip that pushes the screens down, and their toasts with them. */
+export function AboveToasts(props) {
+  const setHeight = useContext(SetStripHeight);
+  useEffect(() => () => setHeight(0), [setHeight]);
+  return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} {...props} />;
+}
+
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [stripHeight, setStripHeight] = useState(0);
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
@@ -31,8 +40,8 @@ export function ToastProvider({ children }) {
 
   return (
     <ShowToast value={setToast}>
-      {children}
-      <View role="status" style={[styles.place, { top: top + BELOW_STRIP }]}>
+      <SetStripHeight value={setStripHeight}>{children}</SetStripHeight>
+      <View role="status" style={[styles.place, { top: top + stripHeight + BELOW_TOP_BAR }]}>
         {toast && (
           <View style={[surfaces.well, layout.row, styles.toast, toast.failed && styles.failed]}>
             <Text variant="label" color={colors.text} style={[layout.fill, styles.text]}>

@@ -1,10 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../theme/index.js';
 import { tapHaptic } from './haptics';
+import { admitTap } from './secondTap';
 
-/** The base of every control: a role, a label, a thumb-sized target, and a sign that it was pressed. */
-export function Touch({ label, role = 'button', onPress, disabled, style, ...rest }) {
-  function press() {
+/**
+ * The base of every control: a role, a label, a thumb-sized target, and a sign that it was pressed.
+ * A double tap counts once, unless the control `repeats`, as a stepper does.
+ */
+export function Touch({ label, role = 'button', onPress, repeats, disabled, style, ...rest }) {
+  function press(event) {
+    if (!admitTap(event, repeats)) return;
     tapHaptic();
     onPress?.();
   }
@@ -12,7 +17,7 @@ export function Touch({ label, role = 'button', onPress, disabled, style, ...res
   function pressOnSpace(event) {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
-    press();
+    press(event);
   }
   return (
     <Pressable

@@ -7,3 +7,4 @@ export { useAttempt, useErrorText, useSave } from './useSave.js';
 export { settingWrite, useSetting } from './useSetting.js';
 export { useSingleRun } from './useSingleRun.js';
 export { useToday } from './useToday.js';
+export { useUndoable } from './useUndoable.js';

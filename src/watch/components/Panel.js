@@ -31,9 +31,9 @@ export function Picker({ options, chosen, onChoose, onStart, ...panel }) {
   const step = (by) => onChoose(options.at((options.indexOf(chosen) + by) % options.length));
   return (
     <Panel valueProps={{ role: 'status' }} {...panel}>
-      <Key icon="back" label={t('watch.previous')} onPress={() => step(-1)} />
+      <Key icon="back" label={t('watch.previous')} repeats onPress={() => step(-1)} />
       <Key icon="play" label={t('watch.start')} accent={panel.accent} solid onPress={onStart} />
-      <Key icon="forward" label={t('watch.next')} onPress={() => step(1)} />
+      <Key icon="forward" label={t('watch.next')} repeats onPress={() => step(1)} />
     </Panel>
   );
 }

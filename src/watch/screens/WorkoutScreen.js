@@ -16,14 +16,12 @@ import { Key } from '../components/Key.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';
 import { useHealthStore } from '../hooks/useLink.js';
 import { useNow } from '../hooks/useNow.js';
-import { useRest } from '../hooks/useRest.js';
 import { useSaving } from '../hooks/useSaving.js';
 import { useTiming } from '../hooks/useTiming.js';
 
 const ACCENT = accents.steps;
-const DOUBLE_TAP_MS = 400;
 
-function Running({ timing, failed, resting, onToggle, onEnd, onDiscard }) {
+function Running({ timing, failed, onToggle, onEnd, onDiscard }) {
   const { t } = useTranslation();
   const now = useNow();
   const [asking, setAsking] = useState(false);
@@ -51,7 +49,6 @@ function Running({ timing, failed, resting, onToggle, onEnd, onDiscard }) {
         label={t(paused ? 'watch.workout.resume' : 'watch.workout.pause')}
         accent={ACCENT}
         solid
-        disabled={resting}
         onPress={onToggle}
       />
       <Key icon="stop" label={t('watch.end')} accent={colors.good} onPress={onEnd} />
@@ -66,13 +63,7 @@ export function WorkoutScreen() {
   const [failed, attempt] = useSaving();
   const [kind, setKind] = useState(WORKOUT_KINDS[0]);
   const [saved, setSaved] = useState(null);
-  const [resting, rest] = useRest(DOUBLE_TAP_MS);
-
-  // Start, Pause and Resume take turns in one place.
-  function time(next) {
-    rest();
-    attempt(() => keep(next));
-  }
+  const time = (next) => attempt(() => keep(next));
 
   // Saved before it is forgotten. Its id comes from its start, so ending it twice keeps one.
   async function end() {
@@ -92,7 +83,6 @@ export function WorkoutScreen() {
       <Running
         timing={timing}
         failed={failed}
-        resting={resting}
         onToggle={() => time(togglePause(timing, Date.now()))}
         onEnd={() => attempt(end)}
         onDiscard={() => attempt(() => keep(null))}

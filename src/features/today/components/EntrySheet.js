@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { INTAKE_RANGES } from '../../../core/records/limits.js';
 import { AmountField, Button, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useFormat } from '../../../shared/hooks/index.js';
-import { useUndoable } from '../hooks/useUndoable.js';
+import { useAccount, useErrorText, useFormat, useUndoable } from '../../../shared/hooks/index.js';
 
 /** Corrects or deletes one water or sugar entry. */
 export function EntrySheet({ entry, onClose }) {

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { dailyReadings } from '../../../core/dailyValues.js';
 import { localDay } from '../../../core/days.js';
 import { Button, Notice, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents } from '../../../shared/theme/index.js';
-import { useUndoable } from '../hooks/useUndoable.js';
 import { EntrySheet } from './EntrySheet.js';
 
 /** Everything that adds up to a day's water or sugar, and the typed total that overrides it, if there is one. */

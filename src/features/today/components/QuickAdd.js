@@ -20,6 +20,7 @@ export function QuickAdd({ metric, day, ...button }) {
       accent={accents[metric]}
       label={t('today.intake.plus', { amount })}
       spoken={t(`today.intake.add.${metric}`, { amount })}
+      repeats
       onPress={() => addIntake(preset)}
       {...button}
     />

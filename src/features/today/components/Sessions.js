@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat, useSingleRun } from '../../../shared/hooks/index.js';
-import { useUndoable } from '../hooks/useUndoable.js';
+import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
 import { sessionLength } from '../words.js';
-
-// The next row slides under the finger, where a double tap would delete it too.
-const DOUBLE_TAP_MS = 500;
 
 const WORDS = {
   workout: { title: 'today.detail.workouts', none: 'today.detail.noWorkouts' },
@@ -17,7 +13,6 @@ export function Sessions({ type, records }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { remove } = useUndoable();
-  const run = useSingleRun(DOUBLE_TAP_MS);
   const title = t(WORDS[type].title);
   const sessions = records
     .filter((record) => record.type === type)
@@ -34,7 +29,7 @@ export function Sessions({ type, records }) {
         title={name}
         detail={when}
         value={sessionLength(format, seconds)}
-        trailing={<RoundButton icon="trash" label={label} onPress={() => run(() => remove([record]))} />}
+        trailing={<RoundButton icon="trash" label={label} onPress={() => remove([record])} />}
       />
     );
   }

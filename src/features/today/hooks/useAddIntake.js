@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
 import { newId } from '../../../storage/newId.js';
-import { useUndoable } from './useUndoable.js';
 
 /** `addIntake(amount)` logs water or sugar under `date`. `at` is when it was logged, also for an earlier day. */
 export function useAddIntake(kind, date) {

@@ -12,11 +12,10 @@ import {
   Waiting,
   useToast,
 } from '../../../shared/components/index.js';
-import { useFormat, useSave, useSingleRun, useToday } from '../../../shared/hooks/index.js';
+import { useFormat, useSave, useSingleRun, useToday, useUndoable } from '../../../shared/hooks/index.js';
 import { MeasuredNight } from '../components/MeasuredNight.js';
 import { SleepTimes } from '../components/SleepTimes.js';
 import { useDay } from '../hooks/useDay.js';
-import { useUndoable } from '../hooks/useUndoable.js';
 
 const USUAL_CLOCKS = { bedtime: '23:00', wake: '07:00' };
 
