@@ -1,8 +1,10 @@
+import { EDITABLE_TYPES, foldEdits } from '../../src/core/records/edits.js';
+
 /**
- * A user's records of `types`, as clients see them, without deleted ones and by date.
+ * A user's records of `types`, as they are stored, without deleted ones and by date.
  * `from` and `to` are days, both included. With either, records that have no date are left out.
  */
-export async function readRecords(db, userId, { types, from, to }) {
+export async function readUnfolded(db, userId, { types, from, to }) {
   if (types.length === 0) return [];
   let query = db
     .selectFrom('records')
@@ -16,4 +18,10 @@ export async function readRecords(db, userId, { types, from, to }) {
   const rows = await query.execute();
   rows.sort((a, b) => (a.date ?? '').localeCompare(b.date ?? '') || a.seq - b.seq);
   return rows.map(({ body }) => JSON.parse(body));
+}
+
+/** The same, with each thing as its edits leave it. */
+export async function readRecords(db, userId, { types, ...span }) {
+  const isEditable = types.some((type) => EDITABLE_TYPES.includes(type));
+  return foldEdits(await readUnfolded(db, userId, { types: isEditable ? [...types, 'edit'] : types, ...span }));
 }

@@ -1,8 +1,9 @@
+import { bearsOnHolds, createHolds } from '../../src/core/experiments/holding.js';
 import { parseWrite } from '../../src/core/records/schemas.js';
 import { publicRecord, settleWrite } from '../../src/core/records/settle.js';
 import { signedOutError } from '../http/errors.js';
 import { newMark } from '../sync/cursor.js';
-import { readRecords } from './read.js';
+import { readUnfolded } from './read.js';
 import { belongsToWatch, watchMayWrite } from './watchEntries.js';
 
 const keyOf = ({ type, id }) => `${type}/${id}`;
@@ -43,9 +44,9 @@ async function loadStored(trx, userId, writes) {
   return new Map(records.map((record) => [keyOf(record), record]));
 }
 
-async function loadExperiments(trx, userId, writes) {
-  const types = writes.some(({ type }) => type === 'experiment') ? ['experiment'] : [];
-  return new Map((await readRecords(trx, userId, { types })).map((record) => [record.id, record]));
+async function loadHolds(trx, userId, writes) {
+  const types = writes.some(bearsOnHolds) ? ['experiment', 'edit'] : [];
+  return createHolds(await readUnfolded(trx, userId, { types }));
 }
 
 async function save(trx, userId, records, lastSeq) {
@@ -66,7 +67,7 @@ async function save(trx, userId, records, lastSeq) {
 async function apply(trx, userId, writes, { now, kind }) {
   const lastSeq = await reserveSequence(trx, userId, writes.length);
   const current = await loadStored(trx, userId, writes);
-  const experiments = await loadExperiments(trx, userId, writes);
+  const holds = await loadHolds(trx, userId, writes);
   const changed = new Map();
 
   const results = writes.map((write) => {
@@ -75,13 +76,11 @@ async function apply(trx, userId, writes, { now, kind }) {
     if (kind === 'watch' && !watchMayWrite(write, stored)) {
       return { error: 'forbidden', message: 'A watch may write only its own water, workouts and breathing.' };
     }
-    const isExperiment = write.type === 'experiment';
-    const settled = settleWrite({ stored, write, now, experiments: isExperiment ? [...experiments.values()] : [] });
+    const settled = settleWrite({ stored, write, now, holds });
     if (!settled) return { record: publicRecord(stored) };
     const record = { ...settled, ofWatch: belongsToWatch(settled, stored) };
     current.set(key, record);
     changed.set(key, record);
-    if (isExperiment) experiments.set(record.id, record);
     return { record: publicRecord(record) };
   });
 

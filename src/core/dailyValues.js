@@ -1,5 +1,6 @@
 // Turns records into one value for each metric and day. Missing is never zero: a day without data has no entry.
 import { METRIC_NAMES, isValidValue } from './metrics.js';
+import { countingSample } from './records/samples.js';
 
 export const SOURCE_TYPED = 'typed';
 export const SOURCE_LOGGED = 'logged';
@@ -22,7 +23,11 @@ function gather(records) {
   const partsOf = (metric, date) => (parts[metric][date] ??= { logged: 0, entries: 0 });
   for (const record of records) {
     const { type, data } = record;
-    if (type === 'healthSample') partsOf(data.metric, data.date).measured = data;
+    if (type === 'healthSample') {
+      const day = partsOf(data.metric, data.date);
+      day.sample = countingSample(day.sample, record);
+      day.measured = day.sample.data;
+    }
     if (type === 'correction') partsOf(data.metric, data.date).typed = data.value;
     if (type === 'sleepRecord') partsOf('sleep', data.date)[data.source] = data.durationMin;
     for (const [metric, amount] of logsIn(record)) {

@@ -8,8 +8,31 @@ export const GOAL_RANGES = {
   sugarMaxG: [0, 500],
 };
 
+const GOAL_NAMES = Object.keys(STARTING_GOALS);
+
+const isLater = (one, other) =>
+  one.data.from === other.data.from ? one.updatedAt > other.updatedAt : one.data.from > other.data.from;
+
 /** The goals in force on a day. Each `goals` record holds from its own date, so a change leaves past scores alone. */
 export function goalsOn(day, goalRecords) {
-  const begun = goalRecords.map(({ data }) => data).filter(({ from }) => from <= day);
-  return begun.reduce((latest, goals) => (goals.from > latest.from ? goals : latest), begun[0]) ?? STARTING_GOALS;
+  const begun = goalRecords.filter(({ data }) => data.from <= day);
+  const goals = { ...STARTING_GOALS };
+  for (const name of GOAL_NAMES) {
+    const setting = begun.filter(({ data }) => data[name] !== undefined);
+    if (setting.length > 0)
+      goals[name] = setting.reduce((latest, next) => (isLater(next, latest) ? next : latest)).data[name];
+  }
+  return goals;
+}
+
+/** A record for each goal that changes on `from`, so that two devices can change different goals. */
+export function goalWrites(from, goals, goalRecords) {
+  const held = goalsOn(from, goalRecords);
+  const stamps = goalRecords.filter(({ data }) => data.from === from).map(({ updatedAt }) => Date.parse(updatedAt));
+  return GOAL_NAMES.filter((name) => goals[name] !== held[name]).map((name) => ({
+    type: 'goals',
+    id: `${from}_${name}`,
+    data: { from, [name]: goals[name] },
+    notBefore: Math.max(0, ...stamps) + 1,
+  }));
 }

@@ -37,7 +37,7 @@ export function packRecords(records) {
   const shapes = new Map();
   const order = records.map((record) => {
     const fields = Object.keys(record.data).filter((field) => record.data[field] !== undefined);
-    const key = [record.type, record.deleted, ...fields].join();
+    const key = JSON.stringify([record.type, record.deleted, fields]);
     if (!shapes.has(key)) shapes.set(key, { index: shapes.size, fields, rows: [] });
     shapes.get(key).rows.push(record);
     return shapes.get(key).index;

@@ -1,5 +1,6 @@
 // An account's records on this device. Screens read and write here; sync moves them to and from the server.
-import { stampAfter } from '../core/records/settle.js';
+import { EDITABLE_TYPES, foldEdits } from '../core/records/edits.js';
+import { stampAfter } from '../core/records/stamps.js';
 import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
 import { createConfirmedCopy } from './confirmedCopy.js';
 import { groupByShelf, overlay, recordKey, reusingUnchanged, shelfOf } from './shelves.js';
@@ -42,19 +43,22 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     return done;
   }
 
-  const redraw = (names) => names.forEach((name) => views.delete(name));
+  const redraw = (names) =>
+    (names.includes('edit') ? [...names, ...EDITABLE_TYPES] : names).forEach((name) => views.delete(name));
 
   function view(name) {
     if (!confirmed.has(name)) return null;
     if (!views.has(name)) {
       const byKey = overlay(confirmed.get(name), queue.onShelf(name));
-      views.set(name, { byKey, records: [...byKey.values()].filter((record) => !record.deleted) });
+      const live = [...byKey.values()].filter((record) => !record.deleted);
+      const records = EDITABLE_TYPES.includes(name) ? foldEdits([...live, ...view('edit').live]) : live;
+      views.set(name, { byKey, live, records });
     }
     return views.get(name);
   }
 
   async function load(names) {
-    for (const name of names) if (!confirmed.has(name)) confirmed.set(name, await copy.read(name));
+    for (const name of ['edit', ...names]) if (!confirmed.has(name)) confirmed.set(name, await copy.read(name));
   }
 
   const confirm = (records) =>
@@ -67,10 +71,19 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   async function enqueue(writes) {
     await load(writes.map(shelfOf));
     const stamped = new Map();
-    for (const { type, id, data, deleted = false, notBefore = 0 } of writes) {
+    for (const { type, id, data, deleted = false, notBefore = 0, stampedAt } of writes) {
       const key = recordKey({ type, id });
-      const updatedAt = stampAfter(view(shelfOf({ type, data })).byKey.get(key), Math.max(now(), notBefore));
-      stamped.set(key, { type, id, data: deleted ? { date: data.date } : data, updatedAt, deleted });
+      const held = view(shelfOf({ type, data })).byKey.get(key);
+      if (stampedAt && held?.updatedAt >= stampedAt) continue;
+      const updatedAt = stampedAt ?? stampAfter(held, Math.max(now(), notBefore));
+      // Fields that the write does not name stay, so nothing that a newer app stored is dropped.
+      stamped.set(key, {
+        type,
+        id,
+        data: deleted ? { date: data.date } : { ...held?.data, ...data },
+        updatedAt,
+        deleted,
+      });
     }
     const records = [...stamped.values()];
     await queue.add(records);
@@ -103,9 +116,14 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     load: (names) => step(() => load(names)),
     /** Loads shelves and returns their records. */
     read: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).records))),
+    /** Every record that is not deleted, as it is stored: edits stand apart. */
+    readStored: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).live))),
     /** Whether a record on a loaded shelf was ever saved, even if it has been deleted since. */
     hasHeld: (record) => Boolean(view(shelfOf(record))?.byKey.has(recordKey(record))),
-    /** Saves all of `writes` ({ type, id, data, deleted?, notBefore? }) or, with a StorageError, none. */
+    /**
+     * Saves all of `writes` ({ type, id, data, deleted?, notBefore?, stampedAt? }) or, with a StorageError, none.
+     * A field is removed by naming it as undefined. A write with `stampedAt` keeps that time, and loses to later ones.
+     */
     save: (writes) => step(() => enqueue(writes)),
 
     queued: queue.entries,

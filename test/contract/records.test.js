@@ -56,7 +56,7 @@ describeBackends('records', ({ signUp }) => {
   test('a second active experiment on a metric is kept as abandoned, and a look back is free', async () => {
     const { backend } = await signUp();
     await put(backend, experiment('first', '2025-01-01'));
-    const { data } = await put(backend, experiment('second', '2025-03-01'));
+    const { data } = await put(backend, experiment('second', '2025-01-20'));
     assert.deepEqual([data.status, data.lostConflict], ['abandoned', true]);
     assert.equal((await put(backend, experiment('past', '2024-06-01'))).data.status, 'active');
   });

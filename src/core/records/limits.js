@@ -1,6 +1,9 @@
 // Limits and choices that forms and the server's schemas share. Free of zod, so that screens can import it cheaply.
 export const LIMITS = {
   batchRecords: 1000,
+  // Of a record's data as JSON, with any fields that this version does not know.
+  recordLength: 64_000,
+  recordDepth: 10,
   email: 254,
   passwordMin: 8,
   passwordMax: 200,

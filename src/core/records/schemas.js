@@ -1,4 +1,4 @@
-// What each type of record holds. A record with a `date` belongs to that day for good; to move it, delete it and make another.
+// What each type of record holds. A field that this version does not know is kept, since a newer app may have written it.
 import { z } from 'zod';
 import { coachFacts, coachTopic } from '../coach/schemas.js';
 import { FIRST_DAY, isDay } from '../days.js';
@@ -6,6 +6,7 @@ import { GOAL_RANGES } from '../goals.js';
 import { LANGUAGES } from '../languages.js';
 import { METRIC_NAMES, METRICS, isEnterable } from '../metrics.js';
 import { UNIT_SYSTEMS } from '../units.js';
+import { EDITABLE_TYPES } from './edits.js';
 import {
   CHECK_IN_ANSWERS,
   INTAKE_RANGES,
@@ -17,7 +18,10 @@ import {
 } from './limits.js';
 
 export const day = z.string().refine(isDay, 'Expected a day as YYYY-MM-DD');
-export const instant = z.iso.datetime({ offset: true });
+export const instant = z
+  .string()
+  .max(40, { abort: true })
+  .check(z.iso.datetime({ offset: true }));
 export const recordId = z.string().regex(/^[\w.:-]{1,100}$/);
 export const metric = z.enum(METRIC_NAMES);
 
@@ -37,18 +41,30 @@ const reading = {
 
 // An amount that the user left empty is missing, not zero.
 export const mealItem = z
-  .object({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) })
+  .looseObject({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) })
   .partial()
   .required({ name: true, kcal: true });
 
+function fitsTarget({ targetType, changes }) {
+  const fields = Object.entries(RECORD_SCHEMAS[targetType]?.shape ?? {}).filter(([name]) => name in changes);
+  return !('date' in changes) && fields.every(([name, field]) => field.safeParse(changes[name] ?? undefined).success);
+}
+
 export const RECORD_SCHEMAS = {
-  // One metric's value for one day, from the health store or a file. `replaced` lets an import be undone.
+  // One metric's value for one day, from the health store or a file. samples.js says what `layer` is for. In a record
+  // stored by 0.1.0, `replaced` holds the readings of earlier imports.
   healthSample: z
-    .object({ date: day, metric, ...reading, replaced: z.array(z.object(reading)).max(LIMITS.importsKept).optional() })
+    .looseObject({
+      date: day,
+      metric,
+      ...reading,
+      layer: z.int().optional(),
+      replaced: z.array(z.looseObject(reading)).max(LIMITS.importsKept).optional(),
+    })
     .refine(...enterable),
   // A value typed for a whole day.
-  correction: z.object({ date: day, metric, value: z.number() }).refine(...enterable),
-  sleepRecord: z.object({
+  correction: z.looseObject({ date: day, metric, value: z.number() }).refine(...enterable),
+  sleepRecord: z.looseObject({
     date: day,
     bedtime: instant,
     wake: instant,
@@ -56,7 +72,7 @@ export const RECORD_SCHEMAS = {
     source: z.enum(['watch', 'manual']),
   }),
   intakeLog: z
-    .object({
+    .looseObject({
       kind: z.enum(Object.keys(INTAKE_RANGES)),
       amount: z.number().min(0),
       at: instant,
@@ -64,7 +80,7 @@ export const RECORD_SCHEMAS = {
       source: device,
     })
     .refine(({ kind, amount }) => amount <= INTAKE_RANGES[kind][1], 'The amount is too large for one entry'),
-  meal: z.object({
+  meal: z.looseObject({
     date: day,
     eatenAt: instant,
     inputType: z.enum(['photo', 'voice', 'manual']),
@@ -74,16 +90,16 @@ export const RECORD_SCHEMAS = {
     // Why the analysis left a draft empty, as an error code.
     problem: text(40).optional(),
   }),
-  workout: z.object({
+  workout: z.looseObject({
     date: day,
     kind: z.enum(WORKOUT_KINDS),
     start: instant,
     seconds: within([0, 86_400]),
     source: device,
   }),
-  mindfulSession: z.object({ date: day, start: instant, seconds: within([0, 86_400]), source: device }),
+  mindfulSession: z.looseObject({ date: day, start: instant, seconds: within([0, 86_400]), source: device }),
   // A suggested question has a `topic`. The built-in coach answers with `facts` and no text.
-  coachMessage: z.object({
+  coachMessage: z.looseObject({
     date: day,
     at: instant,
     role: z.enum(['user', 'coach']),
@@ -95,7 +111,7 @@ export const RECORD_SCHEMAS = {
     facts: coachFacts.optional(),
   }),
   // The end date, the phase and the verdict follow from the start date and the data, so they are not stored.
-  experiment: z.object({
+  experiment: z.looseObject({
     habit: text(LIMITS.habit).trim().min(1),
     starter: text(40).optional(),
     targetMetric: metric,
@@ -106,20 +122,37 @@ export const RECORD_SCHEMAS = {
     abandonedOn: day.optional(),
     lostConflict: z.boolean().optional(),
     seriesId: recordId.optional(),
+    // Whether the app may move the start when the baseline falls short, and the day that it last moved it from.
+    slides: z.boolean().optional(),
+    movedFrom: day.optional(),
+    // A coin-flip round's plan.
+    habitDays: z.array(day).length(14).optional(),
+    lag: z.literal([0, 1]).optional(),
+    seed: z.int().optional(),
   }),
+  // `changes` are fields of the target's type. See edits.js.
+  edit: z
+    .looseObject({ targetType: z.enum(EDITABLE_TYPES), targetId: recordId, changes: z.record(z.string(), z.unknown()) })
+    .refine(fitsTarget, 'The changes do not fit their target'),
   // The first verdict that the user saw, under its experiment's id.
-  firstVerdict: z.object({ verdict: z.enum(['improved', 'worse', 'no_clear_change']), seenOn: day }),
-  checkIn: z.object({
+  firstVerdict: z.looseObject({ verdict: z.enum(['improved', 'worse', 'no_clear_change']), seenOn: day }),
+  // Only a check-in stored by 0.1.0 has a `note`.
+  checkIn: z.looseObject({
     experimentId: recordId,
     date: day,
     answer: z.enum(CHECK_IN_ANSWERS).optional(),
     note: text(LIMITS.note).optional(),
   }),
-  setAside: z.object({ experimentId: recordId, date: day, reason: z.enum(SET_ASIDE_REASONS) }),
-  importRun: z.object({ name: text(LIMITS.name), at: instant, from: day, to: day, count: z.int().min(0) }),
-  goals: z.object({ from: day, ...numbersWithin(GOAL_RANGES) }),
+  dayNote: z.looseObject({ experimentId: recordId, date: day, note: text(LIMITS.note) }),
+  setAside: z.looseObject({ experimentId: recordId, date: day, reason: z.enum(SET_ASIDE_REASONS) }),
+  importRun: z.looseObject({ name: text(LIMITS.name), at: instant, from: day, to: day, count: z.int().min(0) }),
+  // The first record holds all goals, and each later one a single goal.
+  goals: z
+    .looseObject({ from: day, ...numbersWithin(GOAL_RANGES) })
+    .partial()
+    .required({ from: true }),
   // One record for each setting, under the setting's name, so that two devices can change different ones.
-  setting: z.object({
+  setting: z.looseObject({
     locale: z.enum(Object.keys(LANGUAGES)).optional(),
     units: z.enum(UNIT_SYSTEMS).optional(),
     cardOrder: z.array(z.enum(TODAY_CARDS)).max(TODAY_CARDS.length).optional(),
@@ -140,12 +173,28 @@ const envelope = z.object({
 });
 const tombstone = z.object({ date: day.optional() }).nullish();
 
+/** Whether `value` is within the limits of a record. It stops counting at them, so a huge one is refused quickly. */
+function isWithinLimits(value) {
+  let room = LIMITS.recordLength;
+  function fits(part, depth) {
+    if (typeof part !== 'object' || part === null) room -= String(part).length + 3;
+    else if (depth >= LIMITS.recordDepth) return false;
+    else for (const key in part) if (!fits(key, depth) || !fits(part[key], depth + 1)) return false;
+    return room >= 0;
+  }
+  return fits(value, 0);
+}
+
 /** Checks one write. Returns `{ record }` in its stored form, or `{ problem }` in words. */
 export function parseWrite(write) {
   const outer = envelope.safeParse(write);
   if (!outer.success) return { problem: z.prettifyError(outer.error) };
   const { type, data, updatedAt, deleted } = outer.data;
+  if (!isWithinLimits(data)) return { problem: 'The record is too large or nested too deeply.' };
   const inner = (deleted ? tombstone : RECORD_SCHEMAS[type]).safeParse(data);
   if (!inner.success) return { problem: z.prettifyError(inner.error) };
+  if (!deleted && 'date' in inner.data && !('date' in RECORD_SCHEMAS[type].shape)) {
+    return { problem: `A record of type ${type} has no date.` };
+  }
   return { record: { ...outer.data, data: inner.data ?? {}, updatedAt: new Date(updatedAt).toISOString() } };
 }

@@ -6,14 +6,14 @@ import { RECORD_TYPES, parseWrite } from './schemas.js';
 const data = { date: '2026-03-01', metric: 'steps', value: 8000 };
 const write = { type: 'correction', id: 'steps_2026-03-01', data, updatedAt: '2026-03-01T12:00:00.000Z' };
 
-test('a write is stored in UTC and without unknown fields', () => {
+test('a write is stored in UTC, with the fields that this version does not know', () => {
   const { record } = parseWrite({
     ...write,
     updatedAt: '2026-03-01T13:00:00+01:00',
     data: { ...data, extra: 1 },
     x: 1,
   });
-  assert.deepEqual(record, { ...write, deleted: false });
+  assert.deepEqual(record, { ...write, data: { ...data, extra: 1 }, deleted: false });
 });
 
 test('a tombstone needs no data and keeps at most a date', () => {
@@ -30,6 +30,12 @@ test('a problem names what is wrong', () => {
     [{ updatedAt: '0001-01-01T00:00:00Z' }, /too early/],
     [{ data: { ...data, date: '2026-02-30' } }, /date/],
     [{ data: { ...data, metric: 'mood' } }, /metric/],
+    [{ updatedAt: `2026-03-01T12:00:00.${'0'.repeat(100)}Z` }, /updatedAt/],
+    [{ data: { ...data, extra: 'x'.repeat(70_000) } }, /too large/],
+    [{ data: { ...data, extra: JSON.parse('['.repeat(20) + ']'.repeat(20)) } }, /too deeply/],
+    [{ type: 'setting', data: { date: 7 } }, /no date/],
+    [{ type: 'edit', data: { targetType: 'experiment', targetId: 'a', changes: { startDate: 'soon' } } }, /fit/],
+    [{ type: 'edit', data: { targetType: 'experiment', targetId: 'a', changes: { habit: null } } }, /fit/],
     [{ data: { ...data, value: -1 } }, /range/],
     [{ data: { ...data, value: '8000' } }, /value/],
   ];

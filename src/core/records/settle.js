@@ -1,10 +1,11 @@
 // Last write wins, as the server and its in-memory fake both decide it.
 import { monthOf } from '../days.js';
-import { findRival } from '../experiments/holding.js';
+import { bearsOnHolds } from '../experiments/holding.js';
+import { isoOf } from './stamps.js';
 
 const CAPPED_STAMPS_KEPT = 50;
 
-const isoOf = (ms) => new Date(ms).toISOString();
+const LOST_CONFLICT = { status: 'abandoned', lostConflict: true };
 
 function monthsLeft(stored, data) {
   if (!stored) return [];
@@ -12,13 +13,17 @@ function monthsLeft(stored, data) {
   return [...new Set(months)].filter((month) => month !== monthOf(data.date ?? ''));
 }
 
+const givingWay = (type, data) =>
+  type === 'edit' ? { ...data, changes: { ...data.changes, ...LOST_CONFLICT } } : { ...data, ...LOST_CONFLICT };
+
 /**
- * The record to store after `write`, or null when `stored` stays. `experiments` are the account's stored ones.
+ * The record to store after `write`, or null when `stored` stays. `holds` are the account's, from `createHolds`; they
+ * are needed for a write that bears on them, and take it in.
  * `capped` remembers writes that came from the future: without it, a repeat would be capped anew and beat later edits.
  * Their `writeId` tells a repeat from a new edit with the same stamp.
  * `movedFrom` names the months that a record has left, so that devices drop their copy there.
  */
-export function settleWrite({ stored, write: { writeId = '', ...write }, now, experiments = [] }) {
+export function settleWrite({ stored, write: { writeId = '', ...write }, now, holds }) {
   const claimed = Date.parse(write.updatedAt);
   const storedAt = stored ? Date.parse(stored.updatedAt) : -Infinity;
   const capped = stored?.capped ?? [];
@@ -30,7 +35,10 @@ export function settleWrite({ stored, write: { writeId = '', ...write }, now, ex
   if (write.deleted && stored) data = { date: stored.data.date };
   if (write.type === 'experiment' && !write.deleted) {
     data = { ...data, createdOn: data.createdOn ?? stored?.data.createdOn ?? isoOf(stamp).slice(0, 10) };
-    if (findRival({ ...write, data }, experiments)) data = { ...data, status: 'abandoned', lostConflict: true };
+  }
+  if (bearsOnHolds(write)) {
+    if (!write.deleted && holds.meetsRival({ ...write, data })) data = givingWay(write.type, data);
+    holds.take({ ...write, data });
   }
   const movedFrom = monthsLeft(stored, data);
   return {
@@ -51,6 +59,3 @@ export const publicRecord = ({ type, id, data, updatedAt, deleted, movedFrom }) 
   deleted,
   ...(movedFrom && { movedFrom }),
 });
-
-/** The stamp for an edit: now, but always later than the version that it replaces. */
-export const stampAfter = (replaced, now) => isoOf(Math.max(now, replaced ? Date.parse(replaced.updatedAt) + 1 : 0));

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { publicRecord, settleWrite, stampAfter } from './settle.js';
+import { createHolds, findRival } from '../experiments/holding.js';
+import { shiftDay } from '../days.js';
+import { editWrite } from './edits.js';
+import { publicRecord, settleWrite } from './settle.js';
+import { stampAfter } from './stamps.js';
 
 const NOW = Date.parse('2026-03-01T12:00:00Z');
 const at = (offset) => new Date(NOW + offset).toISOString();
@@ -13,7 +17,10 @@ const edit = (offset, data = { date: '2026-03-01', offset }, deleted = false) =>
   deleted,
 });
 const settleAll = (writes, now = NOW) =>
-  writes.reduce((stored, write, index) => settleWrite({ stored, write, now: now + index }) ?? stored, undefined);
+  writes.reduce(
+    (stored, write, index) => settleWrite({ stored, write, now: now + index, holds: createHolds([]) }) ?? stored,
+    undefined,
+  );
 const experiment = (id, fields, offset = 0) => ({
   ...edit(offset, { targetMetric: 'steps', startDate: '2026-03-02', status: 'active', ...fields }),
   type: 'experiment',
@@ -69,11 +76,40 @@ test('an experiment without createdOn gets the day of its capped stamp, and keep
 
 test('a second active experiment on a metric is kept as abandoned, unless it looks back', () => {
   const experiments = [settleAll([experiment('first')])];
-  const settle = (fields) => settleWrite({ write: experiment('second', fields), now: NOW, experiments }).data;
+  const settle = (fields) =>
+    settleWrite({ write: experiment('second', fields), now: NOW, holds: createHolds(experiments) }).data;
   assert.deepEqual([settle().status, settle().lostConflict], ['abandoned', true]);
-  assert.equal(settle({ startDate: '2026-06-01' }).status, 'abandoned');
+  assert.equal(settle({ startDate: '2026-03-29' }).status, 'abandoned');
+  assert.equal(settle({ startDate: '2026-03-30' }).status, 'active');
   assert.equal(settle({ startDate: '2021-06-14' }).status, 'active');
   assert.equal(settle({ targetMetric: 'sleep' }).status, 'active');
+});
+
+test('a start that is moved onto another experiment’s days gives way, and one that is moved off them frees them', () => {
+  const holds = createHolds([
+    settleAll([experiment('first')]),
+    settleAll([experiment('far', { startDate: '2026-09-01' })]),
+  ]);
+  const settle = (write) => settleWrite({ write: { updatedAt: at(0), ...write }, now: NOW, holds }).data;
+  const move = (id, startDate) => settle(editWrite({ type: 'experiment', id }, 'start', { startDate })).changes;
+  assert.deepEqual(move('far', '2026-03-05'), { startDate: '2026-03-05', status: 'abandoned', lostConflict: true });
+  assert.deepEqual(move('first', '2026-06-01'), { startDate: '2026-06-01' });
+  assert.equal(settle(experiment('next')).status, 'active');
+});
+
+test('the server’s holds and the phone’s search find the same rivals', () => {
+  const plan = fc.record({ start: fc.nat(150), madeBefore: fc.integer({ min: -20, max: 60 }), flips: fc.boolean() });
+  const property = fc.property(fc.array(plan, { maxLength: 20 }), (plans) => {
+    const [holds, stored] = [createHolds([]), []];
+    for (const [index, { start, madeBefore, flips }] of plans.entries()) {
+      const [startDate, createdOn] = [start, start - madeBefore].map((offset) => shiftDay('2026-01-01', offset));
+      const write = experiment(`e${index}`, { startDate, createdOn, habitDays: flips ? [startDate] : undefined });
+      const settled = settleWrite({ write, now: NOW, holds });
+      assert.equal(settled.data.status, findRival(write, stored) ? 'abandoned' : 'active');
+      stored.push(settled);
+    }
+  });
+  fc.assert(property, { seed: 6 });
 });
 
 test('an edit is stamped after the version that it replaces', () => {

@@ -1,21 +1,36 @@
 import { localDay, monthSpan } from '../../core/days.js';
-import { sampleWrites, undoWrites } from '../../core/records/imports.js';
+import { importIdOf, sampleChanges, sampleWrites, undoWrites } from '../../core/records/imports.js';
+import { LIMITS } from '../../core/records/limits.js';
 import { sessionWrite } from './healthStore.js';
 
-/** The writes that would bring a span of a HealthStore into the account. Nothing is saved yet. */
-export async function planIntake({ healthStore, store, from, to, importId, readOn = localDay() }) {
+async function compareWithHeld({ healthStore, store, from, to, readOn = localDay() }) {
   const { days, sources, workouts } = await healthStore.read({ from, to });
   const held = await store.read(monthSpan(from, to));
+  return { changes: sampleChanges({ days, sources, held, readOn }), workouts };
+}
+
+/** The writes that would bring a span of the device's HealthStore into the account. Nothing is saved yet. */
+export async function planHealthRead(span) {
+  const { changes, workouts } = await compareWithHeld(span);
   const workoutWrites = workouts.map((workout) => sessionWrite('workout', workout));
-  return [
-    ...sampleWrites({ days, sources, held, importId, readOn }),
-    // A workout that the user deleted is still in the health store, and must not come back.
-    ...workoutWrites.filter((write) => !store.hasHeld(write)),
-  ];
+  // A workout that the user deleted is still in the health store, and must not come back.
+  return [...sampleWrites(changes), ...workoutWrites.filter((write) => !span.store.hasHeld(write))];
+}
+
+/** The `changes` that a file's HealthStore would make, and their `writes`, as an import that can be undone. */
+export async function planImport({ name, ...span }) {
+  const { changes } = await compareWithHeld(span);
+  if (changes.length === 0) return { changes, writes: [] };
+  const id = importIdOf(changes);
+  const { from, to } = span;
+  const data = { name: name.slice(0, LIMITS.name), at: new Date().toISOString(), from, to, count: changes.length };
+  // The run goes first, so that an import that is cut off can still be undone.
+  return { changes, writes: [{ type: 'importRun', id, data }, ...sampleWrites(changes, id)] };
 }
 
 /** The writes that undo an `importRun` record. */
 export async function planUndo({ store, run }) {
   const held = await store.read(monthSpan(run.data.from, run.data.to));
-  return [...undoWrites({ held, importId: run.id }), { ...run, deleted: true }];
+  const keptIds = (await store.read(['importRun'])).map(({ id }) => id);
+  return [...undoWrites({ held, importId: run.id, keptIds }), { ...run, deleted: true }];
 }

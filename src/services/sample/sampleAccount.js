@@ -5,7 +5,7 @@ import { STARTING_GOALS } from '../../core/goals.js';
 import { experimentDayId } from '../../core/records/ids.js';
 import { createFakeServer } from '../backend/fake/index.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
-import { planIntake } from '../health/takeIn.js';
+import { planHealthRead } from '../health/takeIn.js';
 import { createFixtureHealthStore } from './fixtureHealthStore.js';
 
 const SAMPLE_HISTORY_DAYS = 140;
@@ -36,7 +36,7 @@ export async function openSampleAccount({ store, madeOn, habitText }) {
   const isNew = (await store.read(['goals'])).length === 0;
   const from = shiftDay(madeOn, -SAMPLE_HISTORY_DAYS);
   await store.save([
-    ...(await planIntake({ healthStore, store, from, to: localDay() })),
+    ...(await planHealthRead({ healthStore, store, from, to: localDay() })),
     ...(isNew
       ? [
           { type: 'goals', id: FIRST_DAY, data: { from: FIRST_DAY, ...STARTING_GOALS } },

@@ -4,7 +4,7 @@ import { recordKey } from '../../storage/shelves.js';
 export async function exportAccount({ account, store, backend, sync }) {
   const { problem } = await sync.run();
   const unsent = new Set(store.queued().flatMap(({ records }) => records.map(recordKey)));
-  const records = await store.read(await store.shelfNames());
+  const records = await store.readStored(await store.shelfNames());
   return {
     format: 'health-score-coach-export',
     version: 1,

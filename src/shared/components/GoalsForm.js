@@ -29,7 +29,14 @@ export function useGoalsForm(current) {
     const { value, error } =
       key in typed ? format.readTyped(metric, typed[key], range) : { value: current[name] * size };
     const text = typed[key] ?? format.typed(metric, value);
-    return { name, metric, text, goal: value / size, error, type: (next) => setTyped({ ...typed, [key]: next }) };
+    return {
+      name,
+      metric,
+      text,
+      goal: key in typed ? value / size : current[name],
+      error,
+      type: (next) => setTyped({ ...typed, [key]: next }),
+    };
   });
   return {
     fields,

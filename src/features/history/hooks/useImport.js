@@ -1,24 +1,20 @@
 // The steps of an import: choose → reading → preview → done. Only `confirm` saves anything.
 import { useEffect, useRef, useState } from 'react';
 import { localDay } from '../../../core/days.js';
-import { LIMITS } from '../../../core/records/limits.js';
 import { pickFile } from '../../../services/files/files';
 import { createFileHealthStore } from '../../../services/health/healthStore.js';
-import { planIntake } from '../../../services/health/takeIn.js';
+import { planImport } from '../../../services/health/takeIn.js';
 import { deviceTimeZone } from '../../../services/locale/deviceLocale';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
-import { newId } from '../../../storage/newId.js';
 
 const START = { step: 'choose' };
 
 async function saveImport({ store, history, name }) {
   const dates = Object.keys(history.days).sort();
-  const [from, to, importId] = [dates[0], dates.at(-1), newId()];
-  const writes = await planIntake({ healthStore: createFileHealthStore(history), store, from, to, importId });
-  const data = { name: name.slice(0, LIMITS.name), at: new Date().toISOString(), from, to, count: writes.length };
-  // The run goes first, so that an import that is cut off can still be undone.
-  if (writes.length > 0) await store.save([{ type: 'importRun', id: importId, data }, ...writes]);
-  return writes.length;
+  const [from, to] = [dates[0], dates.at(-1)];
+  const { changes, writes } = await planImport({ healthStore: createFileHealthStore(history), store, from, to, name });
+  await store.save(writes);
+  return changes.length;
 }
 
 export function useImport() {

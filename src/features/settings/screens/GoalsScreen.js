@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { goalsOn } from '../../../core/goals.js';
+import { goalWrites, goalsOn } from '../../../core/goals.js';
 import { GoalFields, UnitChoices, useGoalsForm } from '../../../shared/components/GoalsForm.js';
 import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
 import { useRecordsOf, useSave, useToday } from '../../../shared/hooks/index.js';
@@ -8,12 +8,12 @@ export function GoalsScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const save = useSave();
-  const form = useGoalsForm(goalsOn(today, useRecordsOf('goals')));
+  const goalRecords = useRecordsOf('goals');
+  const form = useGoalsForm(goalsOn(today, goalRecords));
 
   async function submit() {
     const goals = form.read();
-    if (goals && (await save({ type: 'goals', id: today, data: { from: today, ...goals } })))
-      navigation.popTo('SettingsHome');
+    if (goals && (await save(goalWrites(today, goals, goalRecords)))) navigation.popTo('SettingsHome');
   }
 
   return (

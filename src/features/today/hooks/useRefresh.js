@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDay, shiftDay } from '../../../core/days.js';
-import { planIntake } from '../../../services/health/takeIn.js';
+import { planHealthRead } from '../../../services/health/takeIn.js';
 import { useToast } from '../../../shared/components/index.js';
 import { useAccount, useAttempt, useErrorText } from '../../../shared/hooks/index.js';
 
@@ -14,7 +14,7 @@ export function useReadHealthStore() {
   return useCallback(async () => {
     if ((await healthStore.requestPermission()) !== 'granted') return;
     const to = localDay();
-    await store.save(await planIntake({ healthStore, store, from: shiftDay(to, -REREAD_DAYS), to }));
+    await store.save(await planHealthRead({ healthStore, store, from: shiftDay(to, -REREAD_DAYS), to }));
   }, [healthStore, store]);
 }
 
