@@ -1,6 +1,6 @@
 import { shiftDay } from './days.js';
 import { STARTING_GOALS, goalsOn } from './goals.js';
-import { METRICS, METRIC_NAMES, isValidValue } from './metrics.js';
+import { METRICS, METRIC_NAMES, describeMetric, isValidValue } from './metrics.js';
 
 export const SCORE_WEIGHTS = { sleep: 25, steps: 15, calories: 15, daylight: 10, water: 10, sugar: 10, spo2: 15 };
 export const MIN_COMPONENTS = 3;
@@ -55,7 +55,7 @@ export function scoreDay({ goals, totals }) {
 }
 
 /** The date under which a day's value of a metric stands: a day uses the night just ended. */
-export const readingDate = (metric, day) => (metric === 'sleep' ? shiftDay(day, -1) : day);
+export const readingDate = (metric, day) => (describeMetric(metric)?.night ? shiftDay(day, -1) : day);
 
 /** metric → number for one day, from `dailyReadings` that reach back to the day before. */
 export const totalsOn = (day, readings) =>

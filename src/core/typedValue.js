@@ -1,4 +1,4 @@
-import { METRICS, entryRange } from './metrics.js';
+import { describeMetric, entryRange } from './metrics.js';
 import { numberReadings, readDuration } from './numberText.js';
 import { shownUnit } from './units.js';
 
@@ -27,9 +27,10 @@ export function readTypedAmount(text, { range, size = 1, whole = false }) {
 
 /** Reads a typed amount of a metric. Sleep is typed in hours, and any duration also as "7:30". */
 export function readTypedValue(metric, text, { units = 'metric', range = entryRange(metric) } = {}) {
-  const minutes = METRICS[metric].unit === 'min' && text.length <= MAX_TYPED_LENGTH ? readDuration(text) : null;
+  const row = describeMetric(metric);
+  const minutes = row.unit === 'min' && text.length <= MAX_TYPED_LENGTH ? readDuration(text) : null;
   if (minutes !== null) return choose([minutes], range);
-  if (metric === 'sleep') return readTypedAmount(text, { range, size: 60 });
-  const { size, decimals } = shownUnit(METRICS[metric], units);
+  if (row.typedAs === 'hours') return readTypedAmount(text, { range, size: 60 });
+  const { size, decimals } = shownUnit(row, units);
   return readTypedAmount(text, { range, size, whole: decimals === 0 });
 }

@@ -1,10 +1,8 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { METRICS } from '../../core/metrics.js';
-import { shownUnit } from '../../core/units.js';
 import { loadLater } from '../components/loadLater.js';
 import { useFormat } from '../hooks/useFormat.js';
-import { ticksFor } from './ticks.js';
+import { metricTicks, ticksFor } from './ticks.js';
 
 // The only way to the chart library: imported from two places, it would land in the first bundle.
 const Plot = loadLater(() => import('./DayPlot.js'), 'DayPlot', View);
@@ -27,10 +25,7 @@ export function DayChart({ label, metric, series, levels = [], bands = [], heigh
     ...levels.map(({ value }) => value),
     ...bands.flatMap(({ low, high }) => [low, high]),
   ].filter(Number.isFinite);
-  const ticks = ticksFor(
-    values,
-    metric && { size: shownUnit(METRICS[metric], format.units).size, minutes: metric === 'sleep' },
-  );
+  const ticks = metric ? metricTicks(values, format.describe(metric), format.units) : ticksFor(values);
   const formatValue = (value) => (metric ? format.axis(metric, value) : format.number(value, 1));
   // A hidden screen measures zero; keeping the last width saves drawing the chart again on return.
   const measure = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasured(nativeEvent.layout.width);

@@ -11,6 +11,6 @@ const DURATION_KEYS = Platform.select({
 /** A field for an amount of a metric, in the user's units. `format.readTyped` reads what was typed. */
 export function AmountField({ metric, ...field }) {
   const format = useFormat();
-  const keys = metric === 'sleep' ? DURATION_KEYS : { inputMode: 'decimal' };
+  const keys = format.describe(metric).typedAs === 'hours' ? DURATION_KEYS : { inputMode: 'decimal' };
   return <Field unit={format.typedUnit(metric)} autoComplete="off" maxLength={20} {...keys} {...field} />;
 }

@@ -1,16 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { METRIC_NAMES } from '../../core/metrics.js';
-import { accents } from '../theme/index.js';
+import { useFormat } from '../hooks/useFormat.js';
+import { useOutcomes } from '../hooks/useMetricTable.js';
 import { Choices } from './Choices.js';
 
-/** Pick one of the ten metrics. `extra` options follow them. */
-export function MetricChoices({ extra = [], ...choices }) {
-  const { t } = useTranslation();
-  const options = METRIC_NAMES.map((name) => ({
-    value: name,
-    label: t(`metrics.${name}`),
-    icon: name,
-    accent: accents[name],
+/** Pick a built-in metric or an own outcome, or one of the given `keys`. `extra` options follow them. */
+export function MetricChoices({ keys, extra = [], ...choices }) {
+  const format = useFormat();
+  const outcomes = useOutcomes();
+  const options = (keys ?? [...METRIC_NAMES, ...outcomes.map(({ key }) => key)]).map((key) => ({
+    value: key,
+    label: format.name(key),
+    icon: format.icon(key),
+    accent: format.accent(key),
   }));
   return <Choices options={[...options, ...extra]} {...choices} />;
 }

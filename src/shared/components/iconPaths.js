@@ -1,4 +1,4 @@
-// Line drawings on a 24 by 24 grid. Each metric's icon goes by the metric's name.
+// Line drawings on a 24 by 24 grid. The metric table names each metric's icon.
 const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 const heart = 'M12 20 4.9 12.8a4.7 4.7 0 0 1 6.7-6.6l.4.5.4-.5a4.7 4.7 0 0 1 6.7 6.6z';
 
@@ -54,5 +54,12 @@ export const ICON_PATHS = {
   hrv: 'M2.5 12.5H7L9.5 5l4.5 14 2.5-6.5h5',
   restingHr: heart,
   spo2: `${circle(10, 11, 6.5)}${circle(19, 18.5, 2)}`,
+  star: 'M12 3.5l2.6 5.6 6 .8-4.4 4.2 1.1 6.1L12 17.3l-5.3 2.9 1.1-6.1L3.4 9.9l6-.8z',
+  ruler: 'M3 8h18v8H3zM7.5 8v3M12 8v4M16.5 8v3',
+  smile: `${circle(12, 12, 9)}M8.5 14.5q3.5 3 7 0M9 9.5v.1M15 9.5v.1`,
+  bolt: 'M13 3 5 13.5h6L10.5 21 19 10.5h-6z',
+  bed: 'M3 6v13M3 16h18v3M21 16v-3a3 3 0 0 0-3-3h-7v6M7 12v.1',
+  waves: 'M3 10l4.5-4 4.5 4 4.5-4L21 10M3 18l4.5-4 4.5 4 4.5-4L21 18',
+  scales: 'M4 4h16v16H4zM8 10q4-4 8 0M12 11l1.5-3',
   vo2max: 'M3 9h11a2.7 2.7 0 1 0-2.6-3.4M3 13h15.5a3 3 0 1 1-2.9 3.8M3 17h7',
 };

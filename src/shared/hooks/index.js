@@ -1,5 +1,6 @@
 export { useAccount, useIsOffline, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
 export { useFormat } from './useFormat.js';
+export { useMetricTable, useOutcomes } from './useMetricTable.js';
 export { useOpenInTab } from './useOpenInTab.js';
 export { useReadings, useRecordsBetween, useRecordsOf } from './useRecords.js';
 export { useReducedMotion } from './useReducedMotion.js';

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 
 import { dailyReadings } from '../../core/dailyValues.js';
 import { monthSpan } from '../../core/days.js';
 import { useAccount } from './useAccount.js';
+import { useMetricTable } from './useMetricTable.js';
 import { useSubscribeInFront } from './useSubscribeInFront.js';
 
 const NONE = [];
@@ -53,5 +54,6 @@ export function useRecordsBetween(from, to) {
 /** `dailyReadings` of a span, or null while it loads. */
 export function useReadings(from, to) {
   const records = useRecordsBetween(from, to);
-  return useMemo(() => records && dailyReadings(records), [records]);
+  const table = useMetricTable();
+  return useMemo(() => records && dailyReadings(records, Object.keys(table)), [records, table]);
 }

@@ -1,6 +1,6 @@
 // Numbers, amounts and dates in the user's language and units. Screens get this from `useFormat`.
 import { localDay } from '../../core/days.js';
-import { METRICS, entryRange } from '../../core/metrics.js';
+import { describeMetric, entryRange } from '../../core/metrics.js';
 import { readTypedValue } from '../../core/typedValue.js';
 import { shownUnit } from '../../core/units.js';
 
@@ -13,7 +13,8 @@ const DAY_STYLES = {
 
 const signOf = (number) => (number < 0 ? '−' : '+');
 
-export function createFormat({ t, locale, units }) {
+/** `table` is the account's `metricTable`. Every call that takes a metric also takes an own outcome's key. */
+export function createFormat({ t, locale, units, table = {} }) {
   const made = new Map();
   function formatter(Kind, options) {
     const key = JSON.stringify(options);
@@ -23,7 +24,16 @@ export function createFormat({ t, locale, units }) {
 
   const digits = (value, options) => formatter(Intl.NumberFormat, options).format(value);
   const number = (value, decimals = 0) => digits(value, { maximumFractionDigits: decimals });
-  const unitOf = (metric) => shownUnit(METRICS[metric], units);
+  // A metric from a later version reads as a plain number.
+  const describe = (metric) => table[metric] ?? describeMetric(metric) ?? describeMetric('number');
+  const unitOf = (metric) => shownUnit(describe(metric), units);
+  const isInHours = (metric) => describe(metric).typedAs === 'hours';
+
+  function name(metric) {
+    const { own, name: given, preset } = describe(metric);
+    if (!own) return t(`metrics.${metric}`);
+    return given ?? t(preset ? `outcomes.presets.${preset}` : 'outcomes.unnamed');
+  }
 
   function duration(exact) {
     const [hours, minutes] = [Math.floor(Math.round(exact) / 60), Math.round(exact) % 60];
@@ -31,12 +41,26 @@ export function createFormat({ t, locale, units }) {
     return t(minutes === 0 ? 'units.hours' : 'units.hoursMinutes', { hours, minutes });
   }
 
-  /** "7,435 steps", "5 h 48 min", "1,800 ml". */
-  function value(metric, stored) {
+  /** The size of a change: "2,025 steps", "0.6 points". */
+  function change(metric, stored) {
     const { unit, size, decimals } = unitOf(metric);
     if (unit === 'min') return duration(stored);
     const count = Number((stored / size).toFixed(decimals));
-    return t(`units.amount.${unit}`, { amount: number(count, decimals), count });
+    const amount = number(count, decimals);
+    if (unit === 'own') return [amount, describe(metric).unitName].filter(Boolean).join(' ');
+    return t(`units.amount.${unit}`, { amount, count });
+  }
+
+  /** "7,435 steps", "5 h 48 min", "3.4 of 5". */
+  const value = (metric, stored) =>
+    describe(metric).typedAs === 'rating'
+      ? t('units.outOfFive', { amount: number(stored, 1) })
+      : change(metric, stored);
+
+  function typedUnit(metric) {
+    const { unit } = unitOf(metric);
+    if (unit === 'own') return describe(metric).unitName ?? '';
+    return t(`units.name.${isInHours(metric) ? 'hours' : unit}`);
   }
 
   /** A day, with its year unless that is this year. `style` is a key of DAY_STYLES. */
@@ -54,7 +78,7 @@ export function createFormat({ t, locale, units }) {
 
   /** What a field shows for a stored amount, in a form that `readTyped` reads back. */
   function typed(metric, stored) {
-    if (metric === 'sleep')
+    if (isInHours(metric))
       return `${Math.floor(Math.round(stored) / 60)}:${String(Math.round(stored) % 60).padStart(2, '0')}`;
     const { size, decimals } = unitOf(metric);
     return digits(stored / size, { maximumFractionDigits: decimals, useGrouping: false });
@@ -63,22 +87,27 @@ export function createFormat({ t, locale, units }) {
   return {
     locale,
     units,
+    describe,
+    name,
+    accent: (metric) => describe(metric).accent,
+    icon: (metric) => describe(metric).icon,
     number,
     duration,
     value,
+    change,
     day,
     percent,
     typed,
+    typedUnit,
     /** "+2,025 steps", "−11 min". */
-    difference: (metric, stored) => signOf(stored) + value(metric, Math.abs(stored)),
-    /** To two figures, for an estimate: "3,100 steps". */
+    difference: (metric, stored) => signOf(stored) + change(metric, Math.abs(stored)),
+    /** A change to two figures, for an estimate: "3,100 steps". */
     roughly(metric, stored) {
       const { size, decimals } = unitOf(metric);
-      return value(metric, Math.max(Number((stored / size).toPrecision(2)), 10 ** -decimals) * size);
+      return change(metric, Math.max(Number((stored / size).toPrecision(2)), 10 ** -decimals) * size);
     },
     /** The bare figure for a chart's axis: "8,000", "7:30". */
-    axis: (metric, stored) => (metric === 'sleep' ? typed(metric, stored) : number(stored / unitOf(metric).size, 1)),
-    typedUnit: (metric) => t(metric === 'sleep' ? 'units.name.hours' : `units.name.${unitOf(metric).unit}`),
+    axis: (metric, stored) => (isInHours(metric) ? typed(metric, stored) : number(stored / unitOf(metric).size, 2)),
     dayRange: (from, to) =>
       t('units.range', {
         from: from.slice(0, 4) === to.slice(0, 4) ? day(from, 'short', false) : day(from, 'short', true),

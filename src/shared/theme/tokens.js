@@ -1,3 +1,5 @@
+import { METRICS } from '../../core/metrics.js';
+
 // Every text colour here, accents included, keeps a contrast of 4.5:1 on ground, card and raised.
 export const colors = {
   ground: '#0A0C10',
@@ -15,18 +17,8 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.66)',
 };
 
-export const accents = {
-  steps: '#FFA15C',
-  sleep: '#A9A0FF',
-  water: '#5CC3FF',
-  daylight: '#FFD95A',
-  sugar: '#FF93C9',
-  calories: '#FF8A80',
-  hrv: '#5EDCC8',
-  restingHr: '#FF8FA3',
-  spo2: '#8FB4FF',
-  vo2max: '#B5E364',
-};
+/** By built-in metric. `format.accent` also knows the user's own outcomes. */
+export const accents = Object.fromEntries(Object.entries(METRICS).map(([name, { accent }]) => [name, accent]));
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 24, xl: 32 };
 export const corners = { small: 10, field: 14, card: 20, sheet: 28, round: 999 };
