@@ -23,7 +23,7 @@ export class Findings {
   questions = [];
 
   /** `today` is a day number. */
-  constructor(today, answers) {
+  constructor(today, answers = {}) {
     this.today = today;
     this.answers = answers;
   }

@@ -19,11 +19,23 @@ function nextTurn() {
 
 export class Pace {
   fraction = 0;
+  stage = { from: 0, share: 1 };
   restedAt = Date.now();
 
   constructor(signal, onProgress) {
     this.signal = signal;
     this.onProgress = onProgress;
+  }
+
+  /** Starts on the next `share` of all the work. */
+  startStage(from, share) {
+    this.stage = { from, share };
+    this.reach(0);
+  }
+
+  /** Notes how much of the present stage is done. */
+  reach(fraction) {
+    this.fraction = Math.max(this.fraction, this.stage.from + this.stage.share * fraction);
   }
 
   get due() {

@@ -45,3 +45,16 @@ export function clockIn(timeZone) {
     return instant + (instant < week.change ? week.before : week.after);
   };
 }
+
+/** The day number of `today`, a date, or else of the present on `clock`. */
+export const todayOn = (clock, today) =>
+  dayNumberOf(today ? Date.parse(today) / 1000 : clock(Math.floor(Date.now() / 1000)));
+
+/** The clock of a zone that a file names, or `fallback` if there is no such zone. */
+export function clockInOr(timeZone, fallback) {
+  try {
+    return timeZone ? clockIn(timeZone) : fallback;
+  } catch {
+    return fallback;
+  }
+}

@@ -1,13 +1,14 @@
 // The way in for a history file of any kind. Its content decides the kind, never its name.
 import { isHealthXml, readAppleExport } from './apple/readAppleExport.js';
-import { readHead, readTail, streamBytes } from './bytes.js';
+import { readHead, readTail, streamBytes } from './files/bytes.js';
 import { clockIn, dayNumberOf } from './clock.js';
 import { readCsv } from './csv/readCsv.js';
 import { Findings } from './Findings.js';
 import { HistoryError, enforceLimit, enforceSize } from './HistoryError.js';
 import { HISTORY_LIMITS, KB } from './limits.js';
 import { Pace } from './Pace.js';
-import { listZip, peekEntry, streamEntry } from './zip.js';
+import { finishedValues } from './unfinishedDay.js';
+import { listZip, peekEntry, streamEntry } from './files/zip.js';
 
 const GLANCE = 16 * KB;
 const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
@@ -23,6 +24,12 @@ const ZIP_STARTS = [
 
 const textOf = (bytes) => new TextDecoder().decode(bytes);
 
+async function readApple(file, reading) {
+  const { findings } = reading;
+  for (const found of finishedValues(await readAppleExport(file, reading), findings)) findings.keep(found);
+  return findings.result('apple');
+}
+
 async function readZip(blob, reading) {
   const entries = await listZip(blob, reading.pace);
   if (entries.some(({ name }) => WORKBOOK_PART.test(name))) throw new HistoryError('workbook');
@@ -32,7 +39,7 @@ async function readZip(blob, reading) {
     if (!isHealthXml(textOf(await peekEntry(blob, entry, GLANCE)))) continue;
     enforceSize('exportBytes', entry.size);
     if (entry.size > HISTORY_LIMITS.zipRatioFromBytes) enforceLimit('zipRatio', entry.size / entry.packedSize);
-    return readAppleExport(entry.size, (take) => streamEntry(blob, entry, take), reading);
+    return readApple({ size: entry.size, stream: (take) => streamEntry(blob, entry, take) }, reading);
   }
   throw new HistoryError('no_export_in_zip');
 }
@@ -40,7 +47,7 @@ async function readZip(blob, reading) {
 async function readXml(blob, reading) {
   // Looking at the end first saves a wait of minutes for the same refusal.
   if (!textOf(await readTail(blob, GLANCE)).includes('</HealthData')) throw new HistoryError('cut_off');
-  return readAppleExport(blob.size, (take) => streamBytes(blob, 0, blob.size, take), reading);
+  return readApple({ size: blob.size, stream: (take) => streamBytes(blob, 0, blob.size, take) }, reading);
 }
 
 async function readByKind(blob, reading) {

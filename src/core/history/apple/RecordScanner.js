@@ -1,145 +1,108 @@
-// Picks the top-level records out of the export's XML. htmlparser2 is used because it is lenient: iOS has written
-// broken DTDs, control characters and repeated attributes. It never expands a DTD's entities or fetches anything.
-// Its tokenizer reports positions, not strings, so the many records that we pass over cost no copying.
-import { Tokenizer } from 'htmlparser2';
+// Picks the top-level records out of the export's XML. A phone's engine has no JIT, so a parser that looks at each
+// character takes minutes. This goes from one "<" to the next by native search, and takes apart only the tags of the
+// few records that count. It also bears what iOS has written: broken DTDs, control characters and repeated attributes.
 import { HistoryError, enforceLimit } from '../HistoryError.js';
 
-// Most of an export's entities are in text that nobody reads, so they are decoded only where needed.
-export const XML_OPTIONS = { xmlMode: true, decodeEntities: false };
-const RECORD_DEPTH = 2;
+const RECORD_DEPTH = 1;
+const ROOT = /<HealthData[\s>]/;
+const NAME = /[^\s/>]*/y;
+const USUAL_START = '<Record type="';
+const ATTRIBUTE = /([\w:]+)\s*=\s*(["'])/g;
 
-/** The tokenizer calls every one of these without looking whether it is there. */
-export class IgnoreTokens {
-  onattribdata() {}
-  onattribend() {}
-  onattribname() {}
-  oncdata() {}
-  onclosetag() {}
-  oncomment() {}
-  ondeclaration() {}
-  onopentagend() {}
-  onopentagname() {}
-  onprocessinginstruction() {}
-  onselfclosingtag() {}
-  ontext() {}
+function nameAt(text, at) {
+  NAME.lastIndex = at;
+  return NAME.exec(text)[0];
 }
 
-const blankRecord = () => ({
-  type: undefined,
-  sourceName: '',
-  device: '',
-  unit: '',
-  startDate: '',
-  endDate: '',
-  value: '',
-  timeZone: '',
-  key: '',
-  keyValue: '',
-});
+function attributesOf(tag) {
+  const found = { type: '', sourceName: '', device: '', unit: '', startDate: '', endDate: '', value: '', key: '' };
+  ATTRIBUTE.lastIndex = 0;
+  for (let match = ATTRIBUTE.exec(tag); match !== null; match = ATTRIBUTE.exec(tag)) {
+    const end = tag.indexOf(match[2], ATTRIBUTE.lastIndex);
+    if (end === -1) throw new HistoryError('damaged');
+    // iOS 16 wrote some end dates as a second startDate.
+    const name = match[1] === 'startDate' && found.startDate !== '' ? 'endDate' : match[1];
+    if (found[name] === '') found[name] = tag.slice(ATTRIBUTE.lastIndex, end);
+    ATTRIBUTE.lastIndex = end + 1;
+  }
+  return found;
+}
 
 /**
- * Calls `onRecord` with the raw attributes of each record whose type is a key of `types`; `type` becomes the value
- * there. Records inside a Correlation are left out, since the export repeats them at the top level.
+ * Calls `onRecord(attributes, timeZone)` for each record whose type is among `types`, with entities left as they are.
+ * Records inside a Correlation are left out, since the export repeats them at the top level.
  */
-export class RecordScanner extends IgnoreTokens {
-  tokenizer = new Tokenizer(XML_OPTIONS, this);
-  // The text from the latest tag on, and where in the file it starts.
-  window = '';
-  windowStart = 0;
-  tagStart = 0;
-  valueStart = 0;
-  attribute = '';
+export class RecordScanner {
+  unread = '';
+  started = false;
   openTags = [];
   record = null;
-  lastTypeName = '';
-  lastType = undefined;
+  timeZone = '';
   exportDate = '';
+  // Records come grouped by type, so most start just as the last one that was passed over.
+  unwantedStart = '\0';
 
   constructor(types, onRecord) {
-    super();
     this.types = types;
     this.onRecord = onRecord;
   }
 
-  write(text) {
-    const kept = this.window.slice(this.tagStart - this.windowStart);
-    enforceLimit('xmlTagBytes', kept.length);
-    this.window = kept + text;
-    this.windowStart = this.tagStart;
-    this.tokenizer.write(text);
+  write(piece) {
+    const text = this.unread + piece;
+    let at = this.started ? 0 : text.search(ROOT);
+    this.started = at !== -1;
+    while (this.started) {
+      const next = this.takeTag(text, at);
+      if (next === -1) break;
+      at = next;
+    }
+    this.unread = text.slice(Math.max(at, 0));
+    enforceLimit('xmlTagBytes', this.unread.length);
   }
 
   finish() {
-    if (this.tagStart === 0 || this.openTags.length > 0) throw new HistoryError('cut_off');
+    this.write('<');
+    if (!this.started || this.openTags.length > 0 || this.unread !== '<') throw new HistoryError('cut_off');
   }
 
-  textAt(start, end) {
-    return this.window.slice(start - this.windowStart, end - this.windowStart);
-  }
-
-  onopentagname(start, end) {
-    const name = this.textAt(start, end);
-    const depth = this.openTags.push(name);
-    this.tagStart = start;
-    if (depth === RECORD_DEPTH) this.record = name === 'Record' || name === 'ExportDate' ? blankRecord() : null;
-    else if (depth > RECORD_DEPTH) enforceLimit('xmlDepth', depth);
-    else if (name !== 'HealthData') throw new HistoryError('foreign');
-  }
-
-  onattribname(start, end) {
-    if (this.record === null) return;
-    this.attribute = this.textAt(start, end);
-    this.valueStart = -1;
-  }
-
-  onattribdata(start) {
-    if (this.valueStart === -1) this.valueStart = start;
-  }
-
-  onattribend(quote, afterQuote) {
-    if (this.record !== null && this.valueStart !== -1) this.take(this.textAt(this.valueStart, afterQuote - 1));
-  }
-
-  take(value) {
-    const { record, attribute } = this;
-    if (this.openTags.length > RECORD_DEPTH) {
-      if (attribute === 'key') record.key = value;
-      else if (attribute === 'value') record.keyValue = value;
-    } else if (attribute === 'type') {
-      // Records come grouped by type, and comparing two texts is cheaper than hashing one.
-      if (value !== this.lastTypeName) [this.lastTypeName, this.lastType] = [value, this.types.get(value)];
-      record.type = this.lastType;
-      if (record.type === undefined) this.record = null;
-    } else if (attribute === 'sourceName') record.sourceName = value;
-    else if (attribute === 'device') record.device = value;
-    else if (attribute === 'unit') record.unit = value;
-    else if (attribute === 'value') record.value = value;
-    else if (attribute === 'startDate' && record.startDate === '') record.startDate = value;
-    // iOS 16 wrote some end dates as a second startDate.
-    else if (attribute === 'endDate' || attribute === 'startDate') record.endDate = value;
-  }
-
-  onclosetag(start, end) {
-    // An element that was never closed has swallowed the records after it.
-    if (this.textAt(start, end) !== this.openTags[this.openTags.length - 1]) throw new HistoryError('damaged');
-    this.closeTag();
-  }
-
-  onselfclosingtag() {
-    this.closeTag();
-  }
-
-  closeTag() {
-    const { record } = this;
-    const name = this.openTags.pop();
-    if (record === null) return;
-    if (this.openTags.length >= RECORD_DEPTH) {
-      if (record.key === 'HKTimeZone') record.timeZone = record.keyValue;
-      record.key = '';
-      return;
+  /** Reads the tag at `at` and returns where the next starts, or -1 if that is not in `text` yet. */
+  takeTag(text, at) {
+    const sign = text[at + 1];
+    const closing = text.indexOf(sign === '!' && text.startsWith('<!--', at) ? '-->' : '>', at);
+    const next = closing === -1 ? -1 : text.indexOf('<', closing);
+    if (next === -1 || sign === '!' || sign === '?') return next;
+    if (sign === '/') {
+      // An element that was never closed has swallowed the records after it.
+      if (nameAt(text, at + 2) !== this.openTags.pop()) throw new HistoryError('damaged');
+    } else {
+      // A value may hold ">", so the tag ends at the last one.
+      const end = text.lastIndexOf('>', next);
+      const name = text.startsWith(this.unwantedStart, at) ? 'Record' : this.open(text, at, end);
+      if (text[end - 1] !== '/') enforceLimit('xmlDepth', this.openTags.push(name));
     }
-    if (name === 'ExportDate') this.exportDate = record.value;
-    else if (record.type !== undefined) this.onRecord(record);
-    this.record = null;
+    if (this.record !== null && this.openTags.length === RECORD_DEPTH) {
+      this.onRecord(this.record, this.timeZone);
+      this.record = null;
+    }
+    return next;
+  }
+
+  open(text, at, end) {
+    const name = nameAt(text, at + 1);
+    const depth = this.openTags.length;
+    if (depth === 0 && name !== 'HealthData') throw new HistoryError('foreign');
+    if (depth === RECORD_DEPTH && name === 'ExportDate') this.exportDate = attributesOf(text.slice(at, end)).value;
+    else if (depth === RECORD_DEPTH && name === 'Record') this.openRecord(text.slice(at, end));
+    else if (this.record !== null && name === 'MetadataEntry') {
+      const { key, value } = attributesOf(text.slice(at, end));
+      if (key === 'HKTimeZone') this.timeZone = value;
+    }
+    return name;
+  }
+
+  openRecord(tag) {
+    const attributes = attributesOf(tag);
+    if (this.types.has(attributes.type)) [this.record, this.timeZone] = [attributes, ''];
+    else this.unwantedStart = `${USUAL_START}${attributes.type}"`;
   }
 }

@@ -1,14 +1,9 @@
 // Who made each record. `sourceName` is whatever the owner called a device, and `device` holds a memory address that
 // changes, so a source is known by the kind of device where there is one, and otherwise by the app's name.
 import { enforceLimit } from '../HistoryError.js';
+import { APPLE_DEVICES, OTHER, PHONE, WATCH, appleDeviceIn } from '../samples/sources.js';
 import { decodeEntities } from './decodeEntities.js';
 
-// In order of trust. Every other source comes after these.
-const DEVICES = [
-  { label: 'Apple Watch', inName: /apple\s*watch/i },
-  { label: 'iPhone', inName: /iphone/i },
-];
-const [WATCH, PHONE, OTHER] = [0, 1, 2];
 const APPLE_MODEL = /manufacturer:Apple(?: Inc\.)?, model:(?:(Watch)|iPhone)|name:(?:(Apple\sWatch)|iPhone)[,&]/;
 
 function kindIn(device) {
@@ -32,7 +27,7 @@ export class Sources {
     return ids[kind];
   }
 
-  /** `{ label, rank }` by id, the same object for the same label. A lower rank is trusted more. */
+  /** The sources by id, the same object for the same label. */
   resolve() {
     const byLabel = new Map();
     return this.seen.map(({ sourceName, kind }) => {
@@ -41,17 +36,11 @@ export class Sources {
         .trim();
       // Sleep and resting heart rate often lack the device that the same source's steps name.
       const ids = this.idsByName.get(sourceName);
-      const known = [
-        kind,
-        ids.findIndex((id) => id !== undefined),
-        DEVICES.findIndex(({ inName }) => inName.test(name)),
-      ];
-      const rank = known.find((candidate) => candidate in DEVICES) ?? OTHER;
-      const label = DEVICES[rank]?.label ?? (name || 'Apple Health');
-      if (!byLabel.has(label)) byLabel.set(label, { label, rank });
+      const known = [kind, ids.findIndex((id) => id !== undefined), appleDeviceIn(name)];
+      const rank = known.find((candidate) => candidate in APPLE_DEVICES) ?? OTHER;
+      const label = APPLE_DEVICES[rank]?.label ?? (name || 'Apple Health');
+      if (!byLabel.has(label)) byLabel.set(label, { label, rank, key: label });
       return byLabel.get(label);
     });
   }
 }
-
-export const byTrust = (a, b) => a.rank - b.rank || (a.label < b.label ? -1 : 1);

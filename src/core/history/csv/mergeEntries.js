@@ -2,7 +2,7 @@
 // parts of their day. Other rows for one date must agree, or none of them is believed.
 import { METRICS, isEnterable } from '../../metrics.js';
 import { isNoReading } from '../Findings.js';
-import { findNights } from '../nights.js';
+import { findNights } from '../samples/nights.js';
 
 function groupBy(items, keyOf) {
   const groups = new Map();

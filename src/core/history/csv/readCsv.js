@@ -1,5 +1,5 @@
 // One reader for every daily table. What differs between apps is only in vocabulary.js.
-import { readHead } from '../bytes.js';
+import { readHead } from '../files/bytes.js';
 import { HistoryError } from '../HistoryError.js';
 import { askAboutUnknown, assignMetrics, describeColumns, findDateColumns, findVendor } from './columns.js';
 import { settleDates } from './dates.js';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { everydayRecords, exportXml, exportZip, zipOf } from '../../../test/support/healthExport.js';
-import { daysIn, readText } from '../../../test/support/readText.js';
-import { MB } from './limits.js';
+import { everydayRecords, exportXml, exportZip, zipOf } from '../../../../test/support/healthExport.js';
+import { daysIn, readText } from '../../../../test/support/readText.js';
+import { MB } from '../limits.js';
 
 const XML = exportXml(everydayRecords('2026-06-10', 40));
 const DAYS = await daysIn(XML);

@@ -1,6 +1,6 @@
 // All that the readers ask of a file: `size` and `slice(start, end).arrayBuffer()`.
-import { HistoryError } from './HistoryError.js';
-import { MB } from './limits.js';
+import { HistoryError } from '../HistoryError.js';
+import { MB } from '../limits.js';
 
 export async function readBytes(blob, start, end) {
   const buffer = await blob

@@ -4,8 +4,8 @@
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 import { piecesOf, readBytes, readTail, streamBytes } from './bytes.js';
-import { HistoryError, enforceLimit } from './HistoryError.js';
-import { KB } from './limits.js';
+import { HistoryError, enforceLimit } from '../HistoryError.js';
+import { KB } from '../limits.js';
 
 const SIGNATURES = { local: 0x04034b50, entry: 0x02014b50, end: 0x06054b50, end64: 0x06064b50, locator: 0x07064b50 };
 const LENGTHS = { local: 30, entry: 46, end: 22, end64: 56, locator: 20, longestComment: 0xffff };
