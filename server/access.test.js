@@ -61,6 +61,14 @@ const ROUTES = {
     }),
     statuses: anyone(401),
   },
+  'POST /api/auth/standing': { body: ({ stranger }) => ({ accountId: stranger.id }), statuses: anyone(200) },
+  'POST /api/auth/password': { body: { password: TEST_PASSWORD, newPassword: 'a new one' }, statuses: phones(200) },
+  'POST /api/auth/recovery': { body: { password: TEST_PASSWORD }, statuses: phones(200) },
+  'POST /api/auth/recovery/confirm': {
+    body: ({ member }) => ({ recoveryCode: member.recoveryCode }),
+    statuses: [401, 403, 403, 403, 403, 200],
+  },
+  'GET /api/auth/pending': { statuses: phones(200) },
   'POST /api/auth/signout': { statuses: phones(200) },
   'DELETE /api/account': { body: { password: TEST_PASSWORD }, statuses: phones(200), carerEnds: true },
 

@@ -10,6 +10,7 @@ import { logReply, loggingOptions } from './http/logging.js';
 import { describeApi } from './http/openapi.js';
 import { RATE_LIMIT_OPTIONS } from './http/rateLimit.js';
 import { webApps } from './http/webApps.js';
+import { withdrawRestoredAccess } from './restore/withdrawAccess.js';
 import { readSettings } from './settings.js';
 
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -56,6 +57,7 @@ export async function buildServer({ env, now = Date.now, logStream }) {
   guardRoutes(app);
 
   try {
+    await withdrawRestoredAccess(app);
     await app.register(rateLimit, RATE_LIMIT_OPTIONS);
     await describeApi(app);
     await app.register(api, { prefix: '/api' });

@@ -10,7 +10,7 @@ const server = await startTestServer();
 after(server.close);
 
 async function everyRow() {
-  const tables = await server.db.introspection.getTables();
+  const tables = (await server.db.introspection.getTables()).filter(({ name }) => name !== 'deleted_accounts');
   return JSON.stringify(await Promise.all(tables.map(({ name }) => server.db.selectFrom(name).selectAll().execute())));
 }
 

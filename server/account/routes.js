@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { typedSecret } from '../auth/schemas.js';
 import { passwordMatches } from '../auth/secrets.js';
+import { rememberDeleted } from '../auth/standing.js';
 import { eraseDeletedRows } from '../db/sqlite.js';
 import { apiError } from '../http/errors.js';
 
@@ -22,7 +23,10 @@ export default async function accountRoutes(app) {
     );
     // Not 401, which would sign the app out.
     if (!isOwner) throw apiError(403, 'wrong_credentials', 'The password is wrong.');
-    await db.deleteFrom('users').where('id', '=', userId).execute();
+    await db.transaction().execute(async (trx) => {
+      await rememberDeleted(trx, userId);
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+    });
     await eraseDeletedRows(db);
     return {};
   });

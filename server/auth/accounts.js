@@ -1,13 +1,15 @@
 // Each function returns what its route replies with, or null when it refuses.
 import { randomUUID } from 'node:crypto';
-import { hashCode, hashPassword, newCode, passwordMatches } from './secrets.js';
+import { hashCode, hashPassword, newRecoveryCode, passwordMatches } from './secrets.js';
 import { endSessions, issueSession } from './sessions.js';
 
-const RECOVERY_CODE_GROUPS = 5;
-
 async function newCredentials(password) {
-  const recoveryCode = newCode(RECOVERY_CODE_GROUPS);
-  const hashes = { password_hash: await hashPassword(password), recovery_hash: hashCode(recoveryCode) };
+  const recoveryCode = newRecoveryCode();
+  const hashes = {
+    password_hash: await hashPassword(password),
+    recovery_hash: hashCode(recoveryCode),
+    recovery_confirmed: 0,
+  };
   return { recoveryCode, hashes };
 }
 

@@ -4,8 +4,10 @@ import { apiError } from '../http/errors.js';
 import { limitRate } from '../http/rateLimit.js';
 import { resetPassword, signIn, signUp } from './accounts.js';
 import { createGuessLimit } from './guessLimit.js';
+import { ownRoutes } from './ownRoutes.js';
 import { email, newPassword, signedIn, signedInWithCode, typedSecret } from './schemas.js';
 import { endSession } from './sessions.js';
+import { STANDINGS, standingOf } from './standing.js';
 
 const publicRoute = (summary, fields, reply) => ({
   bodyLimit: 8192,
@@ -14,6 +16,8 @@ const publicRoute = (summary, fields, reply) => ({
 });
 
 export default async function authRoutes(app) {
+  await app.register(ownRoutes);
+
   // Each route counts for itself, so wrong passwords never stand in the way of the recovery code.
   function limitingGuesses(attempt, refusal) {
     const guess = createGuessLimit(app.now);
@@ -48,6 +52,16 @@ export default async function authRoutes(app) {
       signedInWithCode,
     ),
     limitingGuesses(resetPassword, 'The email address or the recovery code is wrong.'),
+  );
+
+  app.post(
+    '/auth/standing',
+    publicRoute(
+      'What became of an account, and of the sign-in whose token was refused',
+      { accountId: z.uuid(), token: typedSecret.optional() },
+      z.object({ standing: z.enum(STANDINGS) }),
+    ),
+    async ({ body }) => ({ standing: await standingOf(app.db, body, app.now()) }),
   );
 
   app.post(

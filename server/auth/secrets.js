@@ -15,6 +15,8 @@ export function newCode(groups) {
   return Array.from({ length: groups }, () => Array.from({ length: 4 }, letter).join('')).join('-');
 }
 
+export const newRecoveryCode = () => newCode(5);
+
 /** The same hash however the code was typed: any case, with or without spaces and dashes. */
 export const hashCode = (code) =>
   hashSecret(

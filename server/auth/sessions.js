@@ -4,10 +4,21 @@ import { hashSecret, newToken } from './secrets.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
 
+/** Ended sessions are remembered, so that their devices can be told. */
+async function endMatching(db, condition) {
+  await db
+    .insertInto('ended_sessions')
+    .columns(['token_hash', 'user_id'])
+    .expression(db.selectFrom('sessions').select(['token_hash', 'user_id']).where(condition))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await db.deleteFrom('sessions').where(condition).execute();
+}
+
 /** Starts a session of `kind` ('phone' or 'watch') and returns its token, of which only the hash is kept. */
 export async function issueSession(db, { userId, kind, now }) {
   const token = newToken();
-  await db.deleteFrom('sessions').where('user_id', '=', userId).where('expires_at', '<=', now).execute();
+  await endMatching(db, (row) => row('user_id', '=', userId).and('expires_at', '<=', now));
   await db
     .insertInto('sessions')
     .values({ token_hash: hashSecret(token), user_id: userId, kind, expires_at: now + LIFETIME_MS })
@@ -32,12 +43,22 @@ export async function findSession(db, token, now) {
   return { userId: row.user_id, kind: row.kind };
 }
 
-export async function endSession(db, token) {
-  await db.deleteFrom('sessions').where('token_hash', '=', hashSecret(token)).execute();
-}
+export const endSession = (db, token) =>
+  db.transaction().execute((trx) => endMatching(trx, (row) => row('token_hash', '=', hashSecret(token))));
 
-/** Ends all of a user's sessions, or those of one `kind`. */
-export async function endSessions(db, { userId, kind }) {
-  const sessions = db.deleteFrom('sessions').where('user_id', '=', userId);
-  await (kind ? sessions.where('kind', '=', kind) : sessions).execute();
+/** Ends all of a user's sessions, those of one `kind`, or all but that of `exceptToken`. */
+export const endSessions = (trx, { userId, kind, exceptToken }) =>
+  endMatching(trx, (row) =>
+    row.and([
+      row('user_id', '=', userId),
+      ...(kind ? [row('kind', '=', kind)] : []),
+      ...(exceptToken ? [row('token_hash', '!=', hashSecret(exceptToken))] : []),
+    ]),
+  );
+
+/** Whether this server ended the session or let it expire. False for a token that it does not know. */
+export async function hasEnded(db, token, now) {
+  const rowOf = (table) => db.selectFrom(table).select('user_id').where('token_hash', '=', hashSecret(token));
+  const expired = await rowOf('sessions').where('expires_at', '<=', now).executeTakeFirst();
+  return Boolean(expired ?? (await rowOf('ended_sessions').executeTakeFirst()));
 }

@@ -33,8 +33,8 @@ export async function inviteRoutes(app) {
     return inTurn(db, userId, async (trx) => work(trx, answerable(await lockLink(trx, id), userId)));
   }
 
-  const activeLinkOf = (source, { carerId }, memberId) =>
-    findLink(source, { carer_id: carerId, member_id: memberId, status: 'active' });
+  const standingLinkOf = async (source, { carerId }, memberId) =>
+    (await findLinks(source, { carer_id: carerId, member_id: memberId })).find(links.isStanding);
 
   app.post(
     '/care/invites',
@@ -60,7 +60,7 @@ export async function inviteRoutes(app) {
     described('Who asks for what, without answering', REPLIES.preview, { body: CARE_BODIES.code }),
     async (request) => {
       const invite = await openInvite(request);
-      return links.invitePreview(invite, await activeLinkOf(db, invite, request.session.userId));
+      return links.invitePreview(invite, await standingLinkOf(db, invite, request.session.userId));
     },
   );
 
@@ -71,7 +71,7 @@ export async function inviteRoutes(app) {
       answer(request, async (trx, invite) => {
         const { userId: memberId } = request.session;
         // A pair has one link, so that one Revoke always ends everything.
-        const replaced = await activeLinkOf(trx, invite, memberId);
+        const replaced = await standingLinkOf(trx, invite, memberId);
         if (replaced) await saveLink(trx, links.asRevoked(replaced));
         await saveLink(trx, links.asAccepted(invite, { ...request.body, memberId, replaced }, app.now()));
         return { id: invite.id };

@@ -8,7 +8,7 @@ const shared = z.partialRecord(choice, z.string()).describe('The first shared da
 const alias = z.string().nullable();
 const link = z.object({
   id: z.string(),
-  status: z.enum(['invited', 'active', 'declined', 'revoked', 'expired']),
+  status: z.enum(['invited', 'active', 'paused', 'declined', 'revoked', 'expired']),
   asked,
   acceptedAt: z.string().nullable(),
 });

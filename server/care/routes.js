@@ -1,6 +1,6 @@
 // Every read checks its link anew. A link that is someone else's, or has ended, looks like one that never was.
 import { z } from 'zod';
-import { asRevoked, isActiveFor, isParty, linkLists, withSharing } from '../../src/core/care/links.js';
+import { asRevoked, isActiveFor, isParty, isStanding, linkLists, withSharing } from '../../src/core/care/links.js';
 import { memberView, neededSpan } from '../../src/core/care/memberView.js';
 import { CARE_BODIES } from '../../src/core/care/schemas.js';
 import { VALUE_TYPES } from '../../src/core/dailyValues.js';
@@ -62,11 +62,14 @@ export default async function careRoutes(app) {
 
   app.put(
     '/care/:id/metrics',
-    described('Change what you share', REPLIES.nothing, { params, body: CARE_BODIES.sharing }),
+    described('Change what you share, which also confirms a paused link', REPLIES.nothing, {
+      params,
+      body: CARE_BODIES.sharing,
+    }),
     (request) =>
       changeLink(
         request,
-        (link, userId) => isActiveFor(link, 'memberId', userId),
+        (link, userId) => isStanding(link) && link.memberId === userId,
         (link) => withSharing(link, request.body, app.now()),
       ),
   );

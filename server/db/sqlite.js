@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
+import { flagSqliteBackup } from '../restore/origin.js';
 
 const LOCK_WAIT_MS = 10_000;
 const RETRY_MS = 25;
@@ -54,6 +55,7 @@ function reusingStatements(database) {
 
 async function connect(folder) {
   const database = new Database(createPrivateFile(folder), { timeout: LOCK_WAIT_MS });
+  flagSqliteBackup(database);
   await switchToWal(database);
   for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) database.pragma(pragma);
   return reusingStatements(database);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../src/core/records/limits.js';
 import { RECORD_TYPES, instant, recordId } from '../../src/core/records/schemas.js';
 import { apiError, errorBody } from '../http/errors.js';
+import { checkReceipt, issueReceipt, receiptField } from '../sync/receipts.js';
 import { storedRecord } from './schemas.js';
 import { writeRecords } from './write.js';
 
@@ -27,8 +28,16 @@ const BATCH = {
   bodyLimit: 4 * 1024 * 1024,
   schema: {
     summary: `Write up to ${LIMITS.batchRecords} records in order. A bad one does not stop the others`,
-    body: z.object({ records: z.array(z.unknown().describe('{ type, id, data, updatedAt, deleted?, writeId? }')) }),
-    response: { 200: z.object({ results: z.array(z.union([z.object({ record: storedRecord }), errorBody])) }) },
+    body: z.object({
+      records: z.array(z.unknown().describe('{ type, id, data, updatedAt, deleted?, writeId? }')),
+      receipt: receiptField,
+    }),
+    response: {
+      200: z.object({
+        results: z.array(z.union([z.object({ record: storedRecord }), errorBody])),
+        receipt: z.number(),
+      }),
+    },
   },
 };
 
@@ -41,10 +50,11 @@ export default async function recordRoutes(app) {
     return record;
   });
 
-  app.post('/records/batch', BATCH, async ({ session, body: { records } }) => {
+  app.post('/records/batch', BATCH, async ({ session, body: { records, receipt } }) => {
     if (records.length > LIMITS.batchRecords) {
       throw apiError(413, 'too_large', `A batch holds at most ${LIMITS.batchRecords} records.`);
     }
-    return { results: await write(session, records) };
+    await checkReceipt(app.db, session.userId, receipt);
+    return { results: await write(session, records), receipt: await issueReceipt(app.db, session.userId) };
   });
 }

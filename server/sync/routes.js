@@ -4,6 +4,7 @@ import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
 import { storedRecord } from '../records/schemas.js';
 import { readChanges } from './changes.js';
+import { checkReceipt, receiptField } from './receipts.js';
 
 const COMPRESS_FROM_LENGTH = 8192;
 const compress = promisify(gzip);
@@ -12,6 +13,7 @@ const schema = {
   summary: 'What changed since a cursor, in pages',
   querystring: z.object({
     since: z.coerce.number().int().min(0).default(0).describe('The cursor of the last reply. Leave out at first'),
+    receipt: receiptField,
   }),
   response: {
     200: z.object({
@@ -25,6 +27,7 @@ const schema = {
 
 export default async function syncRoutes(app) {
   app.get('/sync', { schema }, async ({ session, query, headers }, reply) => {
+    await checkReceipt(app.db, session.userId, query.receipt);
     const { bodies, cursor, more, restored } = await readChanges(app.db, session.userId, query.since);
     // Records are stored as the JSON that is sent, so a page is joined, not parsed.
     const json = `{"records":[${bodies.join(',')}],"cursor":${cursor},"more":${more}${restored ? ',"restored":true' : ''}}`;

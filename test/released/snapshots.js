@@ -4,6 +4,8 @@ import { copyFileSync, mkdirSync, readFileSync, readdirSync, writeFileSync } fro
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { backUp } from '../../server/db/backup.js';
+import { openDatabase } from '../../server/db/open.js';
+import { adoptDatabase } from '../../server/restore/origin.js';
 import { startTestServer } from '../support/server.js';
 import { createStorage, onPostgres } from '../support/storage.js';
 
@@ -21,13 +23,20 @@ export function saveSnapshot(release, { env }, snapshot) {
   else backUp(env, folder);
 }
 
-/** The snapshot, with today's `server` on a copy of its database and with the clock of its making. */
-export async function openSnapshot(release) {
+// The stored databases are backups. This makes one stand for the database that its server ran on.
+async function passForOriginal(env) {
+  const db = await openDatabase(env);
+  await adoptDatabase(db, env, () => {}).finally(() => db.destroy());
+}
+
+/** The snapshot, with today's `server` upgraded on its database, or `restored` from it, and the clock of its making. */
+export async function openSnapshot(release, { restored = false } = {}) {
   const file = (name) => join(folderOf(release), name);
   const snapshot = JSON.parse(readFileSync(file('snapshot.json'), 'utf8'));
   const { env, remove } = await createStorage();
   if (onPostgres) execFileSync('psql', ['--set=ON_ERROR_STOP=1', `--file=${file('dump.sql')}`, env.DATABASE_URL]);
   else copyFileSync(file(SQLITE_FILE), join(env.DATA_DIR, SQLITE_FILE));
+  if (!restored) await passForOriginal(env);
   const server = await startTestServer({ env, now: () => Date.parse(snapshot.at) });
   return { ...snapshot, server, close: () => server.close().then(remove) };
 }

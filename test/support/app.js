@@ -25,6 +25,7 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 /** A new account on the server that is past onboarding and holds `records`. */
 export async function createUser(server, records = []) {
   const user = await server.signUp();
+  await user.call('POST', '/auth/recovery/confirm', { recoveryCode: user.recoveryCode });
   const all = [
     { type: 'setting', id: 'onboarded', data: { onboarded: true } },
     { type: 'goals', id: FIRST_DAY, data: { from: FIRST_DAY, ...STARTING_GOALS } },

@@ -1,4 +1,5 @@
 // A care link's life: invited, then active, declined or expired, and at last revoked. Times are in ms.
+// A restore from backup pauses an active link until its member chooses again.
 // `shared` maps each choice to the member's day on which it was switched on.
 import { DAY_MS } from '../days.js';
 import { INVITE_DAYS } from './shareable.js';
@@ -24,8 +25,13 @@ export const memberDay = ({ utcOffsetMin }, now) => isoOf(now + utcOffsetMin * 6
 
 export const statusOf = ({ status, expiresAt }, now) => (status === 'invited' && now >= expiresAt ? 'expired' : status);
 
+/** Whether the member has accepted the link and nobody has ended it. */
+export const isStanding = (link) => ['active', 'paused'].includes(link?.status);
+
+const sharedNow = (link) => (link?.status === 'active' ? link.shared : {});
+
 export const hasRoom = (carersLinks, now) =>
-  carersLinks.filter((link) => ['invited', 'active'].includes(statusOf(link, now))).length < MAX_OPEN_LINKS;
+  carersLinks.filter((link) => isStanding(link) || statusOf(link, now) === 'invited').length < MAX_OPEN_LINKS;
 
 /** An invite that nobody accepted is kept for a while, so that its code still gets the right message. */
 export const isForgettable = ({ memberId, expiresAt }, now) => !memberId && now > expiresAt + UNUSED_INVITE_KEPT_MS;
@@ -48,19 +54,23 @@ export function inviteRefusal(link, userId, now) {
   if (!link) return 'invite_unknown';
   const status = statusOf(link, now);
   if (status === 'invited') return link.carerId === userId ? 'invite_own' : null;
-  return status === 'active' ? 'invite_used' : `invite_${status}`;
+  return isStanding(link) ? 'invite_used' : `invite_${status}`;
 }
 
-/** The link with a new choice. What is switched on starts today, also if it was on once before. */
+/**
+ * The link with a new choice. What is switched on starts today, also if it was on once before. So does all of a paused
+ * link, since the days after the backup may not have been shared.
+ */
 export function withSharing(link, { metrics, utcOffsetMin = link.utcOffsetMin }, now) {
   const today = memberDay({ utcOffsetMin }, now);
-  const shared = Object.fromEntries(metrics.map((name) => [name, link.shared[name] ?? today]));
-  return { ...link, utcOffsetMin, shared };
+  const before = sharedNow(link);
+  const shared = Object.fromEntries(metrics.map((name) => [name, before[name] ?? today]));
+  return { ...link, status: 'active', utcOffsetMin, shared };
 }
 
-/** `replaced` is the pair's active link, if any. What stays shared keeps its first day. */
+/** `replaced` is the pair's standing link, if any. What stays shared keeps its first day. */
 export const asAccepted = (invite, { memberId, replaced, ...choice }, now) =>
-  withSharing({ ...invite, memberId, status: 'active', acceptedAt: now, shared: replaced?.shared ?? {} }, choice, now);
+  withSharing({ ...invite, memberId, status: 'active', acceptedAt: now, shared: sharedNow(replaced) }, choice, now);
 
 export const asDeclined = (invite) => ({ ...invite, status: 'declined' });
 
@@ -94,6 +104,6 @@ export function linkLists(links, userId, now) {
       }));
   return {
     asCarer: listed('carerId', ({ alias, expiresAt }) => ({ alias, expiresAt: isoOf(expiresAt) })),
-    asMember: listed('memberId', ({ carerEmail, shared }) => ({ carerEmail, shared })),
+    asMember: listed('memberId', (link) => ({ carerEmail: link.carerEmail, shared: sharedNow(link) })),
   };
 }

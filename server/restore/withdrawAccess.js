@@ -1,0 +1,20 @@
+import { adoptDatabase } from './origin.js';
+
+/** A backup cannot know what people took back after it was made, so no access that it grants holds any longer. */
+async function withdrawAccess(trx) {
+  const moveLinks = (from, to) =>
+    trx.updateTable('care_links').set({ status: to }).where('status', '=', from).execute();
+  await moveLinks('active', 'paused');
+  await moveLinks('invited', 'expired');
+  // Forgotten rather than ended, so that devices keep their copy and upload it. Paired watches go with these rows.
+  await trx.deleteFrom('sessions').execute();
+  await trx.deleteFrom('watch_codes').execute();
+  // The code that a user has saved may be newer than the backup.
+  await trx.updateTable('users').set({ recovery_confirmed: 0 }).execute();
+}
+
+/** To be run before the first request. */
+export async function withdrawRestoredAccess({ db, settings, log }) {
+  if (!(await adoptDatabase(db, settings, withdrawAccess))) return;
+  log.warn('This database was restored or copied. Everyone signs in again, and family links wait for their members.');
+}
