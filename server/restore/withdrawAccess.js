@@ -1,11 +1,10 @@
 import { adoptDatabase } from './origin.js';
 
 /** A backup cannot know what people took back after it was made, so no access that it grants holds any longer. */
-async function withdrawAccess(trx) {
-  const moveLinks = (from, to) =>
-    trx.updateTable('care_links').set({ status: to }).where('status', '=', from).execute();
-  await moveLinks('active', 'paused');
-  await moveLinks('invited', 'expired');
+async function withdrawAccess(trx, now) {
+  const moveLinks = (from, changes) => trx.updateTable('care_links').set(changes).where('status', '=', from).execute();
+  await moveLinks('active', { status: 'paused' });
+  await moveLinks('invited', { status: 'expired', expires_at: now });
   // Forgotten rather than ended, so that devices keep their copy and upload it. Paired watches go with these rows.
   await trx.deleteFrom('sessions').execute();
   await trx.deleteFrom('watch_codes').execute();
@@ -14,7 +13,7 @@ async function withdrawAccess(trx) {
 }
 
 /** To be run before the first request. */
-export async function withdrawRestoredAccess({ db, settings, log }) {
-  if (!(await adoptDatabase(db, settings, withdrawAccess))) return;
+export async function withdrawRestoredAccess({ db, settings, log, now }) {
+  if (!(await adoptDatabase(db, settings, (trx) => withdrawAccess(trx, now())))) return;
   log.warn('This database was restored or copied. Everyone signs in again, and family links wait for their members.');
 }
