@@ -34,11 +34,11 @@ export const setAsideWrite = (experimentId, date, reason) => ({
   deleted: !reason,
 });
 
-/** Saves a note, or clears it with ''. `records` are the day's: a note inside its check-in is taken out of that. */
+/** Saves a note, or clears it with ''. `records` are the day's: clearing also erases a note inside its check-in. */
 export function noteWrites(experimentId, date, note, records = []) {
   const write = dayWrite('dayNote', experimentId, date, { note });
   const holder = records.find(({ type, id, data }) => type === 'checkIn' && id === write.id && data.note);
-  if (!holder) return [write];
+  if (note || !holder) return [write];
   // Stamped just after the check-in, so that an answer from another device still wins over it.
   return [write, { ...holder, data: { ...holder.data, note: undefined }, stampedAt: stampAfter(holder, 0) }];
 }

@@ -17,6 +17,8 @@ export const LIMITS = {
   importsKept: 20,
 };
 
+export const EXPORT = { format: 'health-score-coach-export', version: 1, mostBytes: 200 * 1024 * 1024 };
+
 export const INTAKE_RANGES = { water: [0, 5000], sugar: [0, 1000] };
 
 export const MEAL_ITEM_RANGES = {

@@ -11,7 +11,7 @@ const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'impo
 
 async function connect({ session, store, onUnauthorized, habitText }) {
   if (session.account.sample) {
-    const { openSampleAccount } = await import('../sample/sampleAccount.js');
+    const { openSampleAccount } = await import('../withSchemas.js');
     return openSampleAccount({ store, madeOn: session.madeOn, habitText });
   }
   return { backend: createBackend({ ...session, onUnauthorized }), healthStore: createDeviceHealthStore(store) };

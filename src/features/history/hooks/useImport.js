@@ -5,6 +5,7 @@ import { pickFile } from '../../../services/files/files';
 import { createFileHealthStore } from '../../../services/health/healthStore.js';
 import { planImport } from '../../../services/health/takeIn.js';
 import { deviceTimeZone } from '../../../services/locale/deviceLocale';
+import { isOwnExport } from '../components/OwnExport.js';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
 
 const START = { step: 'choose' };
@@ -55,6 +56,7 @@ export function useImport() {
       attempt(async () => {
         const file = await pickFile();
         if (!file) return;
+        if (await isOwnExport(file)) return setState({ step: 'ownExport', file });
         setState({ step: 'reading', file, progress: 0 });
         await read({ file, answers: {}, asked: [] });
       }),

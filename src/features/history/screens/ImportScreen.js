@@ -4,6 +4,7 @@ import { colors } from '../../../shared/theme/index.js';
 import { Columns } from '../components/Columns.js';
 import { EarlierImports } from '../components/EarlierImports.js';
 import { FoundMetrics } from '../components/FoundMetrics.js';
+import { OwnExport } from '../components/OwnExport.js';
 import { Questions } from '../components/Questions.js';
 import { Skipped } from '../components/Skipped.js';
 import { useImport } from '../hooks/useImport.js';
@@ -92,7 +93,7 @@ function Done({ count, cancel, navigation }) {
   );
 }
 
-const STEPS = { choose: Choose, reading: Reading, preview: Preview, done: Done };
+const STEPS = { choose: Choose, reading: Reading, preview: Preview, done: Done, ownExport: OwnExport };
 
 export function ImportScreen({ navigation }) {
   const state = useImport();

@@ -11,6 +11,7 @@ import meals from './meals.json';
 import metrics from './metrics.json';
 import onboarding from './onboarding.json';
 import outcomes from './outcomes.json';
+import ownExport from './ownExport.json';
 import reports from './reports.json';
 import results from './results.json';
 import settings from './settings.json';
@@ -32,6 +33,7 @@ export default {
   metrics,
   onboarding,
   outcomes,
+  ownExport,
   reports,
   results,
   settings,
