@@ -6,11 +6,10 @@ import { apiError } from '../http/errors.js';
 import { readPhoto } from './photo.js';
 import { toWav } from './recording.js';
 
-// Ranges are applied afterwards, so that one wild number does not cost the whole draft.
+// Ranges are applied afterwards, so that one wild or missing number does not cost the whole draft.
+const amount = z.preprocess((value) => (typeof value === 'number' ? value : null), z.number().nullable());
 const estimate = z.object({
-  items: z.array(
-    z.object({ name: z.string(), ...Object.fromEntries(ITEM_AMOUNTS.map((field) => [field, z.number()])) }),
-  ),
+  items: z.array(z.object({ name: z.string(), ...Object.fromEntries(ITEM_AMOUNTS.map((field) => [field, amount])) })),
 });
 
 const instructions = (language) =>

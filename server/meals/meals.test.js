@@ -47,6 +47,13 @@ test('a photo reaches the model with no identity, and its numbers come back with
   for (const secret of [user.id, user.email, user.token]) assert.ok(!sent.includes(secret));
 });
 
+test('an amount that the model leaves out stays missing, and the rest of the meal arrives', async () => {
+  const [soup] = MODEL_MEAL.items;
+  const { kcal, fatG, sugarG, ...known } = soup;
+  model.reply(replies.json({ items: [soup, { ...known, kcal: null, fatG: 'some' }] }));
+  assert.deepEqual((await analyse(await server.signUp(), 'photo', png())).body, { items: [soup, known] });
+});
+
 test('what is no usable image never reaches the model', async () => {
   const user = await server.signUp();
   const cutJpeg = Buffer.from('ffd8ffe00010', 'hex');

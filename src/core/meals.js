@@ -1,4 +1,5 @@
 // A meal goes from pending_analysis through draft to approved, and counts only then.
+import { localInstant, monthOf } from './days.js';
 import { LIMITS, MEAL_ITEM_RANGES } from './records/limits.js';
 import { readTypedAmount } from './typedValue.js';
 
@@ -15,10 +16,10 @@ export const isUnreviewed = (meal) => isPending(meal) || meal.data.status === 'd
 export const needsMedia = (meal) =>
   isPending(meal) || (isUnreviewed(meal) && (meal.data.inputType === 'photo' || Boolean(meal.data.problem)));
 
-/** A model's items, held to what a meal may store. */
+/** A model's items, held to what a meal may store. An amount that it does not know stays missing. */
 export function boundItems(items) {
   return items.slice(0, LIMITS.mealItems).map((item) => {
-    const amounts = ITEM_AMOUNTS.map((field) => {
+    const amounts = ITEM_AMOUNTS.filter((field) => item[field] !== null).map((field) => {
       const [low, high] = MEAL_ITEM_RANGES[field];
       return [field, Number(Math.min(high, Math.max(low, item[field])).toFixed(field === 'kcal' ? 0 : 1))];
     });
@@ -27,13 +28,13 @@ export function boundItems(items) {
 }
 
 /** Reads an item as typed into `{ item, problems }`, the latter by field. Only kcal is required. */
-export function readItem(texts) {
+export function readItem(texts, decimalMark) {
   const item = { name: texts.name.trim() };
   const problems = {};
   for (const field of ITEM_AMOUNTS) {
     if (field !== 'kcal' && texts[field].trim() === '') continue;
-    const whole = field === 'kcal';
-    const { value, problem } = readTypedAmount(texts[field], { range: MEAL_ITEM_RANGES[field], whole });
+    const decimals = field === 'kcal' ? 0 : 1;
+    const { value, problem } = readTypedAmount(texts[field], { range: MEAL_ITEM_RANGES[field], decimals, decimalMark });
     if (problem) problems[field] = problem;
     else item[field] = value;
   }
@@ -59,3 +60,33 @@ export const editOf = (meal, changes) => ({
   data: { ...meal.data, problem: undefined, ...changes },
   notBefore: isPending(meal) ? analysisStamp(meal) + 1 : 0,
 });
+
+/**
+ * The writes that save `changes` to a meal. It keeps its id on another day, so that edits from two devices stay one meal.
+ * A device keeps each month apart, so a meal that leaves its month is first deleted there, as of the version that it had.
+ */
+export function mealWrites(meal, changes) {
+  const edit = editOf(meal, changes);
+  if (!meal.updatedAt) return [edit];
+  const leftAt = analysisStamp(meal) + 1;
+  const later = { ...edit, notBefore: leftAt + 1 };
+  if (monthOf(edit.data.date) === monthOf(meal.data.date)) return [later];
+  return [{ ...meal, deleted: true, stampedAt: new Date(leftAt).toISOString() }, later];
+}
+
+/** The `date` and `eatenAt` of a meal at a time on this device's clock, or null if that is still to come. */
+export function eatenOn({ date, time }, now) {
+  const instant = localInstant(date, time);
+  return instant > now ? null : { date, eatenAt: instant.toISOString() };
+}
+
+/** The latest `count` different meals that were approved, newest first. */
+export function recentMeals(meals, count) {
+  const byContent = new Map();
+  const newestFirst = [...meals].sort((a, b) => Date.parse(b.data.eatenAt) - Date.parse(a.data.eatenAt));
+  for (const meal of newestFirst.filter(({ data }) => data.status === 'approved' && data.items.length > 0)) {
+    const content = JSON.stringify(meal.data.items.map(({ name, kcal }) => [name.toLowerCase(), kcal]));
+    if (!byContent.has(content)) byContent.set(content, meal);
+  }
+  return [...byContent.values()].slice(0, count);
+}

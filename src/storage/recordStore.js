@@ -77,7 +77,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
       if (stampedAt && held?.updatedAt >= stampedAt) continue;
       const updatedAt = stampedAt ?? stampAfter(held, Math.max(now(), notBefore));
       // Fields that the write does not name stay, so nothing that a newer app stored is dropped.
-      stamped.set(key, {
+      stamped.set(`${shelfOf({ type, data })} ${key}`, {
         type,
         id,
         data: deleted ? { date: data.date } : { ...held?.data, ...data },

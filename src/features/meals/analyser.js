@@ -10,6 +10,7 @@ const LAST_RETRY_MS = 60_000;
 
 // It starts with the date, which names the meal's shelf.
 export const mediaName = ({ id, data }) => `${data.date}_${id}`;
+const idIn = (name) => name.slice(name.indexOf('_') + 1);
 
 /**
  * `status()` is `{ held, waiting }`: the names of the media on this device (null until known), and whether the last
@@ -18,6 +19,7 @@ export const mediaName = ({ id, data }) => `${data.date}_${id}`;
 export function createAnalyser({ store, sync, backend, media, language, lock }) {
   const listeners = new Set();
   const busyTries = new Map();
+  const spared = new Set();
   let status = { held: null, waiting: false };
   let turn = Promise.resolve();
   let starts = 0;
@@ -30,25 +32,41 @@ export function createAnalyser({ store, sync, backend, media, language, lock }) 
     listeners.forEach((listener) => listener());
   }
 
-  const find = (records, name) => records.find((record) => record.type === 'meal' && mediaName(record) === name);
+  const find = (records, name) => records.find(({ type, id }) => type === 'meal' && id === idIn(name));
   const mealFor = async (name) => find(await store.read([monthOf(name)]), name);
+
+  // A meal that is not in its month was deleted, moved to another, or just saved by another tab.
+  async function isDeletedOrMoved(name) {
+    for (const shelf of [monthOf(name), ...(await store.shelfNames()).reverse()]) {
+      const confirmed = find(await store.confirmedOn(shelf), name);
+      if (confirmed) return confirmed.deleted || !needsMedia(confirmed);
+    }
+    return false;
+  }
 
   async function eraseIfDone(name) {
     const meal = await mealFor(name);
-    // A meal that is unknown and not deleted was just saved by another tab.
-    const isDone = meal ? !needsMedia(meal) : find(await store.confirmedOn(monthOf(name)), name)?.deleted;
-    if (isDone) await media.remove(name);
+    const isDone = meal ? !needsMedia(meal) : await isDeletedOrMoved(name);
+    if (isDone && !spared.has(name)) await media.remove(name);
   }
 
+  /** Null when the meal stops waiting meanwhile. The call is then broken off, which frees the way for the next. */
   async function outcomeFor(name, { inputType }) {
     const request = { inputType, media: await media.read(name), language: language() };
+    const call = new AbortController();
+    const stopIfSettled = () => isPending(find(store.shelf(monthOf(name)), name)) || call.abort();
+    const unsubscribe = store.subscribe(stopIfSettled);
+    stopIfSettled();
     try {
-      return await backend.analyseMeal(request);
+      return await backend.analyseMeal(request, call.signal);
     } catch (error) {
+      if (call.signal.aborted) return null;
       if (error.code === 'model_busy') busyTries.set(name, (busyTries.get(name) ?? 0) + 1);
       const mayPass = error.code === 'model_busy' && busyTries.get(name) < BUSY_TRIES;
       if (mayPass || NOT_THE_MEALS_FAULT.includes(error.code)) throw error;
       return { problem: error.code };
+    } finally {
+      unsubscribe();
     }
   }
 
@@ -59,7 +77,8 @@ export function createAnalyser({ store, sync, backend, media, language, lock }) 
     const meal = await mealFor(name);
     if (!isPending(meal)) return;
     await publish({ waiting: false });
-    await backend.putRecords([draftFrom(meal, await outcomeFor(name, meal.data))]);
+    const outcome = await outcomeFor(name, meal.data);
+    if (outcome) await backend.putRecords([draftFrom(meal, outcome)]);
     busyTries.delete(name);
     await sync.run();
   }
@@ -109,6 +128,15 @@ export function createAnalyser({ store, sync, backend, media, language, lock }) 
     },
     readMedia: (meal) => media.read(mediaName(meal)),
     eraseMedia: (meal) => media.remove(mediaName(meal)).then(() => publish()),
+    /** Keeps a meal's media for `ms`, while its deletion can be undone, and then erases it unless the meal is back. */
+    async spareMedia(meal, ms) {
+      const name = mediaName(meal);
+      spared.add(name);
+      await new Promise((resolve) => setTimeout(resolve, ms));
+      spared.delete(name);
+      if (!(await mealFor(name))) await media.remove(name);
+      await publish();
+    },
     /** Works in the background until the function that it returns is called. */
     start() {
       starts++;

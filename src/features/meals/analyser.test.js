@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { fakeAccount, openDevice } from '../../../test/support/device.js';
-import { editOf } from '../../core/meals.js';
+import { editOf, mealWrites } from '../../core/meals.js';
 import { BackendError } from '../../services/backend/BackendError.js';
 import { createAnalyser } from './analyser.js';
 
@@ -69,6 +69,48 @@ test('media stays while its meal has not yet reached this tab', async () => {
   const analyser = analyserOn(await openDevice({ backend }), backend, new Map([[`${date}_other`, 'c291bmQ=']]));
   await analyser.run();
   assert.equal(analyser.files.size, 1);
+});
+
+test('a discard breaks its analysis off, so the next meal does not wait for it', async () => {
+  const { backend } = await fakeAccount();
+  const device = await openDevice({ backend });
+  function analyseMeal(request, signal) {
+    if (request.media !== 'slow') return backend.analyseMeal(request);
+    device.store.save([{ ...PENDING, deleted: true }]);
+    return new Promise((_, reject) => signal.addEventListener('abort', () => reject(new BackendError('unreachable'))));
+  }
+  const analyser = analyserOn(device, { ...backend, analyseMeal });
+  await analyser.add(PENDING, 'slow');
+  await analyser.add({ ...PENDING, id: 'next' }, 'c291bmQ=');
+  await analyser.run();
+  const { id, data } = await mealOn(device);
+  assert.deepEqual([id, data.status, analyser.status().waiting], ['next', 'draft', false]);
+});
+
+test('a discarded meal keeps its media while the discard can be undone, and no longer', async () => {
+  const { backend } = await fakeAccount();
+  const device = await openDevice({ backend });
+  const analyser = analyserOn(device, backend, new Map([[`${date}_a_b`, 'c291bmQ=']]));
+  await device.store.save([{ ...PENDING, deleted: true }]);
+  await device.sync();
+  const undoable = analyser.spareMedia(PENDING, 300);
+  await analyser.run();
+  assert.equal(analyser.files.size, 1);
+  await undoable;
+  assert.equal(analyser.files.size, 0);
+});
+
+test('media goes when another device approves its meal on another day', async () => {
+  for (const day of ['2025-03-09', '2025-02-28']) {
+    const { backend } = await fakeAccount();
+    const [device, other] = [await openDevice({ backend }), await openDevice({ backend })];
+    await other.store.save([PENDING]);
+    await other.store.save(mealWrites(await mealOn(other), { date: day, status: 'approved' }));
+    for (const each of [other, device]) await each.sync();
+    const analyser = analyserOn(device, backend, new Map([[`${date}_a_b`, 'c291bmQ=']]));
+    await analyser.run();
+    assert.equal(analyser.files.size, 0);
+  }
 });
 
 test('an edit or a discard beats a late analysis, on any device, with any clock, whenever it syncs', async () => {

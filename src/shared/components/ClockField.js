@@ -14,8 +14,8 @@ export function ClockField({ mode, label, value, onChange, min, max, ...frame })
   const picker = {
     mode,
     value: isDate ? localInstant(value) : localInstant(localDay(), value),
-    minimumDate: min && localInstant(min, '00:00'),
-    maximumDate: max && localInstant(max, '23:59'),
+    minimumDate: isDate && min ? localInstant(min, '00:00') : undefined,
+    maximumDate: isDate && max ? localInstant(max, '23:59') : undefined,
     onValueChange: (_, picked) => onChange(isDate ? localDay(picked) : localTime(picked)),
   };
   const shown = isDate ? format.day(value, 'long') : format.time(picker.value);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, enlarged, layout, space, surfaces, type } from '../theme/index.js';
 import { Text } from './Text.js';
@@ -19,8 +19,35 @@ export function Labelled({ label, hint, error, style, children }) {
   );
 }
 
-/** A text field. `unit` stands inside its right edge; `hideLabel` keeps the label for screen readers only. */
-export function Field({ label, hideLabel, hint, error, invalid = Boolean(error), unit, style, onBlur, ...input }) {
+/**
+ * A text field. `unit` stands inside its right edge; `hideLabel` keeps the label for screen readers only.
+ * When `revealOn`, a form's count of tries to save, goes up, the field that `isFirstWrong` comes into view.
+ */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  invalid = Boolean(error),
+  unit,
+  style,
+  onBlur,
+  revealOn,
+  isFirstWrong,
+  ref,
+  ...input
+}) {
+  const box = useRef(null);
+  useImperativeHandle(ref, () => box.current);
+  const reveal = useEffectEvent(() => {
+    if (!isFirstWrong) return;
+    // The focus scrolls to the field, but only when it arrives.
+    box.current.blur();
+    box.current.focus();
+  });
+  useEffect(() => {
+    if (revealOn) reveal();
+  }, [revealOn]);
   const [focused, setFocused] = useState(false);
   function blur(event) {
     setFocused(false);
@@ -30,6 +57,7 @@ export function Field({ label, hideLabel, hint, error, invalid = Boolean(error),
     <Labelled label={!hideLabel && label} hint={hint} error={error} style={style}>
       <View style={[surfaces.well, fieldBox, focused && styles.focused, invalid && styles.wrong]}>
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={invalid}
           placeholderTextColor={colors.faint}

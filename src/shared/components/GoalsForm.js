@@ -21,29 +21,25 @@ const GOALS = [
 export function useGoalsForm(current) {
   const format = useFormat();
   const [typed, setTyped] = useState({});
-  const [checked, setChecked] = useState(false);
+  const [checks, setChecks] = useState(0);
   const fields = GOALS.map(({ name, metric, size }) => {
-    // Millilitres that were typed must not be read as ounces after a change of units.
-    const key = `${name} ${format.typedUnit(metric)}`;
+    const unit = format.typedUnit(metric);
     const range = GOAL_RANGES[name].map((limit) => limit * size);
-    const { value, error } =
-      key in typed ? format.readTyped(metric, typed[key], range) : { value: current[name] * size };
-    const text = typed[key] ?? format.typed(metric, value);
-    return {
-      name,
-      metric,
-      text,
-      goal: key in typed ? value / size : current[name],
-      error,
-      type: (next) => setTyped({ ...typed, [key]: next }),
-    };
+    function read(text) {
+      const { value, error } = format.readTyped(metric, text, range);
+      return { text, unit, goal: value / size, error };
+    }
+    // After a change of units an amount is converted. Text that made no sense in the old unit is read in the new one.
+    const entry = typed[name]?.error ? read(typed[name].text) : (typed[name] ?? { goal: current[name] });
+    const text = entry.unit === unit ? entry.text : format.typed(metric, entry.goal * size);
+    return { ...entry, name, metric, text, type: (next) => setTyped({ ...typed, [name]: read(next) }) };
   });
   return {
     fields,
-    checked,
+    checks,
     changed: fields.some(({ name, goal }) => goal !== current[name]),
     read() {
-      setChecked(true);
+      setChecks(checks + 1);
       return fields.some(({ error }) => error)
         ? null
         : Object.fromEntries(fields.map(({ name, goal }) => [name, goal]));
@@ -53,13 +49,16 @@ export function useGoalsForm(current) {
 
 export function GoalFields({ form }) {
   const { t } = useTranslation();
+  const firstWrong = form.fields.find(({ error }) => error)?.name;
   return form.fields.map(({ name, metric, text, error, type }) => (
     <AmountField
       key={name}
       metric={metric}
       label={t(`settings.goals.${name}`)}
       value={text}
-      error={form.checked && error}
+      error={form.checks > 0 && error}
+      revealOn={form.checks}
+      isFirstWrong={name === firstWrong}
       onChangeText={type}
     />
   ));

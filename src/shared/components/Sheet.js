@@ -7,7 +7,7 @@ import { Text } from './Text.js';
 import { AboveKeyboard } from './keyboard';
 import { admitTap } from './secondTap';
 
-/** A bottom sheet for a short entry. It is open while it is rendered. `holdsText` stops a stray tap from closing it. */
+/** A bottom sheet for a short entry. It is open while it is rendered. `holdsText` (or a recording) stops a stray tap from closing it. */
 export function Sheet({ title, onClose, holdsText, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();

@@ -5,7 +5,7 @@ import { colors, layout, sizes, space, surfaces } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
 
-const SHOWN_MS = 5000;
+export const TOAST_MS = 5000;
 // Over a screen's title: clear of Back above it, and of the buttons at the foot.
 const BELOW_TOP_BAR = 64;
 
@@ -29,7 +29,7 @@ export function ToastProvider({ children }) {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    const timer = setTimeout(() => setToast(null), TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

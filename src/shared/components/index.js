@@ -19,7 +19,7 @@ export { Section } from './Section.js';
 export { Confirm, Sheet } from './Sheet.js';
 export { Tag } from './Tag.js';
 export { Text } from './Text.js';
-export { AboveToasts, useToast } from './Toast.js';
+export { AboveToasts, TOAST_MS, useToast } from './Toast.js';
 export { Touch } from './Touch.js';
 export { loadLater } from './loadLater.js';
 export { refreshControl } from './refreshControl';

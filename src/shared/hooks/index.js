@@ -7,5 +7,6 @@ export { useReducedMotion } from './useReducedMotion.js';
 export { useAttempt, useErrorText, useSave } from './useSave.js';
 export { settingWrite, useSetting } from './useSetting.js';
 export { useSingleRun } from './useSingleRun.js';
+export { useSubmit } from './useSubmit.js';
 export { useToday } from './useToday.js';
 export { useUndoable } from './useUndoable.js';

@@ -24,6 +24,7 @@ export function createFormat({ t, locale, units, table = {} }) {
 
   const digits = (value, options) => formatter(Intl.NumberFormat, options).format(value);
   const number = (value, decimals = 0) => digits(value, { maximumFractionDigits: decimals });
+  const decimalMark = () => (number(0.5, 1).includes(',') ? ',' : '.');
   // A metric from a later version reads as a plain number.
   const describe = (metric) => table[metric] ?? describeMetric(metric) ?? describeMetric('number');
   const unitOf = (metric) => shownUnit(describe(metric), units);
@@ -92,6 +93,7 @@ export function createFormat({ t, locale, units, table = {} }) {
     accent: (metric) => describe(metric).accent,
     icon: (metric) => describe(metric).icon,
     number,
+    decimalMark,
     duration,
     value,
     change,
@@ -118,7 +120,7 @@ export function createFormat({ t, locale, units, table = {} }) {
 
     /** Reads a typed amount of a metric into `{ value }` in stored units, or `{ error }` in words. */
     readTyped(metric, text, range = entryRange(metric)) {
-      const { value: read, problem } = readTypedValue(metric, text, { units, range });
+      const { value: read, problem } = readTypedValue(metric, text, { units, range, decimalMark: decimalMark() });
       if (!problem) return { value: read };
       return { error: t(`errors.${problem}`, { low: value(metric, range[0]), high: value(metric, range[1]) }) };
     },

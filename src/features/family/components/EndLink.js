@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Confirm, useToast } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
-import { useSubmit } from '../hooks/useSubmit.js';
+import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
 import { Failure } from './Failure.js';
 
 /** Asks, then ends link `id` on the server. `kind` is revoke, unfollow or cancel. Nothing is queued for later. */

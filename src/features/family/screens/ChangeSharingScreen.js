@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
 import { deviceClock } from '../components/CareClock.js';
 import { Failure } from '../components/Failure.js';
 import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';
 import { useFetched } from '../hooks/useFetched.js';
-import { useSubmit } from '../hooks/useSubmit.js';
 
 function ChangeSharing({ route: { params }, navigation }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Blank, Button, Card, Notice, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useAccount, useErrorText } from '../../../shared/hooks/index.js';
+import { useAccount, useErrorText, useSubmit } from '../../../shared/hooks/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { deviceClock } from '../components/CareClock.js';
 import { Failure } from '../components/Failure.js';
@@ -10,7 +10,6 @@ import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';
 import { useFetched } from '../hooks/useFetched.js';
-import { useSubmit } from '../hooks/useSubmit.js';
 
 const isDeadInvite = (error) => error?.code?.startsWith('invite_');
 

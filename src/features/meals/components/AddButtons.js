@@ -6,7 +6,7 @@ import { VOICE_SECONDS } from '../../../core/meals.js';
 import { Button, Sheet, loadLater } from '../../../shared/components/index.js';
 import { accents, layout } from '../../../shared/theme/index.js';
 import { useAnalyser } from '../hooks/useAnalysis.js';
-import { UNSAVED_ID, newMeal } from '../newMeal.js';
+import { UNSAVED_ID, dayParam, newMeal } from '../newMeal.js';
 
 const loadCapture = () => import('../capture/index.js');
 const CAPTURES = { photo: loadLater(loadCapture, 'PhotoCapture'), voice: loadLater(loadCapture, 'VoiceCapture') };
@@ -14,14 +14,15 @@ const ICONS = { photo: 'camera', voice: 'microphone' };
 
 export const preloadCapture = CAPTURES.photo.preload;
 
-/** The three ways to add a meal to `date`. One that the server does not `offer` opens manual entry. */
+/** The ways to add a meal to `date`: by hand, and by what the server can `offer` to analyse. */
 export function AddButtons({ date, offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const analyser = useAnalyser();
   const [inputType, setInputType] = useState(null);
   const Capture = CAPTURES[inputType];
-  const byHand = (params) => navigation.navigate('Meal', { date, id: UNSAVED_ID, ...params });
+  const byHand = () => navigation.navigate('Meal', { date: dayParam(date), id: UNSAVED_ID });
+  const offered = Object.keys(ICONS).filter((type) => offer[type]);
 
   async function keep(base64) {
     const meal = newMeal(date, inputType);
@@ -32,22 +33,27 @@ export function AddButtons({ date, offer }) {
 
   return (
     <>
-      <View style={layout.wrap}>
-        {Object.entries(ICONS).map(([type, icon]) => (
-          <Button
-            key={type}
-            icon={icon}
-            label={t(`meals.${type}.open`)}
-            style={styles.half}
-            {...(offer[type]
-              ? { accent: accents.calories, onPress: () => setInputType(type) }
-              : { kind: 'secondary', onPress: () => byHand({ instead: type }) })}
-          />
-        ))}
-      </View>
+      {offered.length > 0 && (
+        <View style={layout.wrap}>
+          {offered.map((type) => (
+            <Button
+              key={type}
+              icon={ICONS[type]}
+              label={t(`meals.${type}.open`)}
+              style={styles.half}
+              accent={accents.calories}
+              onPress={() => setInputType(type)}
+            />
+          ))}
+        </View>
+      )}
       <Button kind={offer.photo ? 'secondary' : 'primary'} icon="edit" label={t('meals.byHand')} onPress={byHand} />
       {Capture && (
-        <Sheet title={t(`meals.${inputType}.title`)} onClose={() => setInputType(null)}>
+        <Sheet
+          title={t(`meals.${inputType}.title`)}
+          holdsText={inputType === 'voice'}
+          onClose={() => setInputType(null)}
+        >
           <Capture onCapture={keep} maxSeconds={VOICE_SECONDS} />
         </Sheet>
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SOURCE_TYPED, dailyReadings, sumItems } from '../../../core/dailyValues.js';
 import { goalsOn } from '../../../core/goals.js';
+import { countingSample } from '../../../core/records/samples.js';
 import { Card, Meter, Text } from '../../../shared/components/index.js';
 import { useFormat, useRecordsOf } from '../../../shared/hooks/index.js';
 import { accents, layout, space } from '../../../shared/theme/index.js';
@@ -15,7 +16,9 @@ export function DayTotal({ date, records }) {
   const { kcalTarget } = goalsOn(date, useRecordsOf('goals'));
   const total = dailyReadings(records).calories[date];
   if (!total) return null;
-  const measured = records.find(({ type, data }) => type === 'healthSample' && data.metric === 'calories')?.data;
+  const measured = records
+    .filter(({ type, data }) => type === 'healthSample' && data.metric === 'calories')
+    .reduce(countingSample, null)?.data;
   const items = records.flatMap(({ type, data }) => (type === 'meal' && data.status === 'approved' ? data.items : []));
   const known = NUTRIENTS.filter((field) => items.some((item) => field in item));
   const kcal = (amount) => format.value('calories', amount);

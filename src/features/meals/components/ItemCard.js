@@ -7,9 +7,11 @@ import { layout, space } from '../../../shared/theme/index.js';
 
 const FIELD_ORDER = ['kcal', 'grams', 'proteinG', 'carbsG', 'fatG', 'sugarG'];
 
-export function ItemCard({ row, number, onChange, onRemove }) {
+export function ItemCard({ row, number, checks, onChange, onRemove }) {
   const { t } = useTranslation();
   const format = useFormat();
+
+  const firstWrong = row.isFirstWrong && FIELD_ORDER.find((field) => row.problems[field]);
 
   function errorOf(field) {
     const [low, high] = MEAL_ITEM_RANGES[field].map((limit) => format.number(limit));
@@ -39,6 +41,8 @@ export function ItemCard({ row, number, onChange, onRemove }) {
             unit={t(field === 'kcal' ? 'units.name.kcal' : 'units.name.g')}
             value={row[field]}
             error={errorOf(field)}
+            revealOn={checks}
+            isFirstWrong={field === firstWrong}
             inputMode="decimal"
             autoComplete="off"
             maxLength={12}

@@ -5,7 +5,7 @@ import { sumItems } from '../../../core/dailyValues.js';
 import { isPending, isUnreviewed } from '../../../core/meals.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { Button, ClockField, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat, useToday, useUndoable } from '../../../shared/hooks/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useMealActions } from '../hooks/useMealActions.js';
 import { useMealForm } from '../hooks/useMealForm.js';
@@ -15,6 +15,8 @@ import { MealSource } from './MealSource.js';
 
 function Items({ form }) {
   const { t } = useTranslation();
+  const today = useToday();
+  const { offer } = useUndoable();
   return (
     <>
       {form.rows.map((row, index) => (
@@ -22,14 +24,27 @@ function Items({ form }) {
           key={row.key}
           row={row}
           number={index + 1}
+          checks={form.checks}
           onChange={(texts) => form.change(row.key, texts)}
-          onRemove={form.rows.length > 1 && (() => form.remove(row.key))}
+          onRemove={form.rows.length > 1 && (() => offer(form.remove(row.key)))}
         />
       ))}
       {form.rows.length < LIMITS.mealItems && (
         <Button small kind="secondary" icon="plus" label={t('meals.item.add')} onPress={form.add} />
       )}
-      <ClockField mode="time" label={t('meals.time')} value={form.time} onChange={form.setTime} />
+      <View style={layout.wrap}>
+        {['date', 'time'].map((mode) => (
+          <ClockField
+            key={mode}
+            mode={mode}
+            label={t(`meals.${mode}`)}
+            value={form.when[mode]}
+            max={today}
+            style={styles.clock}
+            onChange={(value) => form.setWhen({ ...form.when, [mode]: value })}
+          />
+        ))}
+      </View>
     </>
   );
 }
@@ -37,9 +52,9 @@ function Items({ form }) {
 function Total({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
-  return form.showsProblems ? (
-    <Text variant="label" color={colors.bad} centred>
-      {t('meals.checkFields')}
+  return form.problem ? (
+    <Text variant="label" color={colors.bad} centred aria-live="polite">
+      {t(`meals.${form.problem}`)}
     </Text>
   ) : (
     <Text variant="label" centred>
@@ -48,11 +63,14 @@ function Total({ form }) {
   );
 }
 
-/** A meal at any stage. `isStored` is false for a new one, and for one that was deleted while it was open. */
-export function MealEditor({ meal, isStored, notice }) {
+/**
+ * A meal at any stage. `isStored` is false for a new one, and for one that was deleted while it was open.
+ * A new one that `isNow` takes its time from the clock.
+ */
+export function MealEditor({ meal, isStored, isNow, notice }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useMealForm(meal.data);
+  const form = useMealForm(meal.data, isNow);
   const actions = useMealActions(meal);
   const [byHand, setByHand] = useState(false);
   const showsForm = !isPending(meal) || form.isTakenOver;
@@ -90,7 +108,7 @@ export function MealEditor({ meal, isStored, notice }) {
   );
 
   return (
-    <Screen leave="back" title={t('meals.meal')} overline={format.day(meal.data.date, 'long')} footer={footer}>
+    <Screen leave="back" title={t('meals.meal')} overline={format.day(form.when.date, 'long')} footer={footer}>
       <MealSource meal={meal} />
       {notice}
       {!byHand && <MealNotice meal={meal} onRetry={!form.isTakenOver && actions.analyseAgain} />}
@@ -104,4 +122,4 @@ export function MealEditor({ meal, isStored, notice }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' }, clock: { flexGrow: 1, flexBasis: 148 } });

@@ -9,6 +9,9 @@ import { useProgress } from '../hooks/useAnalysis.js';
 
 const ICONS = { photo: 'camera', voice: 'microphone', manual: 'edit' };
 
+export const mealName = (t, format, items) =>
+  format.list(items.map(({ name }) => name).filter(Boolean)) || t('meals.meal');
+
 export function MealRow({ meal, withDay }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -21,7 +24,7 @@ export function MealRow({ meal, withDay }) {
   return (
     <Row
       icon={ICONS[inputType]}
-      title={format.list(items.map(({ name }) => name).filter(Boolean)) || t('meals.meal')}
+      title={mealName(t, format, items)}
       accent={isUnreviewed(meal) ? colors.caution : accents.calories}
       detail={format.list([summary, when])}
       onPress={() => navigation.navigate('Meal', { date, id: meal.id })}

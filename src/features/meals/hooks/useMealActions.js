@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { editOf, isPending } from '../../../core/meals.js';
-import { useToast } from '../../../shared/components/index.js';
-import { useAttempt, useSave } from '../../../shared/hooks/index.js';
+import { editOf, mealWrites } from '../../../core/meals.js';
+import { TOAST_MS, useToast } from '../../../shared/components/index.js';
+import { useAttempt, useSave, useSingleRun, useUndoable } from '../../../shared/hooks/index.js';
+import { dayParam } from '../newMeal.js';
 import { useAnalyser } from './useAnalysis.js';
+
+const UNDO_MS = TOAST_MS + 1000;
 
 export function useMealActions(meal) {
   const { t } = useTranslation();
@@ -13,23 +15,29 @@ export function useMealActions(meal) {
   const save = useSave();
   const attempt = useAttempt();
   const toast = useToast();
-  const finishing = useRef(false);
+  const { offer } = useUndoable();
+  const run = useSingleRun();
+  const showDay = (date) => navigation.popTo('MealLog', { date: dayParam(date) });
+  const saveAndAnalyse = (changes) => save(editOf(meal, changes)).then(analyser.run);
 
-  async function finish(write, message) {
-    if (finishing.current) return;
-    finishing.current = true;
-    if (!(await save(write))) return void (finishing.current = false);
-    toast(message);
-    navigation.popTo('MealLog', { date: meal.data.date });
+  async function approve(changes) {
+    if (!(await save(mealWrites(meal, { ...changes, status: 'approved' })))) return;
+    toast({ text: t('meals.saved') });
+    showDay(changes.date ?? meal.data.date);
     attempt(() => analyser.eraseMedia(meal));
   }
 
-  // A waiting meal is nothing without its media, so it cannot be brought back.
-  const undo = !isPending(meal) && { label: t('common.undo'), onPress: () => save(editOf(meal)) };
+  async function remove() {
+    // Media that cannot be erased now goes with the analyser's next pass.
+    analyser.spareMedia(meal, UNDO_MS).catch(() => {});
+    if (!(await save({ ...editOf(meal), deleted: true }))) return;
+    offer(() => saveAndAnalyse(meal.data), t('meals.removed'));
+    showDay(meal.data.date);
+  }
 
   return {
-    approve: (changes) => finish(editOf(meal, { ...changes, status: 'approved' }), { text: t('meals.saved') }),
-    remove: () => finish({ ...editOf(meal), deleted: true }, { text: t('meals.removed'), action: undo }),
-    analyseAgain: () => save(editOf(meal, { status: 'pending_analysis' })).then(analyser.run),
+    approve: (changes) => run(() => approve(changes)),
+    remove: () => run(remove),
+    analyseAgain: () => saveAndAnalyse({ status: 'pending_analysis' }),
   };
 }

@@ -2,16 +2,17 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDay } from '../../../core/days.js';
 import { isUnreviewed } from '../../../core/meals.js';
-import { Blank, DayPicker, Notice, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
+import { Blank, DayPicker, Rows, Screen, Section, Text, Waiting } from '../../../shared/components/index.js';
 import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
 import { accents } from '../../../shared/theme/index.js';
 import { AddButtons, preloadCapture } from '../components/AddButtons.js';
 import { DayTotal } from '../components/DayTotal.js';
 import { MealRow } from '../components/MealRow.js';
+import { RecentMeals } from '../components/RecentMeals.js';
 import { useOffer } from '../hooks/useAnalysis.js';
-import { dayUpTo } from '../newMeal.js';
+import { dayParam, dayUpTo } from '../newMeal.js';
 
-const REMINDED_DAYS = 14;
+const RECENT_DAYS = 14;
 
 const mealsIn = (records) =>
   (records ?? [])
@@ -33,9 +34,8 @@ export function MealLogScreen({ navigation, route }) {
   const offer = useOffer();
   const records = useRecordsBetween(date, date);
   const meals = mealsIn(records);
-  const leftOver = mealsIn(useRecordsBetween(shiftDay(today, -REMINDED_DAYS), today)).filter(
-    (meal) => isUnreviewed(meal) && meal.data.date !== date,
-  );
+  const recent = mealsIn(useRecordsBetween(shiftDay(today, -RECENT_DAYS), today));
+  const leftOver = recent.filter((meal) => isUnreviewed(meal) && meal.data.date !== date);
   useEffect(() => {
     // A failed fetch is tried again when the sheet opens.
     preloadCapture().catch(() => {});
@@ -43,18 +43,20 @@ export function MealLogScreen({ navigation, route }) {
 
   return (
     <Screen leave="close" title={t('meals.title')} footer={<AddButtons date={date} offer={offer} />}>
-      <DayPicker value={date} max={today} onChange={(day) => navigation.setParams({ date: day })} />
+      <DayPicker value={date} max={today} onChange={(day) => navigation.setParams({ date: dayParam(day) })} />
       {records ? <DayTotal date={date} records={records} /> : <Waiting />}
       {meals.length > 0 && <MealRows meals={meals} />}
-      {!offer.voice && <Notice text={t(offer.photo ? 'meals.noVoice' : 'meals.noModel')} />}
       {leftOver.length > 0 && (
         <Section title={t('meals.leftOver')}>
           <MealRows meals={leftOver} withDay />
         </Section>
       )}
-      {records && meals.length === 0 && (
+      {records && meals.length === 0 && recent.length > 0 && <Text variant="soft">{t('meals.empty.title')}</Text>}
+      {records && meals.length + recent.length === 0 && (
         <Blank icon="calories" accent={accents.calories} title={t('meals.empty.title')} text={t('meals.empty.text')} />
       )}
+      <RecentMeals meals={recent} date={date} />
+      {!offer.voice && <Text variant="caption">{t(offer.photo ? 'meals.noVoice' : 'meals.noModel')}</Text>}
     </Screen>
   );
 }

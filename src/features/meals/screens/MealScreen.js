@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen, Waiting } from '../../../shared/components/index.js';
 import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
 import { MealEditor } from '../components/MealEditor.js';
-import { UNSAVED_ID, dayUpTo, newMeal } from '../newMeal.js';
+import { TODAY, UNSAVED_ID, dayUpTo, newMeal } from '../newMeal.js';
 
-function OneMeal({ date, id, instead }) {
+function OneMeal({ day, id }) {
   const { t } = useTranslation();
+  const date = dayUpTo(useToday(), day);
   const records = useRecordsBetween(date, date);
   const stored = records?.find((record) => record.type === 'meal' && record.id === id);
   // The last version stays on the screen when another device deletes it, and with it whatever was typed.
@@ -20,11 +21,11 @@ function OneMeal({ date, id, instead }) {
       </Screen>
     );
   }
-  const remark = id === UNSAVED_ID ? instead && 'meals.notOffered' : !stored && 'meals.deletedMeanwhile';
-  return <MealEditor meal={meal} isStored={Boolean(stored)} notice={remark && <Notice text={t(remark)} />} />;
+  const notice = id !== UNSAVED_ID && !stored && <Notice text={t('meals.deletedMeanwhile')} />;
+  const isNow = id === UNSAVED_ID && day === TODAY;
+  return <MealEditor meal={meal} isStored={Boolean(stored)} isNow={isNow} notice={notice} />;
 }
 
 export function MealScreen({ route: { params } }) {
-  const date = dayUpTo(useToday(), params.date);
-  return <OneMeal key={`${date} ${params.id}`} {...params} date={date} />;
+  return <OneMeal key={`${params.date} ${params.id}`} day={params.date} id={params.id} />;
 }

@@ -3,5 +3,5 @@ const ANALYSIS_TIMEOUT_MS = 300_000;
 
 export const mealCalls = (request) => ({
   mealAnalysisOffered: () => request('get', '/meals/analysis'),
-  analyseMeal: (data) => request('post', '/meals/analyse', { data, timeout: ANALYSIS_TIMEOUT_MS }),
+  analyseMeal: (data, signal) => request('post', '/meals/analyse', { data, signal, timeout: ANALYSIS_TIMEOUT_MS }),
 });
