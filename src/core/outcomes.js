@@ -2,6 +2,7 @@
 // Own values have record types of their own, which a version without outcomes passes over.
 import { localDay, localTime } from './days.js';
 import { METRICS, describeMetric, isOutcomeKey, outcomeKey } from './metrics.js';
+import { editWrite } from './records/edits.js';
 import { dayValueId } from './records/ids.js';
 
 /**
@@ -35,6 +36,17 @@ export const outcomeWrite = ({ id, name, kind, unitName, better, night }) => ({
 /** Takes a preset into use, by its key. Saving it again leaves its edits alone. */
 export const presetWrite = (key) => ({ type: 'outcome', id: key, data: {} });
 
+export const renameWrite = (key, { name, unitName }) =>
+  editWrite({ type: 'outcome', id: key }, 'words', { name: name || null, unitName: unitName || null });
+
+export const retireWrite = (key, retired) => editWrite({ type: 'outcome', id: key }, 'retired', { retired });
+
+/** What it takes for a metric to be in use: a preset is made, a retired outcome comes back, the rest need nothing. */
+export function inUseWrites(key, table) {
+  if (table[key]?.retired) return [retireWrite(key, false)];
+  return !table[key] && describeMetric(key)?.preset ? [presetWrite(key)] : [];
+}
+
 export const sampleTypeOf = (metric) => (isOutcomeKey(metric) ? 'outcomeSample' : 'healthSample');
 
 export const typedTypeOf = (metric) => (isOutcomeKey(metric) ? 'outcomeValue' : 'correction');
@@ -46,7 +58,7 @@ export function dayValueWrite({ metric, date, value, now = new Date() }) {
   return {
     type: typedTypeOf(metric),
     id: dayValueId(metric, date),
-    data: { date, metric, value, ...(isGrowing && { asOf: localTime(now) }) },
+    data: { date, metric, value, asOf: isGrowing ? localTime(now) : undefined },
     deleted: value === undefined,
   };
 }

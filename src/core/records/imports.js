@@ -1,11 +1,12 @@
 // What an import writes, and what undoing it writes. Each import has records of its own, so that undoing one leaves
 // those of every other, on any device. Typed corrections are other records and are never touched.
 import CRC32 from 'crc-32';
-import { METRICS } from '../metrics.js';
+import { describeMetric } from '../metrics.js';
+import { sampleTypeOf } from '../outcomes.js';
 import { dayValueId, sampleId } from './ids.js';
 import { countingSample, layerOver } from './samples.js';
 
-const samplesIn = (records) => records.filter(({ type }) => type === 'healthSample');
+const samplesIn = (records) => records.filter(({ type, data }) => type === sampleTypeOf(data.metric));
 const deleted = (record) => ({ ...record, deleted: true });
 
 /**
@@ -23,7 +24,7 @@ export function sampleChanges({ days, sources, held, readOn }) {
       const before = counting.get(dayValueId(metric, date));
       const value = Number(exact.toFixed(3));
       const source = sources[date][metric];
-      const partial = (date >= readOn && METRICS[metric].daily === 'total') || undefined;
+      const partial = (date >= readOn && describeMetric(metric).daily === 'total') || undefined;
       const was = before?.data;
       // An older export never replaces a whole day with its beginning.
       if (partial && was && !was.partial) return [];
@@ -36,7 +37,7 @@ export function sampleChanges({ days, sources, held, readOn }) {
 /** Without an `importId`, these are the health store's own records. */
 export const sampleWrites = (changes, importId) =>
   changes.map(({ data }) => ({
-    type: 'healthSample',
+    type: sampleTypeOf(data.metric),
     id: sampleId(data.metric, data.date, importId),
     data: { ...data, importId },
   }));

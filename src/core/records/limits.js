@@ -10,6 +10,8 @@ export const LIMITS = {
   habit: 120,
   note: 500,
   name: 120,
+  outcomeName: 40,
+  unitName: 16,
   mealItems: 40,
   transcript: 4000,
   coachQuestion: 1000,

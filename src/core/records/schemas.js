@@ -4,7 +4,7 @@ import { coachFacts, coachTopic } from '../coach/schemas.js';
 import { FIRST_DAY, isDay } from '../days.js';
 import { GOAL_RANGES } from '../goals.js';
 import { LANGUAGES } from '../languages.js';
-import { METRIC_NAMES, METRICS, isEnterable } from '../metrics.js';
+import { METRIC_NAMES, METRICS, isEnterable, isOutcomeKey } from '../metrics.js';
 import { UNIT_SYSTEMS } from '../units.js';
 import { EDITABLE_TYPES } from './edits.js';
 import {
@@ -24,6 +24,8 @@ export const instant = z
   .check(z.iso.datetime({ offset: true }));
 export const recordId = z.string().regex(/^[\w.:-]{1,100}$/);
 export const metric = z.enum(METRIC_NAMES);
+const outcomeKey = z.string().refine(isOutcomeKey, { message: 'Expected the key of an own outcome', abort: true });
+export const metricOrOutcome = z.union([metric, outcomeKey], 'Expected a metric or the key of an own outcome');
 
 const text = (max) => z.string().max(max);
 const within = ([low, high]) => z.number().min(low).max(high);
@@ -62,8 +64,22 @@ export const RECORD_SCHEMAS = {
       replaced: z.array(z.looseObject(reading)).max(LIMITS.importsKept).optional(),
     })
     .refine(...enterable),
-  // A value typed for a whole day.
-  correction: z.looseObject({ date: day, metric, value: z.number() }).refine(...enterable),
+  // A value typed for a day. `asOf` is the local time of a total that was typed on the day itself.
+  correction: z
+    .looseObject({ date: day, metric, value: z.number(), asOf: z.iso.time({ precision: -1 }).optional() })
+    .refine(...enterable),
+  // An own outcome, under its key. A preset has a name and a direction without storing them.
+  outcome: z.looseObject({
+    name: text(LIMITS.outcomeName).trim().min(1).optional(),
+    unitName: text(LIMITS.unitName).optional(),
+    better: z.enum(['up', 'down']).optional(),
+    retired: z.boolean().optional(),
+  }),
+  // What `healthSample` and `correction` are to a built-in metric.
+  outcomeSample: z
+    .looseObject({ date: day, metric: outcomeKey, ...reading, layer: z.int().optional() })
+    .refine(...enterable),
+  outcomeValue: z.looseObject({ date: day, metric: outcomeKey, value: z.number() }).refine(...enterable),
   sleepRecord: z.looseObject({
     date: day,
     bedtime: instant,
@@ -114,7 +130,7 @@ export const RECORD_SCHEMAS = {
   experiment: z.looseObject({
     habit: text(LIMITS.habit).trim().min(1),
     starter: text(40).optional(),
-    targetMetric: metric,
+    targetMetric: metricOrOutcome,
     direction: z.enum(['up', 'down']).optional(),
     startDate: day,
     createdOn: day.optional(),

@@ -7,7 +7,7 @@ import { createDeviceHealthStore } from '../health/healthStore.js';
 import { createSync } from '../sync/createSync.js';
 import { onWake } from '../sync/wakeSignals';
 
-const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'importRun'];
+const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'importRun', 'outcome'];
 
 async function connect({ session, store, onUnauthorized, habitText }) {
   if (session.account.sample) {

@@ -42,7 +42,7 @@ function useShelves(joinedNames, isWanted = Boolean) {
   return records;
 }
 
-/** Every record of a type that has no date: experiment, firstVerdict, goals, importRun or setting. */
+/** Every record of a type that has no date: experiment, firstVerdict, goals, importRun, outcome or setting. */
 export const useRecordsOf = (type) => useShelves(type) ?? NONE;
 
 /** The dated records from one day to another, both included; null for the moment that they take to load. */
