@@ -1,5 +1,6 @@
 // An account's records on this device. Screens read and write here; sync moves them to and from the server.
 import { EDITABLE_TYPES, foldEdits } from '../core/records/edits.js';
+import { isKnownRecord } from '../core/records/known.js';
 import { stampAfter } from '../core/records/stamps.js';
 import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
 import { createConfirmedCopy } from './confirmedCopy.js';
@@ -52,7 +53,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
       const byKey = overlay(confirmed.get(name), queue.onShelf(name));
       const live = [...byKey.values()].filter((record) => !record.deleted);
       const records = EDITABLE_TYPES.includes(name) ? foldEdits([...live, ...view('edit').live]) : live;
-      views.set(name, { byKey, live, records });
+      views.set(name, { byKey, live, records: records.filter(isKnownRecord) });
     }
     return views.get(name);
   }
@@ -116,7 +117,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     load: (names) => step(() => load(names)),
     /** Loads shelves and returns their records. */
     read: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).records))),
-    /** Every record that is not deleted, as it is stored: edits stand apart. */
+    /** Every record that is not deleted, as it is stored: edits stand apart, and unknown kinds are there. */
     readStored: (names) => step(() => load(names).then(() => names.flatMap((name) => view(name).live))),
     /** Whether a record on a loaded shelf was ever saved, even if it has been deleted since. */
     hasHeld: (record) => Boolean(view(shelfOf(record))?.byKey.has(recordKey(record))),

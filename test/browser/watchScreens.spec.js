@@ -1,11 +1,10 @@
-// Every screen of the watch, in every language. With SHOTS=folder it also keeps a picture of each.
-import { LANGUAGES } from '../../src/core/languages.js';
-import { axeFaults } from '../support/access.js';
+// Every screen of the watch, as the phone's tour takes them. With SHOTS=folder it also keeps a picture of each.
+import { axeFaults, tourLanguages } from '../support/access.js';
 import { button, createUser, dayFromToday, expect, shown, test } from '../support/app.js';
 import { daysScoring85 } from '../support/history.js';
 import { wordsIn } from '../support/words.js';
 
-const SET_UPS = [['en', 240], ...Object.keys(LANGUAGES).map((language) => [language, 160])];
+const SET_UPS = [['en', 240], ...tourLanguages().map((language) => [language, 160])];
 // A screen's name, the button that leads to it, and one that it shows.
 const WALK = [
   ['workout', 'workout.title', 'start'],

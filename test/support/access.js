@@ -1,6 +1,10 @@
 // What keeps people from reading or using the screen that is in front.
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { LANGUAGES } from '../../src/core/languages.js';
+
+/** French has the longest texts, German the longest words, and Japanese its own script. */
+export const tourLanguages = () => (process.env.FULL_TOUR ? Object.keys(LANGUAGES) : ['fr', 'de', 'ja']);
 
 /** Runs in the page: small targets, and text that leaves the screen, is cut short or breaks inside a word. */
 function layoutFaults() {
@@ -52,6 +56,8 @@ export async function axeFaults(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-export const accessFaults = async (page) => [...(await page.evaluate(layoutFaults)), ...(await axeFaults(page))];
+export const fitFaults = (page) => page.evaluate(layoutFaults);
+
+export const accessFaults = async (page) => [...(await fitFaults(page)), ...(await axeFaults(page))];
 
 export const expectAccessible = async (page) => expect(await accessFaults(page)).toEqual([]);

@@ -7,6 +7,7 @@ import { LANGUAGES } from '../languages.js';
 import { METRIC_NAMES, METRICS, isEnterable, isOutcomeKey } from '../metrics.js';
 import { UNIT_SYSTEMS } from '../units.js';
 import { EDITABLE_TYPES } from './edits.js';
+import { EXPERIMENT_STATUSES, MEAL_INPUTS, MEAL_STATUSES, SLEEP_SOURCES } from './known.js';
 import {
   CHECK_IN_ANSWERS,
   INTAKE_RANGES,
@@ -85,7 +86,7 @@ export const RECORD_SCHEMAS = {
     bedtime: instant,
     wake: instant,
     durationMin: within(METRICS.sleep.valid),
-    source: z.enum(['watch', 'manual']),
+    source: z.enum(SLEEP_SOURCES),
   }),
   intakeLog: z
     .looseObject({
@@ -99,10 +100,10 @@ export const RECORD_SCHEMAS = {
   meal: z.looseObject({
     date: day,
     eatenAt: instant,
-    inputType: z.enum(['photo', 'voice', 'manual']),
+    inputType: z.enum(MEAL_INPUTS),
     transcript: text(LIMITS.transcript).optional(),
     items: z.array(mealItem).max(LIMITS.mealItems),
-    status: z.enum(['pending_analysis', 'draft', 'approved', 'discarded']),
+    status: z.enum(MEAL_STATUSES),
     // Why the analysis left a draft empty, as an error code.
     problem: text(40).optional(),
   }),
@@ -134,7 +135,7 @@ export const RECORD_SCHEMAS = {
     direction: z.enum(['up', 'down']).optional(),
     startDate: day,
     createdOn: day.optional(),
-    status: z.enum(['active', 'abandoned']),
+    status: z.enum(EXPERIMENT_STATUSES),
     abandonedOn: day.optional(),
     lostConflict: z.boolean().optional(),
     seriesId: recordId.optional(),
