@@ -20,7 +20,8 @@ const member = z.object({
   today: z.string().describe("The member's day"),
   days: z.record(z.string(), z.partialRecord(choice, z.number())).describe('date → metric or score → value'),
   alert: z.boolean().nullable().describe('null unless it is shared'),
-  lastSyncAt: z.string().nullable().describe('The time of the latest entry behind what is shared'),
+  unscoredDays: z.array(z.string()).describe("The alert's days that have no score"),
+  lastSyncAt: z.string().nullable().describe('When an entry behind what is shared last reached the server'),
   stale: z.boolean(),
 });
 

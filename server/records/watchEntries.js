@@ -7,4 +7,7 @@ const isWatchEntry = ({ type, data, deleted }) =>
 /** A tombstone remembers that it was the watch's, so that the watch's retry of a deleted entry is not an error. */
 export const belongsToWatch = (record, stored) => (record.deleted ? Boolean(stored?.ofWatch) : isWatchEntry(record));
 
-export const watchMayWrite = (write, stored) => isWatchEntry(write) && (!stored || stored.ofWatch);
+const undoesOwnWater = ({ type, deleted }, stored) => deleted && type === 'intakeLog' && Boolean(stored?.ofWatch);
+
+export const watchMayWrite = (write, stored) =>
+  undoesOwnWater(write, stored) || (isWatchEntry(write) && (!stored || stored.ofWatch));

@@ -62,6 +62,18 @@ test("a watch neither replaces, revives nor reads the phone's records", async ()
   assert.deepEqual(await phone.syncAll(), before);
 });
 
+test('a watch takes back its own water, and deletes nothing else', async () => {
+  const { phone, watch } = await pair();
+  await phone.putMany([{ ...waterWrite('phone'), updatedAt: LONG_AGO }]);
+  const own = [waterWrite('a', { source }), { type: 'workout', id: 'b', data: { ...timed, kind: 'run' } }];
+  await watch.putMany(own.map((write) => ({ ...write, updatedAt: LONG_AGO })));
+  const results = await watch.putMany([...own, waterWrite('phone')].map((write) => ({ ...write, deleted: true })));
+  assert.deepEqual(
+    results.map(({ record, error }) => error ?? record.deleted),
+    [true, 'forbidden', 'forbidden'],
+  );
+});
+
 test("a watch's retry of an entry that the phone deleted succeeds without reviving it", async () => {
   const { phone, watch } = await pair();
   const entry = { ...waterWrite('a', { source }), updatedAt: LONG_AGO };

@@ -1,7 +1,9 @@
 // Sleep entered as a bedtime and a wake-up time.
-import { localInstant, shiftDay } from './days.js';
+import { daysFrom, localInstant, localTime, shiftDay } from './days.js';
 import { isValidValue } from './metrics.js';
 import { dayValueId, sleepRecordId } from './records/ids.js';
+
+const USUAL_CLOCKS = { bedtime: '23:00', wake: '07:00' };
 
 /**
  * The night of the evening `nightOf`, from two times (HH:MM) on this device's clock. It ends on the next day, and
@@ -19,6 +21,16 @@ export function nightBetween(nightOf, bedClock, wakeClock) {
     durationMin,
     allowed: isValidValue('sleep', durationMin),
   };
+}
+
+export const isOver = ({ wake }, now) => Date.parse(wake) <= now;
+
+/** The times (HH:MM) of the night among `records` that is nearest to `date`. Of two as near, the earlier. */
+export function clocksNear(date, records) {
+  const distance = ({ data }) => Math.abs(daysFrom(data.date, date));
+  const nights = records.filter(({ type }) => type === 'sleepRecord');
+  const [nearest] = nights.sort((a, b) => distance(a) - distance(b) || daysFrom(b.data.date, a.data.date));
+  return nearest ? { bedtime: localTime(nearest.data.bedtime), wake: localTime(nearest.data.wake) } : USUAL_CLOCKS;
 }
 
 /** Saves a night. Hours typed for that night would win over it, so they go. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { localDay, localTime, shiftDay } from './days.js';
 import { parseWrite } from './records/schemas.js';
-import { manualSleepWrites, nightBetween, recordsOfNight } from './sleep.js';
+import { clocksNear, isOver, manualSleepWrites, nightBetween, recordsOfNight } from './sleep.js';
 
 // Its clocks went forward on 29 March 2026 at 02:00, and back on 25 October at 03:00.
 process.env.TZ = 'Europe/Amsterdam';
@@ -18,6 +18,22 @@ test('a night crosses midnight', () => {
     durationMin: 450,
     allowed: true,
   });
+});
+
+test('a night is over from its wake-up time on', () => {
+  const night = nightBetween(NIGHT, '23:30', '07:00');
+  assert.deepEqual(
+    [-1, 0].map((ms) => isOver(night, Date.parse(night.wake) + ms)),
+    [false, true],
+  );
+});
+
+test('the suggested times are those of the nearest night, or common ones', () => {
+  const logged = (days, bedtime) =>
+    manualSleepWrites(shiftDay(NIGHT, days), nightBetween(shiftDay(NIGHT, days), bedtime, '06:15'))[0];
+  const records = [logged(-9, '21:00'), logged(2, '22:00'), logged(-2, '00:40')];
+  assert.deepEqual(clocksNear(NIGHT, records), { bedtime: '00:40', wake: '06:15' });
+  assert.deepEqual(clocksNear(NIGHT, []), { bedtime: '23:00', wake: '07:00' });
 });
 
 test('a bedtime after midnight, or by day, belongs to the evening before', () => {

@@ -28,11 +28,19 @@ const POINTERS = {
   },
 };
 
+/** Holds a card until the cards fold into a list, and returns that list. */
 async function hold(page, pointer, card) {
   await card.scrollIntoViewIfNeeded();
   await pointer.down(await centreOf(card));
-  await button(page, 'Move Experiment up').waitFor();
-  await pointer.up();
+  await page.getByTestId('folded-cards').waitFor();
+  return page.getByTestId('folded-cards');
+}
+
+async function slide(page, pointer, from, to) {
+  for (let step = 1; step <= DRAG_STEPS; step += 1) {
+    await pointer.move({ x: from.x, y: from.y + ((to.y - from.y) * step) / DRAG_STEPS });
+    await nextFrame(page);
+  }
 }
 
 async function drag(page, pointer, name, onto) {
@@ -41,10 +49,7 @@ async function drag(page, pointer, name, onto) {
   await pointer.down(from);
   await expect(button(page, `Move ${name} up`)).toHaveCSS('pointer-events', 'none');
   await pointer.move({ x: from.x, y: from.y + 2 * Math.sign(to.y - from.y) });
-  for (let step = 1; step <= DRAG_STEPS; step += 1) {
-    await pointer.move({ x: from.x, y: from.y + ((to.y - from.y) * step) / DRAG_STEPS });
-    await nextFrame(page);
-  }
+  await slide(page, pointer, from, to);
   await pointer.up();
 }
 
@@ -56,20 +61,27 @@ for (const [kind, pointerOf] of Object.entries(POINTERS)) {
       await signIn(page, server, await createUser(server));
       const pointer = await pointerOf(page);
       await expect(cards(page).first()).toHaveAccessibleName(/^Sleep/);
-      await hold(page, pointer, button(page, /^Water, /));
-      await drag(page, pointer, 'Water', 'Sleep');
-      await moved(page, 'Water', 1);
-      await button(page, 'Done').click();
+      const water = button(page, /^Water, /);
+      const list = await hold(page, pointer, water);
+      await slide(page, pointer, await centreOf(water), await centreOf(row(list, 'Sleep')));
+      if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/drag-${kind}.png` });
+      await pointer.up();
+      await expect(list).toBeHidden();
       await expect(cards(page).first()).toHaveAccessibleName(/^Water/);
       await page.reload();
       await expect(cards(page).first()).toHaveAccessibleName(/^Water/);
     });
 
-    test('on a small phone, the last card opens a list that fits, and drags land in turn', async ({ page, server }) => {
+    test('on a small phone, a card held still opens a list that fits, and drags land in turn', async ({
+      page,
+      server,
+    }) => {
       await page.setViewportSize({ width: 320, height: 568 });
       await signIn(page, server, await createUser(server));
       const pointer = await pointerOf(page);
       await hold(page, pointer, button(page, /^Start an experiment/));
+      await pointer.up();
+      await button(page, 'Move Experiment up').waitFor();
       for (const name of NAMES) await expect(row(page, name)).toBeInViewport({ ratio: 1 });
       await drag(page, pointer, 'Experiment', 'Steps');
       await moved(page, 'Experiment', 2);

@@ -9,9 +9,10 @@ const SET_UPS = [['en', 240], ...tourLanguages().map((language) => [language, 16
 const WALK = [
   ['workout', 'workout.title', 'start'],
   ['timing', 'start', 'workout.pause'],
-  ['discard', 'discard', 'cancel'],
-  ['timing-again', 'cancel', 'end'],
-  ['saved', 'end', 'done'],
+  ['discarded', 'discard', 'undo'],
+  ['timing-again', 'undo', 'end'],
+  ['doubted', 'end', 'workout.keep'],
+  ['saved', 'workout.keep', 'done'],
   ['home', 'done', 'breathe.title'],
   ['breathe', 'breathe.title', 'start'],
   ['breathing', 'start', 'end'],

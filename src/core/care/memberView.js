@@ -22,11 +22,15 @@ function lastSyncOf(records, shared) {
     Object.entries(dailyReadings([record])).some(([metric, days]) =>
       Object.keys(days).some((day) => feeds(metric, day)),
     );
-  const newestFirst = [...records].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-  return newestFirst.find(isShared)?.updatedAt ?? null;
+  const arrival = ({ arrivedAt, updatedAt }) => arrivedAt ?? Date.parse(updatedAt);
+  const latest = [...records].sort((a, b) => arrival(b) - arrival(a)).find(isShared);
+  return latest ? new Date(arrival(latest)).toISOString() : null;
 }
 
-/** `records` are the member's dated ones over `neededSpan`, and `goals` all of their goals records. */
+/**
+ * `records` are the member's dated ones over `neededSpan`, and `goals` all of their goals records.
+ * A record's `arrivedAt` is when the server took it in, which can be long after it was made.
+ */
 export function memberView(link, { records, goals }, now) {
   const { shared } = link;
   const today = memberDay(link, now);
@@ -51,6 +55,7 @@ export function memberView(link, { records, goals }, now) {
   const filled = daySpan(shiftDay(from, 1), to)
     .map((date) => [date, valuesOn(date)])
     .filter(([, values]) => values.length > 0);
+  const alertDays = daySpan(shiftDay(today, -ALERT.days), shiftDay(today, -1));
   const isLow = (date) => isOpen('alert', date) && (scoreOf(date) ?? Infinity) < ALERT.under;
   const lastSyncAt = lastSyncOf(records, shared);
   const quietSince = lastSyncAt ? Date.parse(lastSyncAt) : link.acceptedAt;
@@ -62,7 +67,8 @@ export function memberView(link, { records, goals }, now) {
     shared,
     today,
     days: Object.fromEntries(filled.map(([date, values]) => [date, Object.fromEntries(values)])),
-    alert: shared.alert ? daySpan(shiftDay(today, -ALERT.days), shiftDay(today, -1)).every(isLow) : null,
+    alert: shared.alert ? alertDays.every(isLow) : null,
+    unscoredDays: alertDays.filter((date) => isOpen('alert', date) && scoreOf(date) === null),
     lastSyncAt,
     stale: Object.keys(shared).length > 0 && now - quietSince > STALE_AFTER_MS,
   };

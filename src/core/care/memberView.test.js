@@ -39,6 +39,14 @@ describe("a carer's view of a member", () => {
     assert.equal(alertAfter([10, 10, 10, null, null]), false);
   });
 
+  it('names the days without a score that keep the alert from telling, if it is shared', () => {
+    const records = [4, 3, 2].flatMap((days) => dayScoring(ago(days), 9));
+    const { alert, unscoredDays } = view({ alert: ago(10) }, records);
+    assert.deepEqual([alert, unscoredDays], [false, [ago(1)]]);
+    for (const shared of [{ alert: TODAY }, { steps: ago(10) }])
+      assert.deepEqual(view(shared, records).unscoredDays, []);
+  });
+
   it('leaves days before the alert was shared out of the run', () => {
     assert.equal(alertAfter([10, 10, 10, null], ago(3)), true);
     assert.equal(alertAfter([10, 10, 10, null], ago(2)), false);

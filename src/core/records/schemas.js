@@ -46,7 +46,9 @@ const reading = {
 export const mealItem = z
   .looseObject({ name: text(LIMITS.name), ...numbersWithin(MEAL_ITEM_RANGES) })
   .partial()
-  .required({ name: true, kcal: true });
+  .required({ name: true });
+// A model may give no calories for an item, which the user then adds before approving.
+const isCountable = ({ status, items }) => status !== 'approved' || items.every(({ kcal }) => kcal !== undefined);
 
 function fitsTarget({ targetType, changes }) {
   const fields = Object.entries(RECORD_SCHEMAS[targetType]?.shape ?? {}).filter(([name]) => name in changes);
@@ -97,6 +99,7 @@ export const RECORD_SCHEMAS = {
       source: device,
     })
     .refine(({ kind, amount }) => amount <= INTAKE_RANGES[kind][1], 'The amount is too large for one entry'),
+<<<<<<< ours
   meal: z.looseObject({
     date: day,
     eatenAt: instant,
@@ -107,6 +110,20 @@ export const RECORD_SCHEMAS = {
     // Why the analysis left a draft empty, as an error code.
     problem: text(40).optional(),
   }),
+=======
+  meal: z
+    .looseObject({
+      date: day,
+      eatenAt: instant,
+      inputType: z.enum(['photo', 'voice', 'manual']),
+      transcript: text(LIMITS.transcript).optional(),
+      items: z.array(mealItem).max(LIMITS.mealItems),
+      status: z.enum(['pending_analysis', 'draft', 'approved', 'discarded']),
+      // Why the analysis left a draft empty, as an error code.
+      problem: text(40).optional(),
+    })
+    .refine(isCountable, 'Each item of an approved meal needs its kcal'),
+>>>>>>> theirs
   workout: z.looseObject({
     date: day,
     kind: z.enum(WORKOUT_KINDS),

@@ -2,6 +2,8 @@
 import { DAY_MS } from '../days.js';
 import { WORKOUT_KINDS } from '../records/limits.js';
 
+const USUAL_SECONDS = { least: 60, most: 4 * 3600 };
+
 export const beginTiming = (kind, now) => ({ kind, startedAt: now, bankedMs: 0, runningSince: now });
 
 export const isPaused = (timing) => timing.runningSince === null;
@@ -24,6 +26,9 @@ export const timedWorkout = (timing, now) => ({
   seconds: activeSeconds(timing, now),
   source: 'watch',
 });
+
+/** A workout this short or long was likely started by accident or forgotten, so it is saved only after a question. */
+export const isDoubtful = ({ seconds }) => seconds < USUAL_SECONDS.least || seconds > USUAL_SECONDS.most;
 
 export const isTiming = (value) =>
   WORKOUT_KINDS.includes(value?.kind) &&

@@ -5,7 +5,7 @@ import { DAY_MS } from '../days.js';
 import { RECORD_SCHEMAS } from '../records/schemas.js';
 import { BREATHING_MINUTES, breathedSession, paceAt } from './breathing.js';
 import { couldBeToday, totalToday } from './glance.js';
-import { activeSeconds, beginTiming, clockText, isTiming, timedWorkout, togglePause } from './stopwatch.js';
+import { activeSeconds, beginTiming, clockText, isDoubtful, isTiming, timedWorkout, togglePause } from './stopwatch.js';
 
 const START = Date.UTC(2026, 2, 1, 9);
 const check = (...property) => fc.assert(fc.property(...property), { seed: 6 });
@@ -25,6 +25,11 @@ test('a workout is a valid record whatever the clock did', () => {
     RECORD_SCHEMAS.workout.parse({ date: '2026-03-01', ...timedWorkout(beginTiming('walk', START), START + jump) });
   });
   for (const value of [null, 7, {}, { ...beginTiming('run', START), bankedMs: 'x' }]) assert.ok(!isTiming(value));
+});
+
+test('a workout under a minute or over four hours is doubted', () => {
+  const doubted = [0, 59, 60, 14_400, 14_401, 86_400].filter((seconds) => isDoubtful({ seconds }));
+  assert.deepEqual(doubted, [0, 59, 14_401, 86_400]);
 });
 
 test('the clock shows hours only when there are some', () => {

@@ -10,5 +10,7 @@ export const targetText = (t, format, metric, target) =>
 export const figureText = (format, metric, value) =>
   metric === 'steps' ? format.number(value) : format.value(metric, value);
 
-/** A session of a few seconds still reads as a minute, never as nothing. */
-export const sessionLength = (format, seconds) => format.duration(Math.max(1, seconds / 60));
+export const sessionLength = (t, format, seconds) =>
+  seconds < 60 ? t('today.detail.seconds', { amount: format.number(seconds) }) : format.duration(seconds / 60);
+
+export const cardName = (t, card) => t(card === 'experiment' ? 'today.card.experiment' : `metrics.${card}`);

@@ -21,6 +21,7 @@ export const ICON_PATHS = {
   share: 'M12 15V4M8 7.5 12 3.5l4 4M7 11H5v9h14v-9h-2',
   file: 'M6 3h8l4 4v14H6zM14 3v4h4M9 13h6M9 17h6',
   repeat: 'M4 11V9.5A3.5 3.5 0 0 1 7.5 6H19M16 3l3 3-3 3M20 13v1.5a3.5 3.5 0 0 1-3.5 3.5H5M8 21l-3-3 3-3',
+  undo: 'M9 5 4.5 9.5 9 14M4.5 9.5h10a5 5 0 0 1 0 10H10',
   refresh: 'M19.5 14a8 8 0 1 1-1.3-6.9L20.5 9.5M20.5 4.5v5h-5',
   calendar: 'M4 6h16v14H4zM4 10.5h16M8 3.5v4M16 3.5v4',
   bell: 'M5 17.5h14l-1.5-2.5v-4.5a5.5 5.5 0 0 0-11 0V15zM10 20.5h4',

@@ -38,11 +38,12 @@ export function Picker({ options, chosen, onChoose, onStart, ...panel }) {
   );
 }
 
-export function Outcome(message) {
+export function Outcome({ children, ...message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Message {...message}>
+      {children}
       <Key text={t('watch.done')} onPress={() => navigation.popTo('Home')} />
     </Message>
   );

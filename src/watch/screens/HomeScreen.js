@@ -1,46 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { localDay } from '../../core/days.js';
 import { accents, colors } from '../../shared/theme/index.js';
-import { newId } from '../../storage/newId.js';
 import { Band, Face, Small } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { ScoreRing, useScore } from '../components/ScoreRing.js';
+import { GLASS_ML, useGlass } from '../hooks/useGlass.js';
 import { useLink, useQueueCounts, useWatchFormat } from '../hooks/useLink.js';
-import { useRest } from '../hooks/useRest.js';
-import { useSaving } from '../hooks/useSaving.js';
 import { useTiming } from '../hooks/useTiming.js';
 
-const GLASS_ML = 250;
-const ADDED_MS = 1000;
-
-function glassWrite() {
-  const at = new Date().toISOString();
-  return {
-    type: 'intakeLog',
-    id: newId(),
-    data: { kind: 'water', amount: GLASS_ML, at, date: localDay(at), source: 'watch' },
-  };
-}
-
-function useGlass() {
-  const store = useLink('store');
-  const [failed, attempt] = useSaving();
-  const [added, rest] = useRest(ADDED_MS);
-  function add() {
-    rest();
-    attempt(() => store.save([glassWrite()]));
-  }
-  return { add, failed, added: added && !failed };
-}
-
 /** The one line under the score: the most pressing thing to know. */
-function useRemark({ failed, added, timing, total }) {
+function useRemark({ failed, undo, timing, total }) {
   const { t } = useTranslation();
   const { unsent } = useQueueCounts();
   const problem = useLink('problem');
   if (failed) return { text: t('watch.notSaved'), color: colors.bad };
-  if (added) return { text: t('watch.water.added'), color: accents.water };
   if (problem && unsent > 0) return { text: t('watch.unsent', { count: unsent }), color: colors.caution };
+  if (undo) return { text: t('watch.water.added'), color: accents.water };
   if (problem)
     return { text: t(problem === 'unreachable' ? 'watch.offline' : 'watch.notUpdated'), color: colors.caution };
   if (timing) return { text: t('watch.workout.inProgress'), color: accents.steps };
@@ -55,6 +29,7 @@ export function HomeScreen({ navigation }) {
   const [timing] = useTiming();
   const glass = useGlass();
   const remark = useRemark({ ...glass, timing, total });
+  const isAlone = !glass.undo && parked === 0;
   return (
     <Face>
       <Band top={6} bottom={62} width={56}>
@@ -80,17 +55,17 @@ export function HomeScreen({ navigation }) {
           {remark.text}
         </Small>
       </Band>
-      <Band top={100} bottom={144} width={parked > 0 ? 120 : 108}>
+      <Band top={100} bottom={144} width={isAlone ? 108 : 120}>
         <Key
-          icon={parked === 0 && 'water'}
+          icon={isAlone && 'water'}
           text={t('watch.water.plus', { amount })}
           label={t('watch.water.add', { amount })}
           accent={accents.water}
           solid
-          disabled={glass.added}
           onPress={glass.add}
         />
-        {parked > 0 && (
+        {glass.undo && <Key icon="undo" label={t('watch.undo')} onPress={glass.undo} />}
+        {!glass.undo && parked > 0 && (
           <Key
             icon="warning"
             label={t('watch.refused.title')}

@@ -5,12 +5,12 @@ import {
   activeSeconds,
   beginTiming,
   clockText,
+  isDoubtful,
   isPaused,
   timedWorkout,
   togglePause,
 } from '../../core/watch/stopwatch.js';
 import { accents, colors } from '../../shared/theme/index.js';
-import { DiscardQuestion } from '../components/DiscardQuestion.js';
 import { Face } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';
@@ -24,17 +24,7 @@ const ACCENT = accents.steps;
 function Running({ timing, failed, onToggle, onEnd, onDiscard }) {
   const { t } = useTranslation();
   const now = useNow();
-  const [asking, setAsking] = useState(false);
   const paused = isPaused(timing);
-  if (asking) {
-    return (
-      <DiscardQuestion
-        text={t('watch.workout.discardQuestion')}
-        onDiscard={onDiscard}
-        onClose={() => setAsking(false)}
-      />
-    );
-  }
   return (
     <Panel
       title={t(paused ? 'watch.workout.paused' : `watch.workout.kinds.${timing.kind}`)}
@@ -43,7 +33,7 @@ function Running({ timing, failed, onToggle, onEnd, onDiscard }) {
       valueProps={{ role: 'timer' }}
       failed={failed}
     >
-      <Key icon="trash" label={t('watch.discard')} onPress={() => setAsking(true)} />
+      <Key icon="trash" label={t('watch.discard')} onPress={onDiscard} />
       <Key
         icon={paused ? 'play' : 'pause'}
         label={t(paused ? 'watch.workout.resume' : 'watch.workout.pause')}
@@ -62,20 +52,49 @@ export function WorkoutScreen() {
   const [timing, keep] = useTiming();
   const [failed, attempt] = useSaving();
   const [kind, setKind] = useState(WORKOUT_KINDS[0]);
-  const [saved, setSaved] = useState(null);
+  const [{ doubted, saved, discarded }, setEnding] = useState({});
+  const name = (workout) => t(`watch.workout.kinds.${workout.kind}`);
   const time = (next) => attempt(() => keep(next));
 
   // Saved before it is forgotten. Its id comes from its start, so ending it twice keeps one.
-  async function end() {
-    const workout = timedWorkout(timing, Date.now());
+  async function save(workout) {
     await healthStore.writeWorkout(workout);
     await keep(null);
-    setSaved(workout);
+    setEnding({ saved: workout });
   }
+  function end() {
+    const workout = timedWorkout(timing, Date.now());
+    return isDoubtful(workout) ? setEnding({ doubted: workout }) : attempt(() => save(workout));
+  }
+  const discard = () => attempt(() => keep(null).then(() => setEnding({ discarded: timing })));
+  const undoDiscard = () => attempt(() => keep(discarded).then(() => setEnding({})));
 
-  if (saved) {
-    const title = t(`watch.workout.kinds.${saved.kind}`);
-    return <Outcome title={title} figure={clockText(saved.seconds)} text={t('watch.saved')} />;
+  if (saved) return <Outcome title={name(saved)} figure={clockText(saved.seconds)} text={t('watch.saved')} />;
+  if (discarded) {
+    return (
+      <Outcome title={name(discarded)} text={t(failed ? 'watch.notSaved' : 'watch.workout.discarded')}>
+        <Key icon="undo" label={t('watch.undo')} onPress={undoDiscard} />
+      </Outcome>
+    );
+  }
+  if (doubted) {
+    return (
+      <Panel
+        title={t('watch.workout.keepQuestion')}
+        accent={colors.caution}
+        value={clockText(doubted.seconds)}
+        failed={failed}
+      >
+        <Key icon="trash" label={t('watch.discard')} accent={colors.bad} onPress={discard} />
+        <Key
+          icon="check"
+          label={t('watch.workout.keep')}
+          accent={colors.good}
+          onPress={() => attempt(() => save(doubted))}
+        />
+        <Key icon="back" label={t('watch.cancel')} onPress={() => setEnding({})} />
+      </Panel>
+    );
   }
   if (timing === undefined) return <Face />;
   if (timing) {
@@ -84,8 +103,8 @@ export function WorkoutScreen() {
         timing={timing}
         failed={failed}
         onToggle={() => time(togglePause(timing, Date.now()))}
-        onEnd={() => attempt(end)}
-        onDiscard={() => attempt(() => keep(null))}
+        onEnd={end}
+        onDiscard={discard}
       />
     );
   }
@@ -93,7 +112,7 @@ export function WorkoutScreen() {
     <Picker
       title={t('watch.workout.title')}
       accent={ACCENT}
-      value={t(`watch.workout.kinds.${kind}`)}
+      value={name({ kind })}
       failed={failed}
       options={WORKOUT_KINDS}
       chosen={kind}

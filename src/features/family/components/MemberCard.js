@@ -7,12 +7,12 @@ import { memberName, seriesOf } from './member.js';
 const NO_SCORE = '—';
 
 export function MemberCard({ member, onPress }) {
-  const { t, format, syncLine } = useCareWords();
+  const { t, format, syncLine, unscoredLine } = useCareWords();
   const { shared, alert, stale } = member;
   const latest = seriesOf(member, 'score').at(-1);
   const score = latest && format.number(latest.value);
   const scoreLine = latest ? t('family.scoreOn', { score, date: format.day(latest.date) }) : t('family.noScore');
-  const lines = [shared.score && scoreLine, syncLine(member)].filter(Boolean);
+  const lines = [shared.score && scoreLine, unscoredLine(member), syncLine(member)].filter(Boolean);
   const tags = [
     alert && { icon: 'warning', accent: colors.bad, label: t('family.choices.alert') },
     stale && { icon: 'offline', accent: colors.caution, label: t('family.stale.title') },

@@ -16,6 +16,9 @@ export function useCareWords() {
     alertRule: { under: format.number(ALERT.under), count: ALERT.days },
     nameOf: (choice) => t(choice in METRICS ? `metrics.${choice}` : `family.choices.${choice}`),
     amountOf: (choice, value) => (choice in METRICS ? format.value(choice, value) : format.number(value)),
+    unscoredLine: ({ unscoredDays = [] }) =>
+      unscoredDays.length > 0 &&
+      t('family.unscored.title', { days: format.list(unscoredDays.map((day) => format.day(day))) }),
     syncLine({ shared, lastSyncAt }) {
       if (Object.keys(shared).length === 0) return t('family.sharesNothing');
       return lastSyncAt ? t('family.lastSync', moment(lastSyncAt)) : t('family.noSync');

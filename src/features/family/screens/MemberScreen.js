@@ -23,14 +23,16 @@ import { useCareWords } from '../hooks/useCareWords.js';
 import { useFetched } from '../hooks/useFetched.js';
 
 function Standing({ member }) {
-  const { t, alertRule, syncLine } = useCareWords();
+  const { t, alertRule, syncLine, unscoredLine } = useCareWords();
   const { alert, stale } = member;
+  const unscored = unscoredLine(member);
   return (
     <>
       <Text variant="soft">{syncLine(member)}</Text>
       {alert && <Notice tone="bad" title={t('family.choices.alert')} text={t('family.member.alert', alertRule)} />}
       {stale && <Notice tone="caution" icon="offline" title={t('family.stale.title')} text={t('family.stale.text')} />}
-      {alert === false && !stale && <Notice icon="bell" text={t('family.member.noAlert', alertRule)} />}
+      {unscored && <Notice tone="caution" icon="bell" title={unscored} text={t('family.unscored.text', alertRule)} />}
+      {alert === false && !stale && !unscored && <Notice icon="bell" text={t('family.member.noAlert', alertRule)} />}
     </>
   );
 }
@@ -49,7 +51,9 @@ function Values({ member }) {
       detail: dayLabel(words, member, choice, latest.date),
       onPress: () => setOpen(choice),
     };
-    return <Row key={choice} {...lookOf(choice)} title={words.nameOf(choice)} value={t('common.noData')} {...filled} />;
+    const startsTonight = choice === 'sleep' && member.shared.sleep >= member.today;
+    const empty = startsTonight ? { detail: t('family.member.fromTonight') } : { value: t('common.noData') };
+    return <Row key={choice} {...lookOf(choice)} title={words.nameOf(choice)} {...(filled ?? empty)} />;
   }
 
   return (

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touch } from '../../../shared/components/index.js';
 import { accents, colors, corners, layout, sizes, space, tinted } from '../../../shared/theme/index.js';
+import { cardName } from '../words.js';
 
 export const ARROWS_WIDTH = 2 * sizes.touch;
-
-export const cardName = (t, card) => t(card === 'experiment' ? 'today.card.experiment' : `metrics.${card}`);
 
 /** A card in the list. It is dragged by its name; the arrows do the same for a keyboard or a screen reader. */
 export function ArrangeRow({ card, isFirst, isLast, marked, lifted, onLift, onStep }) {

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { liftHaptic } from '../../../shared/components/haptics';
 import { Button } from '../../../shared/components/index.js';
-import { useSetting } from '../../../shared/hooks/index.js';
 import { space, useFontScale } from '../../../shared/theme/index.js';
-import { completeOrder } from '../cardOrder.js';
 import { useOpenMetric } from '../hooks/useOpenMetric.js';
 import { MetricCard } from './MetricCard.js';
 
@@ -14,19 +11,14 @@ const CARDS_DRAWN_FIRST = 6;
 const NARROWEST_CARD = 144;
 
 /** The cards in the user's order, two abreast where they fit. Those below the fold follow the first frame. */
-export function CardGrid({ facts, ExperimentCards }) {
+export function CardGrid({ facts, order, onLift, ExperimentCards }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMetric = useOpenMetric();
-  const order = completeOrder(useSetting('cardOrder'));
   const drawn = useDeferredValue(order.length, CARDS_DRAWN_FIRST);
   const half = [styles.half, { minWidth: NARROWEST_CARD * useFontScale() }];
 
-  const arrange = (card) => navigation.navigate('Arrange', card && { card });
-  const liftOf = (card) => () => {
-    liftHaptic();
-    arrange(card);
-  };
+  const liftOf = (card) => (event) => onLift(card, event);
   return (
     <View style={styles.grid}>
       {order.slice(0, drawn).map((card) =>
@@ -52,7 +44,7 @@ export function CardGrid({ facts, ExperimentCards }) {
           icon="grip"
           label={t('today.arrange.title')}
           style={styles.whole}
-          onPress={() => arrange()}
+          onPress={() => navigation.navigate('Arrange')}
         />
       )}
     </View>

@@ -15,7 +15,7 @@ function captionsOf(t, format, metric, { readingOf, recordsOf, records, targets 
   const reading = readingOf(metric);
   if (metric === 'hrv') {
     const sessions = recordsOf('mindfulSession').map(({ data }) => data);
-    const amount = sessions.length > 0 && sessionLength(format, sumItems(sessions, 'seconds'));
+    const amount = sessions.length > 0 && sessionLength(t, format, sumItems(sessions, 'seconds'));
     return [t('today.card.recovery'), amount && t('today.card.breathing', { amount })];
   }
   const count =

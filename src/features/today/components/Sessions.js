@@ -28,7 +28,7 @@ export function Sessions({ type, records }) {
         key={record.id}
         title={name}
         detail={when}
-        value={sessionLength(format, seconds)}
+        value={sessionLength(t, format, seconds)}
         trailing={<RoundButton icon="trash" label={label} onPress={() => remove([record])} />}
       />
     );

@@ -6,23 +6,29 @@ import { Card, ClockField, Figure, Text } from '../../../shared/components/index
 import { useFormat } from '../../../shared/hooks/index.js';
 import { accents, colors, space } from '../../../shared/theme/index.js';
 
-/** The two pickers, and the length of the `night` that their `clocks` describe. */
-export function SleepTimes({ clocks, night, onChange }) {
+/** The two pickers, and the length of the `night` that their `clocks` describe, which may be only a suggestion. */
+export function SleepTimes({ clocks, night, isSuggested, isAhead, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [low, high] = METRICS.sleep.valid.map(format.duration);
+  const problem = night.allowed ? isAhead && t('today.sleep.ahead') : t('today.sleep.limit', { low, high });
+  const accent = problem ? colors.bad : isSuggested ? undefined : accents.sleep;
   return (
     <>
-      <Card accent={night.allowed ? accents.sleep : colors.bad}>
-        <View aria-live="polite">
-          <Text variant="overline" color={night.allowed ? accents.sleep : colors.bad}>
-            {t('today.sleep.duration')}
+      <Card accent={accent}>
+        <View aria-live="polite" style={styles.length}>
+          <Text variant="overline" color={accent}>
+            {t(isSuggested ? 'today.sleep.notLogged' : 'today.sleep.duration')}
           </Text>
-          <Figure variant="display" text={format.duration(night.durationMin)} />
+          {isSuggested ? (
+            <Text variant="soft">{t('today.sleep.suggested', { amount: format.duration(night.durationMin) })}</Text>
+          ) : (
+            <Figure variant="display" text={format.duration(night.durationMin)} />
+          )}
         </View>
-        {!night.allowed && (
+        {problem && (
           <Text variant="soft" color={colors.bad} role="alert">
-            {t('today.sleep.limit', { low, high })}
+            {problem}
           </Text>
         )}
       </Card>
@@ -44,6 +50,8 @@ export function SleepTimes({ clocks, night, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  // The pickers stay in place when the suggestion turns into a figure.
+  length: { minHeight: 80, gap: space.xs },
   pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   picker: { flexGrow: 1, flexBasis: 148 },
 });

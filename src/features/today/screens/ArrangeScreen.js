@@ -6,7 +6,8 @@ import { RoundButton, Screen, Text, loadLater } from '../../../shared/components
 import { settingWrite, useSave, useSetting } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 import { completeOrder, withCardAt } from '../cardOrder.js';
-import { ARROWS_WIDTH, ArrangeRow, cardName } from '../components/ArrangeRow.js';
+import { ARROWS_WIDTH, ArrangeRow } from '../components/ArrangeRow.js';
+import { cardName } from '../words.js';
 
 const Sorter = loadLater(() => import('../components/Sorter.js'), 'Sorter');
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
+import { settingWrite, useFormat, useSave, useSetting, useToday } from '../../../shared/hooks/index.js';
+import { completeOrder, withCardAt } from '../cardOrder.js';
+import { CardDrag } from '../components/CardDrag.js';
 import { CardGrid } from '../components/CardGrid.js';
 import { ManualNotice } from '../components/ManualNotice.js';
 import { ScoreCard } from '../components/ScoreCard.js';
@@ -15,22 +17,30 @@ export function TodayScreen({ ExperimentCards }) {
   const navigation = useNavigation();
   const today = useToday();
   const facts = useDay(today);
-  const refresh = useRefresh();
+  const refresh = refreshControl({ ...useRefresh(), label: t('today.refresh') });
+  const save = useSave();
+  const order = completeOrder(useSetting('cardOrder'));
+  const move = (card, place) => save(settingWrite('cardOrder', withCardAt(order, card, place)));
   return (
-    <Screen
-      overline={format.day(today, 'long')}
-      title={t('common.tabs.today')}
-      {...refreshControl({ ...refresh, label: t('today.refresh') })}
-    >
-      {facts ? (
-        <>
-          <ScoreCard score={facts.score} onPress={() => navigation.navigate('Score')} />
-          <ManualNotice />
-          <CardGrid facts={facts} ExperimentCards={ExperimentCards} />
-        </>
-      ) : (
-        <Waiting />
+    <CardDrag order={order} onDrop={move}>
+      {({ lift, isHeld }) => (
+        <Screen
+          overline={format.day(today, 'long')}
+          title={t('common.tabs.today')}
+          {...refresh}
+          scrollProps={{ ...refresh.scrollProps, scrollEnabled: !isHeld }}
+        >
+          {facts ? (
+            <>
+              <ScoreCard score={facts.score} onPress={() => navigation.navigate('Score')} />
+              <ManualNotice />
+              <CardGrid facts={facts} order={order} onLift={lift} ExperimentCards={ExperimentCards} />
+            </>
+          ) : (
+            <Waiting />
+          )}
+        </Screen>
       )}
-    </Screen>
+    </CardDrag>
   );
 }

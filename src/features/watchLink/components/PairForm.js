@@ -2,26 +2,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWholeCode } from '../../../core/watch/pairing.js';
 import { Button, Card, Field, Text } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { useAccount, useErrorText, useSubmit } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 
-export function PairForm({ busy, errorText, change }) {
+/** With a watch paired already, the new one `replaces` it. */
+export function PairForm({ replaces, change }) {
   const { t } = useTranslation();
   const { address, backend } = useAccount();
+  const errorText = useErrorText();
+  const { busy, error, submit } = useSubmit();
   const [code, setCode] = useState('');
   const [sent, setSent] = useState(null);
-  const problem = isWholeCode(code) ? errorText : t('watchLink.pair.incomplete');
+  const problem = isWholeCode(code) ? error && errorText(error) : t('watchLink.pair.incomplete');
 
   function pair() {
     setSent(code);
-    if (isWholeCode(code)) change(() => backend.pairWatch(code));
+    if (isWholeCode(code)) submit(() => change(() => backend.pairWatch(code)));
   }
 
   return (
     <Card>
       <Text variant="heading" level={2}>
-        {t('watchLink.pair.title')}
+        {t(replaces ? 'watchLink.pair.another' : 'watchLink.pair.title')}
       </Text>
+      {replaces && <Text variant="soft">{t('watchLink.pair.replaces')}</Text>}
       <Text variant="soft">{t('watchLink.pair.open')}</Text>
       <Text variant="strong" color={colors.brand} selectable>
         {`${address}/watch`}
@@ -39,7 +43,7 @@ export function PairForm({ busy, errorText, change }) {
         autoCorrect={false}
         returnKeyType="go"
       />
-      <Button label={t('watchLink.pair.action')} busy={busy} onPress={pair} />
+      <Button kind={replaces ? 'secondary' : 'primary'} label={t('watchLink.pair.action')} busy={busy} onPress={pair} />
     </Card>
   );
 }

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDay } from '../../../core/days.js';
 import { Button, Confirm, Notice, Row, Rows, Text } from '../../../shared/components/index.js';
-import { useAccount, useFormat } from '../../../shared/hooks/index.js';
+import { useAccount, useErrorText, useFormat, useSubmit } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 
-export function PairedWatch({ link: { status, changedAt }, busy, errorText, change }) {
+export function PairedWatch({ link: { status, changedAt }, change }) {
   const { t } = useTranslation();
   const { backend } = useAccount();
   const format = useFormat();
+  const errorText = useErrorText();
+  const { busy, error, submit } = useSubmit();
+  const send = (call) => submit(() => change(call));
   const [removing, setRemoving] = useState(false);
   const connected = status === 'connected';
   return (
@@ -22,18 +25,13 @@ export function PairedWatch({ link: { status, changedAt }, busy, errorText, chan
         />
       </Rows>
       <Text variant="soft">{t(`watchLink.${status}.text`)}</Text>
-      {errorText && <Notice tone="bad" text={errorText} />}
-      {/* Each action keeps its own place, so that a double tap on Disconnect cannot land on Reconnect. */}
+      {error && <Notice tone="bad" text={errorText(error)} />}
       <Button
-        kind="secondary"
-        label={t('watchLink.connected.action')}
-        disabled={!connected}
-        busy={busy && connected}
-        onPress={() => change(backend.disconnectWatch)}
+        kind={connected ? 'secondary' : 'primary'}
+        label={t(`watchLink.${status}.action`)}
+        busy={busy}
+        onPress={() => send(connected ? backend.disconnectWatch : backend.reconnectWatch)}
       />
-      {!connected && (
-        <Button label={t('watchLink.disconnected.action')} busy={busy} onPress={() => change(backend.reconnectWatch)} />
-      )}
       <Button kind="quiet" accent={colors.bad} label={t('watchLink.remove.action')} onPress={() => setRemoving(true)} />
       {removing && (
         <Confirm
@@ -41,7 +39,7 @@ export function PairedWatch({ link: { status, changedAt }, busy, errorText, chan
           message={t('watchLink.remove.message')}
           action={t('watchLink.remove.action')}
           busy={busy}
-          onConfirm={() => change(backend.removeWatch).then(() => setRemoving(false))}
+          onConfirm={() => send(backend.removeWatch).then(() => setRemoving(false))}
           onClose={() => setRemoving(false)}
         />
       )}

@@ -1,34 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { useCallback, useState } from 'react';
+import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
 
-/** The server's word on the account's watch. `change(call)` makes one call at a time, and `error` is its failure. */
+/** The server's word on the account's watch, or the `error` of asking for it. `change(call)` rejects if nothing changed. */
 export function useWatchLink() {
   const { backend } = useAccount();
-  const [state, setState] = useState({ link: null, error: null, busy: false });
-  const underWay = useRef(false);
-
-  const change = useCallback(
-    async (call) => {
-      if (underWay.current) return;
-      underWay.current = true;
-      setState(({ link }) => ({ link, error: null, busy: true }));
-      try {
-        setState({ link: await call(), error: null, busy: false });
-      } catch (error) {
-        // The change may have been made and only its reply lost, or another phone may have made one.
-        const found = await backend.watchStatus().catch(() => null);
-        setState(({ link }) => {
-          const moved = found && found.status !== link?.status;
-          return { link: found ?? link, error: moved ? null : error, busy: false };
-        });
-      }
-      underWay.current = false;
-    },
-    [backend],
-  );
-
-  const reload = useCallback(() => void change(backend.watchStatus), [backend, change]);
+  const [link, setLink] = useState(null);
+  const { error, submit } = useSubmit();
+  const reload = useCallback(() => void submit(() => backend.watchStatus().then(setLink)), [backend, submit]);
   useFocusEffect(reload);
-  return { ...state, change, reload };
+
+  const change = (call) =>
+    call().then(setLink, async (failure) => {
+      // The change may have been made and only its reply lost, or another phone may have made one.
+      const found = await backend.watchStatus().catch(() => link);
+      if (found.changedAt === link.changedAt) throw failure;
+      setLink(found);
+    });
+
+  return { link, error, reload, change };
 }

@@ -7,14 +7,20 @@ import { useWatchLink } from '../hooks/useWatchLink.js';
 
 function Link() {
   const { t } = useTranslation();
-  const textOf = useErrorText();
-  const { link, error, reload, ...actions } = useWatchLink();
-  const errorText = error && textOf(error);
-  if (link?.status === 'unpaired') return <PairForm errorText={errorText} {...actions} />;
-  if (link) return <PairedWatch link={link} errorText={errorText} {...actions} />;
+  const errorText = useErrorText();
+  const { link, error, reload, change } = useWatchLink();
+  if (link) {
+    const isPaired = link.status !== 'unpaired';
+    return (
+      <>
+        {isPaired && <PairedWatch link={link} change={change} />}
+        <PairForm key={link.changedAt} replaces={isPaired} change={change} />
+      </>
+    );
+  }
   if (!error) return <Waiting />;
   return (
-    <Notice tone="caution" text={errorText}>
+    <Notice tone="caution" text={errorText(error)}>
       <Button small kind="secondary" label={t('common.retry')} onPress={reload} />
     </Notice>
   );
