@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#0A0C10" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>%WEB_TITLE%</title>
     <script src="/warmUp.js" async></script>
     <style>

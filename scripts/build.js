@@ -50,7 +50,9 @@ function exportApp(app, id) {
   const page = join(folder, 'index.html');
   const font = addresses.find((address) => address.includes(FIRST_FONT));
   const preload = `<link rel="preload" as="font" href="${font}" crossorigin />`;
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${preload}</head>`));
+  // Each app is added to the home screen under its own address.
+  const html = readFileSync(page, 'utf8').replace('/manifest.json', `${base}manifest.json`);
+  writeFileSync(page, html.replace('</head>', `${preload}</head>`));
   const worker = readFileSync('scripts/serviceWorker.js', 'utf8');
   writeFileSync(join(folder, 'sw.js'), `const BUILD = ${JSON.stringify({ id, base, files: addresses })};\n${worker}`);
   for (const file of files.filter((name) => name.endsWith('.js'))) {

@@ -1,4 +1,5 @@
 // Local notifications. Nothing here registers for push or talks to a service.
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -8,8 +9,8 @@ export const WORKS_WHEN_CLOSED = true;
 
 /** Resolves to 'granted', 'refused' or 'unavailable'. */
 export async function askToRemind(channelName) {
-  // Android shows its permission prompt only once a channel exists.
-  if (Platform.OS === 'android') {
+  // Android shows its permission prompt only once a channel exists. Expo Go has its own, and may refuse to make another.
+  if (Platform.OS === 'android' && !isRunningInExpoGo()) {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channelName,
       importance: Notifications.AndroidImportance.DEFAULT,
@@ -18,7 +19,11 @@ export async function askToRemind(channelName) {
   return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'refused';
 }
 
+// Without a handler, one that falls due while the app is open is dropped. Without sound, Android shows no banner.
+const IN_OPEN_APP = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+
 async function replaceAll(reminders) {
+  Notifications.setNotificationHandler({ handleNotification: async () => IN_OPEN_APP });
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { at, title, body } of reminders) {
     await Notifications.scheduleNotificationAsync({

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, sizes, space } from '../theme/index.js';
 import { RoundButton } from './Button.js';
 import { Text } from './Text.js';
-import { AboveKeyboard, FormScroll } from './keyboard';
+import { AboveKeyboard, FormFooter, FormScroll } from './keyboard';
 
 /** True under the tab bar, which already keeps clear of the home bar. */
 export const InsideTabs = createContext(false);
@@ -73,7 +73,9 @@ export function Screen({ footer, list, fixed, children, scrollProps, ...header }
       {header.leave && <TopBar {...header} />}
       {body}
       {footer ? (
-        <View style={[styles.column, styles.footer, { paddingBottom: space.md + clearance }]}>{footer}</View>
+        <FormFooter style={[styles.column, styles.footer, { paddingBottom: space.md + clearance }]}>
+          {footer}
+        </FormFooter>
       ) : null}
     </AboveKeyboard>
   );
