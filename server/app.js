@@ -3,7 +3,12 @@ import autoload from '@fastify/autoload';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { isDiskFull } from './db/diskFull.js';
 import { openDatabase } from './db/open.js';
+import { postgresDisk } from './db/postgresReserve.js';
+import { sqliteDisk } from './db/sqliteReserve.js';
+import { offerReadings } from './fairness/readings.js';
+import { takeTurns } from './fairness/turns.js';
 import { guardRoutes } from './http/access.js';
 import { apiError, replyWithError } from './http/errors.js';
 import { logReply, loggingOptions } from './http/logging.js';
@@ -18,14 +23,15 @@ const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'no
 
 /** Each folder's routes.js, under /api. */
 async function api(app) {
-  app.addHook('onRequest', ({ headers }, reply, done) => {
+  app.addHook('onRequest', async ({ headers }, reply) => {
     reply.headers(API_HEADERS);
     // HTTP clients name a content type even for a POST without a body, which Fastify would refuse.
     if (headers['content-type'] && !Number(headers['content-length']) && !headers['transfer-encoding']) {
       delete headers['content-type'];
     }
-    done();
   });
+  takeTurns(app);
+  offerReadings(app);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
     indexPattern: /^routes\.js$/,
@@ -34,7 +40,7 @@ async function api(app) {
   });
 }
 
-/** Routes find `db`, `now()` (in ms), `settings`, the raw `env` and `routeList` on the app. */
+/** Routes find `db`, its `disk`, `now()` (in ms), `settings`, the raw `env` and `routeList` on the app. */
 export async function buildServer({ env, now = Date.now, logStream }) {
   const settings = readSettings(env);
   const db = await openDatabase(settings);
@@ -46,6 +52,9 @@ export async function buildServer({ env, now = Date.now, logStream }) {
     routerOptions: { maxParamLength: 1000 },
   });
   app.decorate('db', db).decorate('now', now).decorate('settings', settings).decorate('env', env);
+  const disk = settings.DATABASE_URL ? postgresDisk(db) : sqliteDisk(db, settings.DATA_DIR);
+  app.decorate('disk', disk);
+  app.addHook('onError', async (request, reply, error) => isDiskFull(error) && disk.makeRoom());
   app.addHook('onClose', () => db.destroy());
   app.addHook('onResponse', logReply);
   app.setValidatorCompiler(validatorCompiler);

@@ -36,6 +36,8 @@ const SETTINGS = z.object({
     .refine((list) => z.array(proxy).safeParse(list).success, 'Expected addresses, ranges or "loopback", with commas')
     .optional()
     .describe('addresses of reverse proxies whose X-Forwarded-For counts, such as "loopback" (none)'),
+  SIGN_UP: z.enum(['open', 'invited']).default('open').describe('who may make an account: open or invited (open)'),
+  QUOTA_MB: z.coerce.number().positive().default(500).describe('megabytes that one account may store (500)'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')

@@ -1,10 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { typedSecret } from '../auth/schemas.js';
 import { passwordMatches } from '../auth/secrets.js';
-import { rememberDeleted } from '../auth/standing.js';
-import { eraseDeletedRows } from '../db/sqlite.js';
 import { apiError } from '../http/errors.js';
+import { endAccount, startErasing } from './erasing.js';
+
+// Most accounts are gone without trace by the time of the reply. A larger one does not keep its user waiting.
+const LONGEST_WAIT_MS = 2000;
 
 const schema = {
   summary: 'Delete the account and everything in it',
@@ -15,6 +18,7 @@ const schema = {
 export default async function accountRoutes(app) {
   const { db } = app;
   const guess = createGuessLimit(app.now);
+  const erase = startErasing(app);
 
   app.delete('/account', { schema }, async ({ session: { userId }, body, ip }) => {
     const user = await db.selectFrom('users').select('password_hash').where('id', '=', userId).executeTakeFirst();
@@ -23,11 +27,8 @@ export default async function accountRoutes(app) {
     );
     // Not 401, which would sign the app out.
     if (!isOwner) throw apiError(403, 'wrong_credentials', 'The password is wrong.');
-    await db.transaction().execute(async (trx) => {
-      await rememberDeleted(trx, userId);
-      await trx.deleteFrom('users').where('id', '=', userId).execute();
-    });
-    await eraseDeletedRows(db);
+    await endAccount(db, userId, app.now());
+    await Promise.race([erase(userId), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
     return {};
   });
 }

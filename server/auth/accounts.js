@@ -14,22 +14,23 @@ async function newCredentials(password) {
 }
 
 /** Runs `change`, a write to one row of users, and signs that user in within the same transaction. */
-const signInAfter = (db, change, { now, endOthers = false }) =>
+const signInAfter = (db, change, { now, endOthers = false, admit }) =>
   db.transaction().execute(async (trx) => {
     const account = await change(trx).returning(['id', 'email']).executeTakeFirst();
     if (!account) return null;
+    await admit?.(trx);
     if (endOthers) await endSessions(trx, { userId: account.id });
     return { token: await issueSession(trx, { userId: account.id, kind: 'phone', now }), account };
   });
 
-export async function signUp(db, { email, password }, now) {
+export async function signUp(db, { email, password }, now, admit) {
   const { recoveryCode, hashes } = await newCredentials(password);
   const insert = (trx) =>
     trx
       .insertInto('users')
       .values({ id: randomUUID(), email, ...hashes, created_at: now })
       .onConflict((conflict) => conflict.column('email').doNothing());
-  const session = await signInAfter(db, insert, { now });
+  const session = await signInAfter(db, insert, { now, admit });
   return session && { ...session, recoveryCode };
 }
 

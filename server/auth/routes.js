@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { prepareAdmission } from '../account/invitations.js';
 import { bearerToken } from '../http/access.js';
 import { apiError } from '../http/errors.js';
 import { limitRate } from '../http/rateLimit.js';
@@ -30,9 +31,13 @@ export default async function authRoutes(app) {
 
   app.post(
     '/auth/signup',
-    publicRoute('Make an account', { email, password: newPassword }, signedInWithCode),
+    publicRoute(
+      'Make an account',
+      { email, password: newPassword, inviteCode: typedSecret.optional() },
+      signedInWithCode,
+    ),
     async ({ body }) => {
-      const session = await signUp(app.db, body, app.now());
+      const session = await signUp(app.db, body, app.now(), await prepareAdmission(app, body.inviteCode));
       if (!session) throw apiError(409, 'email_taken', 'There is already an account with this email address.');
       return session;
     },

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../src/core/days.js';
-import { compileOnce } from '../db/compileOnce.js';
+import { isDiskFull } from '../db/diskFull.js';
 import { hashSecret, newToken } from './secrets.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
@@ -26,19 +26,20 @@ export async function issueSession(db, { userId, kind, now }) {
   return token;
 }
 
-const selectSession = compileOnce((db, slot) =>
-  db.selectFrom('sessions').select(['user_id', 'kind', 'expires_at']).where('token_hash', '=', slot('tokenHash')),
-);
-
 /** `{ userId, kind }` or null. Never cached, so that signing out takes effect at once on every server. */
 export async function findSession(db, token, now) {
   const tokenHash = hashSecret(token);
-  const [row] = await selectSession(db, { tokenHash });
+  const row = await db
+    .selectFrom('sessions')
+    .select(['user_id', 'kind', 'expires_at'])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
   if (!row || row.expires_at <= now) return null;
   // Use extends a session, with at most one write a day.
   const expiresAt = now + LIFETIME_MS;
   if (expiresAt - row.expires_at >= DAY_MS) {
-    await db.updateTable('sessions').set({ expires_at: expiresAt }).where('token_hash', '=', tokenHash).execute();
+    const extension = db.updateTable('sessions').set({ expires_at: expiresAt }).where('token_hash', '=', tokenHash);
+    await extension.execute().catch((error) => isDiskFull(error) || Promise.reject(error));
   }
   return { userId: row.user_id, kind: row.kind };
 }

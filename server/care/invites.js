@@ -4,8 +4,9 @@ import * as links from '../../src/core/care/links.js';
 import { CARE_BODIES } from '../../src/core/care/schemas.js';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { hashCode, newCode } from '../auth/secrets.js';
+import { withAccountLocked } from '../db/lockAccount.js';
 import { limitRate } from '../http/rateLimit.js';
-import { deleteLink, findLink, findLinks, inTurn, insertLink, lockLink, saveLink } from './linkTable.js';
+import { deleteLink, findLink, findLinks, insertLink, lockLink, saveLink } from './linkTable.js';
 import { careError } from './refusal.js';
 import { REPLIES, described } from './replies.js';
 
@@ -30,7 +31,7 @@ export async function inviteRoutes(app) {
   async function answer(request, work) {
     const { userId } = request.session;
     const { id } = await openInvite(request);
-    return inTurn(db, userId, async (trx) => work(trx, answerable(await lockLink(trx, id), userId)));
+    return withAccountLocked(db, userId, async (trx) => work(trx, answerable(await lockLink(trx, id), userId)));
   }
 
   const standingLinkOf = async (source, { carerId }, memberId) =>
@@ -43,7 +44,7 @@ export async function inviteRoutes(app) {
       ...described('Invite a relative. The code is shown only here', REPLIES.receipt, { body: CARE_BODIES.invite }),
     },
     ({ session: { userId }, body }) =>
-      inTurn(db, userId, async (trx) => {
+      withAccountLocked(db, userId, async (trx) => {
         const now = app.now();
         const earlier = await findLinks(trx, { carer_id: userId });
         if (!links.hasRoom(earlier, now)) throw careError('too_many_links');

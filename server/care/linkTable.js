@@ -1,5 +1,4 @@
 // Care links as rows. The rules that they follow are in src/core/care/links.js.
-import { signedOutError } from '../http/errors.js';
 
 const toRow = (link) => ({
   carer_id: link.carerId,
@@ -31,25 +30,13 @@ export async function findLinks(db, columns) {
 
 export const findLink = async (db, columns) => (await findLinks(db, columns))[0];
 
-// Setting a column to itself holds the row until the commit, in both databases.
-const lockRow = (trx, table, id, column) =>
-  trx
-    .updateTable(table)
-    .set(({ ref }) => ({ [column]: ref(column) }))
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();
-
-/** Runs `work(trx)` in a transaction, one at a time for each user. */
-export const inTurn = (db, userId, work) =>
-  db.transaction().execute(async (trx) => {
-    if (!(await lockRow(trx, 'users', userId, 'last_seq'))) throw signedOutError();
-    return work(trx);
-  });
-
 /** The link as it stands once nobody else can change it, so that of two answers to one invite the second sees the first. */
 export async function lockLink(trx, id) {
-  await lockRow(trx, 'care_links', id, 'status');
+  await trx
+    .updateTable('care_links')
+    .set(({ ref }) => ({ status: ref('status') }))
+    .where('id', '=', id)
+    .execute();
   return findLink(trx, { id });
 }
 

@@ -1,15 +1,15 @@
 // Every read checks its link anew. A link that is someone else's, or has ended, looks like one that never was.
 import { z } from 'zod';
 import { asRevoked, isActiveFor, isParty, isStanding, linkLists, withSharing } from '../../src/core/care/links.js';
-import { memberView, neededSpan } from '../../src/core/care/memberView.js';
 import { CARE_BODIES } from '../../src/core/care/schemas.js';
-import { VALUE_TYPES } from '../../src/core/dailyValues.js';
 import { recordId } from '../../src/core/records/schemas.js';
-import { readRecords } from '../records/read.js';
+import { withAccountLocked } from '../db/lockAccount.js';
 import { inviteRoutes } from './invites.js';
-import { findLink, findLinks, inTurn, lockLink, saveLink, setMemberClock } from './linkTable.js';
+import { findLink, findLinks, lockLink, saveLink, setMemberClock } from './linkTable.js';
 import { careError } from './refusal.js';
 import { REPLIES, described } from './replies.js';
+
+const READING = new URL('reading.js', import.meta.url);
 
 const params = z.object({ id: recordId });
 
@@ -17,29 +17,21 @@ export default async function careRoutes(app) {
   const { db } = app;
   await app.register(inviteRoutes);
 
-  async function viewOf(link) {
-    const now = app.now();
-    const records = await readRecords(db, link.memberId, { types: VALUE_TYPES, ...neededSpan(link, now) });
-    const goals = await readRecords(db, link.memberId, { types: ['goals'] });
-    return memberView(link, { records, goals }, now);
-  }
+  const viewsOf = async (request, links) =>
+    links.length > 0 ? request.runReading(READING, { links, now: app.now() }) : [];
 
   const changeLink = ({ session: { userId }, params: { id } }, mayChange, change) =>
-    inTurn(db, userId, async (trx) => {
+    withAccountLocked(db, userId, async (trx) => {
       const link = await lockLink(trx, id);
       if (!mayChange(link, userId)) throw careError('not_found');
       await saveLink(trx, change(link));
       return {};
     });
 
-  app.get(
-    '/care/members',
-    described('The shared days of everyone you follow', REPLIES.members),
-    async ({ session }) => {
-      const followed = await findLinks(db, { carer_id: session.userId, status: 'active' });
-      return { members: await Promise.all(followed.map(viewOf)) };
-    },
-  );
+  app.get('/care/members', described('The shared days of everyone you follow', REPLIES.members), async (request) => {
+    const followed = await findLinks(db, { carer_id: request.session.userId, status: 'active' });
+    return { members: await viewsOf(request, followed) };
+  });
 
   app.get(
     '/care/members/:id',
@@ -47,7 +39,9 @@ export default async function careRoutes(app) {
     async (request) => {
       const link = await findLink(db, { id: request.params.id });
       if (!isActiveFor(link, 'carerId', request.session.userId)) throw careError('not_found');
-      return viewOf(link);
+      const [view] = await viewsOf(request, [link]);
+      if (!view) throw careError('not_found');
+      return view;
     },
   );
 

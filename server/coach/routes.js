@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { converse, replyOf } from '../../src/core/coach/answer.js';
+import { replyOf } from '../../src/core/coach/answer.js';
 import { coachRequest } from '../../src/core/coach/request.js';
 import { RECORD_SCHEMAS } from '../../src/core/records/schemas.js';
 import { limitRate } from '../http/rateLimit.js';
 import { createModelClient } from '../model/client.js';
-import { readRecords } from '../records/read.js';
 import { storedRecord } from '../records/schemas.js';
-import { writeRecords } from '../records/write.js';
+import { writeOrRefuse } from '../records/write.js';
 import { consultWith } from './consult.js';
+
+const READING = new URL('reading.js', import.meta.url);
 
 const ASK = {
   config: { rateLimit: limitRate(60, 10) },
@@ -24,13 +25,12 @@ const ASK = {
 };
 
 export default async function coachRoutes(app) {
-  const { db, now } = app;
   const model = createModelClient(app.env);
 
-  app.post('/coach/messages', ASK, async ({ session: { userId }, body, log }) => {
-    const consult = model && consultWith(model, log);
-    const writes = await converse(body, { read: (query) => readRecords(db, userId, query), consult, now });
-    const results = await writeRecords(db, userId, writes, { now: now() });
-    return replyOf(results.map(({ record }) => record));
+  app.post('/coach/messages', ASK, async (request) => {
+    const { userId } = request.session;
+    const consult = model && consultWith(model, request.log);
+    const writes = await request.runReading(READING, { userId, question: request.body, now: app.now() }, consult);
+    return replyOf(await writeOrRefuse(app, userId, writes));
   });
 }

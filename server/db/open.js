@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { Kysely, Migrator } from 'kysely';
 import { postgresDialect } from './postgres.js';
-import { sqliteDialect } from './sqlite.js';
+import { readOnlySqliteDialect, sqliteDialect } from './sqlite.js';
 
 const MIGRATIONS = new URL('migrations/', import.meta.url);
 
@@ -10,6 +10,10 @@ async function getMigrations() {
   const load = async (file) => [file.replace(/\.js$/, ''), await import(new URL(file, MIGRATIONS))];
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
+
+/** For another thread, once the database is open. */
+export const connectToRead = ({ DATABASE_URL, DATA_DIR }) =>
+  new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : readOnlySqliteDialect(DATA_DIR) });
 
 /** Opens the database that the settings name, and brings its tables up to date. */
 export async function openDatabase({ DATABASE_URL, DATA_DIR }) {

@@ -1,24 +1,29 @@
 // SQLite, set up so that a commit is on disk, deleted data is overwritten, and several servers can share the file.
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
 import { flagSqliteBackup } from '../restore/origin.js';
+import { adjustReserve } from './sqliteReserve.js';
 
 const LOCK_WAIT_MS = 10_000;
 const RETRY_MS = 25;
-const STATEMENTS_KEPT = 200;
-const LONGEST_KEPT_SQL = 1000;
 
 export const sqliteFile = (folder) => join(folder, 'health-score-coach.db');
 
+export const UNFINISHED_BACKUP = 'unfinished-backup-';
+
+export const unfinishedBackupsIn = (folder) => readdirSync(folder).filter((name) => name.startsWith(UNFINISHED_BACKUP));
+
 /** Makes an empty database file that only its owner can read. SQLite gives its side files the same permissions. */
-export function createPrivateFile(folder) {
+function createPrivateFile(folder) {
   const file = sqliteFile(folder);
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   // Closing any descriptor of a file drops this process's locks on it, so one that exists is left alone.
-  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  if (existsSync(file)) return file;
+  if (unfinishedBackupsIn(folder).length > 0) throw new Error('it is a backup that never finished. Use another one.');
+  closeSync(openSync(file, 'a', 0o600));
   return file;
 }
 
@@ -34,31 +39,27 @@ async function switchToWal(database) {
   }
 }
 
-// Kysely prepares each query anew, which costs more than running a small one.
-function reusingStatements(database) {
-  const statements = new Map();
-  return {
-    prepare(text) {
-      if (text.length > LONGEST_KEPT_SQL) return database.prepare(text);
-      if (!statements.has(text)) {
-        if (statements.size >= STATEMENTS_KEPT) statements.clear();
-        statements.set(text, database.prepare(text));
-      }
-      return statements.get(text);
-    },
-    close: () => database.close(),
-    get inTransaction() {
-      return database.inTransaction;
-    },
-  };
-}
+// The reserve is given up before a write can fail for want of it.
+const mindingReserve = (database, folder) => ({
+  prepare(text) {
+    const statement = database.prepare(text);
+    if (!statement.readonly && !database.inTransaction) adjustReserve(folder);
+    return statement;
+  },
+  close: () => database.close(),
+  get inTransaction() {
+    return database.inTransaction;
+  },
+});
 
 async function connect(folder) {
-  const database = new Database(createPrivateFile(folder), { timeout: LOCK_WAIT_MS });
+  const file = createPrivateFile(folder);
+  adjustReserve(folder);
+  const database = new Database(file, { timeout: LOCK_WAIT_MS });
   flagSqliteBackup(database);
   await switchToWal(database);
   for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) database.pragma(pragma);
-  return reusingStatements(database);
+  return mindingReserve(database, folder);
 }
 
 // A transaction that reads first fails at its first write if another server wrote meanwhile, so each locks at once.
@@ -83,7 +84,21 @@ export function sqliteDialect(folder) {
   });
 }
 
-/** Empties SQLite's write-ahead log, which still holds old copies of deleted rows. */
-export async function eraseDeletedRows(db) {
-  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
-}
+export const readOnlySqliteDialect = (folder) =>
+  new SqliteDialect({
+    database: async () => new Database(sqliteFile(folder), { readonly: true, timeout: LOCK_WAIT_MS }),
+  });
+
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Empties the write-ahead log, which still holds old copies of deleted rows. False while a reader needs it. */
+export const emptyLog = (db) =>
+  db.connection().execute(async (connection) => {
+    // Waiting for the reader here would stop the whole server.
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    try {
+      return (await sql`pragma wal_checkpoint(truncate)`.execute(connection)).rows[0].busy === 0;
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(LOCK_WAIT_MS)}`.execute(connection);
+    }
+  });

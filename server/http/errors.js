@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDiskFull } from '../db/diskFull.js';
 
 class ApiError extends Error {
   constructor(status, code, message, headers) {
@@ -12,10 +13,15 @@ export const apiError = (status, code, message, headers = {}) => new ApiError(st
 
 export const signedOutError = () => apiError(401, 'unauthorized', 'Sign in first.', { 'www-authenticate': 'Bearer' });
 
+export const DISK_FULL = { error: 'server_full', message: 'The server’s disk is full. Tell whoever runs it.' };
+
+export const diskFullError = () => apiError(507, DISK_FULL.error, DISK_FULL.message);
+
 export const errorBody = z.object({ error: z.string(), message: z.string() });
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (isDiskFull(error)) return diskFullError();
   if (error.statusCode === 413) return apiError(413, 'too_large', 'The request is too large.');
   if (error.statusCode >= 400 && error.statusCode < 500) return apiError(400, 'invalid_input', error.message);
   return apiError(500, 'server_error', 'Something went wrong on the server.');

@@ -33,7 +33,7 @@ export const loggingOptions = (level, stream) => ({
 });
 
 /** Refusals and failures are logged at `info`, everything else at `debug`. */
-export function logReply(request, reply, done) {
+export async function logReply(request, reply) {
   const level = reply.statusCode >= 400 ? 'info' : 'debug';
   if (request.log.isLevelEnabled(level)) {
     const { method, routeOptions } = request;
@@ -44,5 +44,4 @@ export function logReply(request, reply, done) {
       ms: Math.round(reply.elapsedTime),
     });
   }
-  done();
 }

@@ -44,7 +44,9 @@ export default async function mealRoutes(app) {
 
   app.get('/meals/analysis', offered, () => available);
 
-  app.post('/meals/analyse', analysis, async ({ body: { inputType, media, language }, session, log }, reply) => {
+  app.post('/meals/analyse', analysis, async (request, reply) => {
+    const { session, log } = request;
+    const { inputType, media, language } = request.body;
     if (!available[inputType]) throw apiError(409, 'no_analysis', `This server has no ${inputType} analysis.`);
     if (usersWaiting.has(session.userId) || usersWaiting.size >= ANALYSES_AT_ONCE) throw busy();
     usersWaiting.add(session.userId);
@@ -52,7 +54,8 @@ export default async function mealRoutes(app) {
     const timer = setTimeout(() => stop.abort(), ANALYSIS_MS);
     reply.raw.once('close', () => stop.abort());
     try {
-      return await ANALYSES[inputType](Buffer.from(media, 'base64'), { model, env, language, signal: stop.signal });
+      const context = { model, env, language, signal: stop.signal };
+      return await request.outOfTurn(() => ANALYSES[inputType](Buffer.from(media, 'base64'), context));
     } catch (error) {
       if (!(error instanceof ModelError)) throw error;
       log.warn({ code: error.code, modelStatus: error.status }, 'meal analysis failed');

@@ -1,10 +1,14 @@
+import { sql } from 'kysely';
 import { EDITABLE_TYPES, foldEdits } from '../../src/core/records/edits.js';
+
+/** To select a record's size as `bytes`. Neither database loads the record for it. */
+export const bodyBytes = sql`octet_length(body)`.as('bytes');
 
 /**
  * A user's records of `types`, as they are stored, without deleted ones and by date.
  * `from` and `to` are days, both included. With either, records that have no date are left out.
  */
-export async function readUnfolded(db, userId, { types, from, to }) {
+async function readUnfolded(db, userId, { types, from, to }) {
   if (types.length === 0) return [];
   let query = db
     .selectFrom('records')
@@ -20,7 +24,7 @@ export async function readUnfolded(db, userId, { types, from, to }) {
   return rows.map(({ body }) => JSON.parse(body));
 }
 
-/** The same, with each thing as its edits leave it. */
+/** The same, with each thing as its edits leave it. There may be very many, so call it in a reading's thread. */
 export async function readRecords(db, userId, { types, ...span }) {
   const isEditable = types.some((type) => EDITABLE_TYPES.includes(type));
   return foldEdits(await readUnfolded(db, userId, { types: isEditable ? [...types, 'edit'] : types, ...span }));

@@ -147,7 +147,7 @@ test('readRecords gives live records by date, and undated ones only without a sp
 test("writeRecords joins its caller's transaction", async () => {
   const user = await server.signUp();
   const failing = server.db.transaction().execute(async (trx) => {
-    await writeRecords(trx, user.id, [{ ...waterWrite('a'), updatedAt: at(0) }], { now: clock });
+    await writeRecords(server.app, user.id, [{ ...waterWrite('a'), updatedAt: at(0) }], { trx });
     throw new Error('undone');
   });
   await assert.rejects(failing, /undone/);

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { LIMITS } from '../../src/core/records/limits.js';
 import { RECORD_TYPES, instant, recordId } from '../../src/core/records/schemas.js';
+import { createPace } from '../fairness/pace.js';
 import { apiError, errorBody } from '../http/errors.js';
 import { checkReceipt, issueReceipt, receiptField } from '../sync/receipts.js';
 import { storedRecord } from './schemas.js';
-import { writeRecords } from './write.js';
+import { writeOrRefuse, writeRecords } from './write.js';
 
 const config = { access: ['phone', 'watch'] };
 
 const ONE = {
-  config,
+  config: { ...config, mostValues: 20_000 },
   schema: {
     summary: 'Write a record. The later edit wins, and is returned',
     params: z.object({ type: z.enum(RECORD_TYPES), id: recordId }),
@@ -24,7 +25,7 @@ const ONE = {
 };
 
 const BATCH = {
-  config,
+  config: { ...config, mostValues: 400_000 },
   bodyLimit: 4 * 1024 * 1024,
   schema: {
     summary: `Write up to ${LIMITS.batchRecords} records in order. A bad one does not stop the others`,
@@ -41,20 +42,31 @@ const BATCH = {
   },
 };
 
-export default async function recordRoutes(app) {
-  const write = ({ userId, kind }, writes) => writeRecords(app.db, userId, writes, { now: app.now(), kind });
+/** Made with pauses, since the winners of a small batch can be 64 MB. */
+async function batchReply(results, receipt) {
+  const pause = createPace();
+  const pieces = [Buffer.from(`{"receipt":${receipt},"results":[`)];
+  for (const [index, result] of results.entries()) {
+    pieces.push(Buffer.from(`${index === 0 ? '' : ','}${JSON.stringify(result)}`));
+    await pause();
+  }
+  return Buffer.concat([...pieces, Buffer.from(']}')]);
+}
 
-  app.put('/records/:type/:id', ONE, async ({ session, params, body }) => {
-    const [{ record, error, message }] = await write(session, [{ ...body, ...params }]);
-    if (error) throw apiError(error === 'forbidden' ? 403 : 400, error, message);
+export default async function recordRoutes(app) {
+  app.put('/records/:type/:id', ONE, async ({ session: { userId, kind }, params, body }) => {
+    const [record] = await writeOrRefuse(app, userId, [{ ...body, ...params }], { kind });
     return record;
   });
 
-  app.post('/records/batch', BATCH, async ({ session, body: { records, receipt } }) => {
+  app.post('/records/batch', BATCH, async ({ session: { userId, kind }, body: { records, receipt } }, reply) => {
     if (records.length > LIMITS.batchRecords) {
       throw apiError(413, 'too_large', `A batch holds at most ${LIMITS.batchRecords} records.`);
     }
-    await checkReceipt(app.db, session.userId, receipt);
-    return { results: await write(session, records), receipt: await issueReceipt(app.db, session.userId) };
+    await checkReceipt(app.db, userId, receipt);
+    const results = await writeRecords(app, userId, records, { kind });
+    const json = await batchReply(results, await issueReceipt(app.db, userId));
+    reply.type('application/json; charset=utf-8');
+    return json;
   });
 }

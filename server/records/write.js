@@ -1,102 +1,108 @@
-import { bearsOnHolds, createHolds } from '../../src/core/experiments/holding.js';
+import { bearsOnHolds } from '../../src/core/experiments/holding.js';
 import { parseWrite } from '../../src/core/records/schemas.js';
 import { publicRecord, settleWrite } from '../../src/core/records/settle.js';
-import { signedOutError } from '../http/errors.js';
-import { newMark } from '../sync/cursor.js';
-import { readUnfolded } from './read.js';
+import { withAccountLocked } from '../db/lockAccount.js';
+import { createPace } from '../fairness/pace.js';
+import { apiError } from '../http/errors.js';
+import { loadHolds } from './holds.js';
+import { refusalOfMore } from './quota.js';
+import { keyOf, loadStored, saveRows, storedSizes, toRow, weightOf } from './rows.js';
 import { belongsToWatch, watchMayWrite } from './watchEntries.js';
 
-const keyOf = ({ type, id }) => `${type}/${id}`;
+// Of new and replaced records together. A full batch of everyday ones fits in one transaction.
+const SLICE_BYTES = 512 * 1024;
+const SLICE_EXPERIMENTS = 250;
+const LONGEST_PROBLEM = 1000;
 
-function toRow(record) {
-  const { type, id, data, deleted, capped, ofWatch } = record;
-  return {
-    type,
-    id,
-    date: data.date ?? null,
-    deleted: Number(deleted),
-    body: JSON.stringify(publicRecord(record)),
-    notes: capped.length > 0 || ofWatch ? JSON.stringify({ capped, ofWatch }) : null,
-  };
+const STATUSES = { invalid_input: 400, forbidden: 403, too_large: 413, quota_exceeded: 507, server_full: 507 };
+const NOT_THE_WATCHS = { error: 'forbidden', message: 'A watch may write only its own water, workouts and breathing.' };
+const NO_HOLDS = { meetsRival: () => false, take: () => {}, refusalOf: () => null, catchUp: async () => {} };
+
+async function inSlices(writes, sizes, pause) {
+  const slices = [];
+  let filled = Infinity;
+  for (const write of writes) {
+    const least = bearsOnHolds(write) ? SLICE_BYTES / SLICE_EXPERIMENTS : 0;
+    const bytes = Math.max(JSON.stringify(write).length + (sizes.get(write.id) ?? 0), least);
+    if (filled + bytes > SLICE_BYTES) {
+      slices.push([]);
+      filled = 0;
+    }
+    slices.at(-1).push(write);
+    filled += bytes;
+    await pause();
+  }
+  return slices;
 }
 
-/** Locks the user's row until the commit, so that an account's writes commit in the order of their numbers. */
-async function reserveSequence(trx, userId, count) {
-  const user = await trx
-    .updateTable('users')
-    .set((row) => ({ last_seq: row('last_seq', '+', count) }))
-    .where('id', '=', userId)
-    .returning('last_seq')
-    .executeTakeFirst();
-  if (!user) throw signedOutError();
-  return user.last_seq;
-}
-
-async function loadStored(trx, userId, writes) {
-  const ids = writes.map(({ id }) => id);
-  const rows = await trx
-    .selectFrom('records')
-    .select(['body', 'notes'])
-    .where('user_id', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
-  const records = rows.map(({ body, notes }) => ({ ...JSON.parse(body), ...JSON.parse(notes) }));
-  return new Map(records.map((record) => [keyOf(record), record]));
-}
-
-async function loadHolds(trx, userId, writes) {
-  const types = writes.some(bearsOnHolds) ? ['experiment', 'edit'] : [];
-  return createHolds(await readUnfolded(trx, userId, { types }));
-}
-
-async function save(trx, userId, records, lastSeq) {
-  const firstSeq = lastSeq - records.length + 1;
-  const replaced = ['seq', 'date', 'deleted', 'body', 'notes'];
-  await trx
-    .insertInto('records')
-    .values(records.map((record, index) => ({ user_id: userId, seq: firstSeq + index, ...toRow(record) })))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['user_id', 'id', 'type'])
-        .doUpdateSet(({ ref }) => Object.fromEntries(replaced.map((name) => [name, ref(`excluded.${name}`)]))),
-    )
-    .execute();
-  await trx.insertInto('commits').values({ user_id: userId, seq: lastSeq, mark: newMark() }).execute();
-}
-
-async function apply(trx, userId, writes, { now, kind }) {
-  const lastSeq = await reserveSequence(trx, userId, writes.length);
+async function apply(trx, account, writes, { userId, now, kind, holds, settings, diskIsFull }) {
+  await holds.catchUp(trx, account.lastSeq);
   const current = await loadStored(trx, userId, writes);
-  const holds = await loadHolds(trx, userId, writes);
   const changed = new Map();
+  let addedBytes = 0;
+
+  function refusalOf(write, stored) {
+    if (kind === 'watch' && !watchMayWrite(write, stored)) return NOT_THE_WATCHS;
+    if (write.deleted && stored && !stored.deleted) return null;
+    const storedBytes = account.storedBytes + addedBytes;
+    const refusal = refusalOfMore(settings, { storedBytes, diskIsFull }) ?? holds.refusalOf(write);
+    // A repeat, or a write that loses, needs no room.
+    return refusal && settleWrite({ stored, write, now, holds: NO_HOLDS }) && refusal;
+  }
 
   const results = writes.map((write) => {
-    const key = keyOf(write);
-    const stored = current.get(key);
-    if (kind === 'watch' && !watchMayWrite(write, stored)) {
-      return { error: 'forbidden', message: 'A watch may write only its own water, workouts and breathing.' };
-    }
+    const stored = current.get(keyOf(write));
+    const refusal = refusalOf(write, stored);
+    if (refusal) return refusal;
     const settled = settleWrite({ stored, write, now, holds });
     if (!settled) return { record: publicRecord(stored) };
     const record = { ...settled, ofWatch: belongsToWatch(settled, stored) };
-    current.set(key, record);
-    changed.set(key, record);
+    const row = toRow(record);
+    const weight = weightOf(row);
+    addedBytes += weight - (stored?.weight ?? 0);
+    current.set(keyOf(write), { ...record, weight });
+    changed.set(keyOf(write), row);
     return { record: publicRecord(record) };
   });
 
-  if (changed.size > 0) await save(trx, userId, [...changed.values()], lastSeq);
+  if (changed.size > 0) await saveRows(trx, userId, [...changed.values()], { after: account.lastSeq, addedBytes });
   return results;
 }
 
 /**
- * Checks and applies up to LIMITS.batchRecords `writes` in order, in one transaction (`db` itself, if it is one).
- * Returns `{ record }`, the one that won, or `{ error, message }` for each. `kind` is that of the writer's session.
+ * Checks and applies up to LIMITS.batchRecords `writes` in order. Returns `{ record }`, the one that won, or
+ * `{ error, message }` for each. `kind` is that of the writer's session. Large writes take several transactions, with
+ * pauses for other accounts. Within a caller's `trx` there are no pauses, so give it little.
  */
-export async function writeRecords(db, userId, writes, { now, kind = 'phone' }) {
-  const parsed = writes.map(parseWrite);
+export async function writeRecords(app, userId, writes, { kind = 'phone', trx } = {}) {
+  const db = trx ?? app.db;
+  const pause = trx ? async () => {} : createPace();
+  const parsed = [];
+  for (const write of writes) {
+    parsed.push(parseWrite(write));
+    await pause();
+  }
   const valid = parsed.flatMap(({ record }) => record ?? []);
-  const run = (trx) => apply(trx, userId, valid, { now, kind });
-  let applied = [];
-  if (valid.length > 0) applied = await (db.isTransaction ? run(db) : db.transaction().execute(run));
-  return parsed.map(({ record, problem }) => (record ? applied.shift() : { error: 'invalid_input', message: problem }));
+  const holds = valid.some(bearsOnHolds) ? await loadHolds(db, userId, pause) : NO_HOLDS;
+
+  const applied = [];
+  for (const slice of await inSlices(valid, await storedSizes(db, userId, valid), pause)) {
+    const diskIsFull = !trx && (await app.disk.isFull());
+    const context = { userId, now: app.now(), kind, holds, settings: app.settings, diskIsFull };
+    applied.push(...(await withAccountLocked(db, userId, (locked, account) => apply(locked, account, slice, context))));
+    await pause();
+  }
+  const invalid = (problem) => ({ error: 'invalid_input', message: problem.slice(0, LONGEST_PROBLEM) });
+  return parsed.map(({ record, problem }) => (record ? applied.shift() : invalid(problem)));
+}
+
+/** The error to throw from a route for a write's `{ error, message }`. */
+export const refusalError = ({ error, message }) => apiError(STATUSES[error], error, message);
+
+/** The same as `writeRecords`, but it returns the records that won and throws at the first refusal. */
+export async function writeOrRefuse(...args) {
+  const results = await writeRecords(...args);
+  const refusal = results.find(({ error }) => error);
+  if (refusal) throw refusalError(refusal);
+  return results.map(({ record }) => record);
 }

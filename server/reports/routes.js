@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { day } from '../../src/core/records/schemas.js';
-import { listReports } from '../../src/core/reports/listReports.js';
-import { SUMMARY_TYPES } from '../../src/core/reports/summary.js';
 import { limitRate } from '../http/rateLimit.js';
-import { readRecords } from '../records/read.js';
 
 const MOST_REPORTS = 52;
-// Records that count for nothing, such as discarded meals, must not keep one request busy.
-const MOST_EMPTY_WEEKS = 156;
+const READING = new URL('reading.js', import.meta.url);
 
 const report = z.object({
   weekStart: day,
@@ -32,42 +28,11 @@ const LIST = {
   },
 };
 
-// Asked type by type, each answer is one step in the index.
-async function lastDayBefore(db, userId, before) {
-  const lastOf = (type) =>
-    db
-      .selectFrom('records')
-      .select('date')
-      .where('user_id', '=', userId)
-      .where('type', '=', type)
-      .where('date', '<', before)
-      .where('deleted', '=', 0)
-      .orderBy('date', 'desc')
-      .limit(1)
-      .execute();
-  const rows = await Promise.all(SUMMARY_TYPES.map(lastOf));
-  return (
-    rows
-      .flat()
-      .map(({ date }) => date)
-      .sort()
-      .at(-1) ?? null
-  );
-}
-
 export default async function reportRoutes(app) {
-  const { db } = app;
-
-  app.get('/reports', LIST, async ({ session: { userId }, query }) => {
+  app.get('/reports', LIST, async (request) => {
     const generatedAt = new Date(app.now()).toISOString();
-    const { reports, next } = await listReports({
-      today: generatedAt.slice(0, 10),
-      ...query,
-      patience: MOST_EMPTY_WEEKS,
-      goalRecords: await readRecords(db, userId, { types: ['goals'] }),
-      read: (span) => readRecords(db, userId, { types: SUMMARY_TYPES, ...span }),
-      lastDayBefore: (before) => lastDayBefore(db, userId, before),
-    });
+    const page = { today: generatedAt.slice(0, 10), ...request.query, userId: request.session.userId };
+    const { reports, next } = await request.runReading(READING, page);
     return { reports: reports.map((made) => ({ ...made, generatedAt })), next };
   });
 }

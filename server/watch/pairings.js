@@ -3,6 +3,7 @@
 import { NO_WATCH, PAIRING_CODE_GROUPS, PAIRING_CODE_MS } from '../../src/core/watch/pairing.js';
 import { hashCode, hashSecret, newCode } from '../auth/secrets.js';
 import { endSessions, findSession, issueSession } from '../auth/sessions.js';
+import { withAccountLocked } from '../db/lockAccount.js';
 import { signedOutError } from '../http/errors.js';
 
 const PAIRING_KIND = 'pairing';
@@ -10,17 +11,6 @@ const NEVER = Number.MAX_SAFE_INTEGER;
 
 // No bearer token holds a space, so the secret never passes as one.
 const hashDevice = (secret) => hashSecret(`watch ${secret}`);
-
-/** Runs `work` with the user's row locked, so that it cannot cross a password reset or another change of the watch. */
-const withUserLocked = (db, userId, work) =>
-  db.transaction().execute(async (trx) => {
-    await trx
-      .updateTable('users')
-      .set(({ ref }) => ({ last_seq: ref('last_seq') }))
-      .where('id', '=', userId)
-      .execute();
-    return work(trx);
-  });
 
 const findWatch = (db, column, value) =>
   db.selectFrom('watches').selectAll().where(column, '=', value).executeTakeFirst();
@@ -49,7 +39,7 @@ async function forget(trx, userId) {
 
 /** Uses up the code, and puts its watch in the place of the account's earlier one. Null when the code is wrong. */
 export const pairWatch = (db, { userId, phoneToken, code, now }) =>
-  withUserLocked(db, userId, async (trx) => {
+  withAccountLocked(db, userId, async (trx) => {
     if (!(await findSession(trx, phoneToken, now))) throw signedOutError();
     const claimed = await trx
       .deleteFrom('watch_codes')
@@ -73,7 +63,7 @@ export const pairWatch = (db, { userId, phoneToken, code, now }) =>
   });
 
 export const setWatchStatus = (db, { userId, status, now }) =>
-  withUserLocked(db, userId, async (trx) => {
+  withAccountLocked(db, userId, async (trx) => {
     await trx
       .updateTable('watches')
       .set({ status, changed_at: now })
@@ -84,11 +74,11 @@ export const setWatchStatus = (db, { userId, status, now }) =>
     return describeWatch(trx, userId);
   });
 
-export const removeWatch = (db, userId) => withUserLocked(db, userId, (trx) => forget(trx, userId));
+export const removeWatch = (db, userId) => withAccountLocked(db, userId, (trx) => forget(trx, userId));
 
 // Each new token ends the one before, so a token whose reply was lost is worth nothing.
 const issueToken = (db, { user_id: userId, device_hash: deviceHash }, now) =>
-  withUserLocked(db, userId, async (trx) => {
+  withAccountLocked(db, userId, async (trx) => {
     const watch = await findWatch(trx, 'device_hash', deviceHash);
     if (watch?.status !== 'connected' || watch.user_id !== userId) return null;
     await trx.deleteFrom('watch_codes').where('device_hash', '=', deviceHash).execute();

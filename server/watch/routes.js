@@ -1,16 +1,15 @@
 import { z } from 'zod';
-import { VALUE_TYPES } from '../../src/core/dailyValues.js';
-import { shiftDay } from '../../src/core/days.js';
 import { day } from '../../src/core/records/schemas.js';
-import { couldBeToday, glanceAt } from '../../src/core/watch/glance.js';
+import { couldBeToday } from '../../src/core/watch/glance.js';
 import { NO_WATCH } from '../../src/core/watch/pairing.js';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { typedSecret } from '../auth/schemas.js';
 import { bearerToken } from '../http/access.js';
 import { apiError } from '../http/errors.js';
 import { limitRate } from '../http/rateLimit.js';
-import { readRecords } from '../records/read.js';
 import { admitWatch, describeWatch, issueCode, pairWatch, removeWatch, setWatchStatus } from './pairings.js';
+
+const READING = new URL('reading.js', import.meta.url);
 
 const link = z.object({ status: z.enum(['unpaired', 'connected', 'disconnected']), changedAt: z.string().nullable() });
 
@@ -87,11 +86,9 @@ export default async function watchRoutes(app) {
     return NO_WATCH;
   });
 
-  app.get('/watch/score', SCORE, async ({ session: { userId }, query: { date } }) => {
+  app.get('/watch/score', SCORE, async (request) => {
+    const { date } = request.query;
     if (!couldBeToday(date, now())) throw apiError(400, 'invalid_input', 'A watch may read only today’s score.');
-    return glanceAt(date, [
-      ...(await readRecords(db, userId, { types: VALUE_TYPES, from: shiftDay(date, -1), to: date })),
-      ...(await readRecords(db, userId, { types: ['goals', 'setting'] })),
-    ]);
+    return request.runReading(READING, { userId: request.session.userId, date });
   });
 }
