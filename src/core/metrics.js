@@ -13,14 +13,14 @@
  * @property {boolean} [night]  Describes a night, and stands under the date of its evening.
  * @property {boolean} [overnight]  Stands under its day, but is mostly read in the night before it.
  * @property {boolean} [measuredWins]  A typed value is no correction, and only stands in for a missing measurement.
- * @property {object} pattern  How one day resembles another: the share of the variance that drifts, the days over
- *   which a drift fades, and the share that returns each week. Fitted to wearers' data, or cautious without any.
+ * @property {object} pattern  How one day resembles another (experiments/drift.js), and the `trust` in that before a
+ *   person's own days are seen: 1 where learning from them did no good on wearers' data.
  * @property {string} icon
  * @property {string} accent  Keeps a contrast of 4.5:1 on every surface.
  * @property {boolean} [own]  One of the user's own outcomes, whose `kind` is 'rating' or 'number'.
  */
 
-const CAUTIOUS = { drift: 0.35, driftDays: 14, weekday: 0.05 };
+const CAUTIOUS = { drift: 0.65, driftDays: 20, weekday: 0.05, trust: 0.3 };
 
 /** @type {Record<string, Metric>} */
 export const METRICS = {
@@ -31,7 +31,7 @@ export const METRICS = {
     lowest: 0,
     better: 'up',
     decimals: 0,
-    pattern: { drift: 0.15, driftDays: 10, weekday: 0.1 },
+    pattern: { drift: 0.15, driftDays: 10, weekday: 0.1, trust: 1 },
     icon: 'steps',
     accent: '#FFA15C',
   },
@@ -44,7 +44,7 @@ export const METRICS = {
     typedAs: 'hours',
     night: true,
     measuredWins: true,
-    pattern: { drift: 0.03, driftDays: 10, weekday: 0.1 },
+    pattern: { drift: 0.03, driftDays: 10, weekday: 0.1, trust: 1 },
     icon: 'sleep',
     accent: '#A9A0FF',
   },
@@ -99,7 +99,7 @@ export const METRICS = {
     better: 'up',
     decimals: 1,
     overnight: true,
-    pattern: { drift: 0.35, driftDays: 14, weekday: 0 },
+    pattern: { drift: 0.35, driftDays: 14, weekday: 0, trust: 0.4 },
     icon: 'hrv',
     accent: '#5EDCC8',
   },
@@ -111,7 +111,7 @@ export const METRICS = {
     better: 'down',
     decimals: 1,
     overnight: true,
-    pattern: { drift: 1, driftDays: 10, weekday: 0 },
+    pattern: { drift: 1, driftDays: 10, weekday: 0, trust: 0.99 },
     icon: 'restingHr',
     accent: '#FF8FA3',
   },
@@ -123,7 +123,7 @@ export const METRICS = {
     better: 'up',
     decimals: 1,
     overnight: true,
-    pattern: { drift: 0.15, driftDays: 10, weekday: 0 },
+    pattern: { drift: 0.15, driftDays: 10, weekday: 0, trust: 1 },
     icon: 'spo2',
     accent: '#8FB4FF',
   },
@@ -134,7 +134,7 @@ export const METRICS = {
     lowest: 5,
     better: 'up',
     decimals: 1,
-    pattern: { drift: 1, driftDays: 60, weekday: 0 },
+    pattern: { drift: 1, driftDays: 60, weekday: 0, trust: 0.99 },
     icon: 'vo2max',
     accent: '#B5E364',
   },
@@ -151,7 +151,7 @@ export const OUTCOME_KINDS = {
     better: null,
     decimals: 1,
     typedAs: 'rating',
-    pattern: CAUTIOUS,
+    pattern: { drift: 0.15, driftDays: 10, weekday: 0.05, trust: 0.2 },
     icon: 'star',
     accent: '#D9B8FF',
   },
@@ -161,7 +161,7 @@ export const OUTCOME_KINDS = {
     valid: [0, 1e9],
     better: null,
     decimals: 2,
-    pattern: CAUTIOUS,
+    pattern: { ...CAUTIOUS, trust: 0.1 },
     icon: 'ruler',
     accent: '#9FD8E8',
   },
@@ -183,7 +183,7 @@ const PRESET_ROWS = {
   focus: { kind: 'rating', better: 'up', icon: 'target', accent: '#7FD6F5' },
   fallAsleep: { kind: 'number', night: true, better: 'down', unit: 'min', decimals: 0, icon: 'stopwatch' },
   headaches: { kind: 'number', better: 'down', icon: 'person' },
-  weight: { kind: 'number', unit: 'kg', decimals: 1, icon: 'scales' },
+  weight: { kind: 'number', unit: 'kg', decimals: 1, icon: 'scales', pattern: { ...CAUTIOUS, trust: 0.9 } },
 };
 
 /** A preset's name → its key. */

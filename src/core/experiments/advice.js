@@ -1,4 +1,5 @@
 // One piece of advice from a result's own figures.
+import { poolVariations } from './combine.js';
 import { marginOf, percentOf, usualLimit } from './effect.js';
 import { reachesThreshold } from './verdict.js';
 
@@ -7,17 +8,14 @@ const MOST_ROUNDS_WORTH_IT = 3;
 const MOST_ROUNDS_COUNTED = 50;
 const PROBABLY = 2 / 3;
 
-/** Whether the pooled range would probably leave out zero after `count` more rounds, if the change seen is real. */
-function wouldSettle({ difference, variation }, count) {
-  const added = count * (variation.standardError / variation.nextRound.standardError) ** 2;
-  const pooled = { ...variation, standardError: variation.standardError / Math.sqrt(1 + added) };
-  const luckOfNewRounds = usualLimit(pooled, PROBABLY) * Math.sqrt(added / (1 + added));
-  return Math.abs(difference) >= marginOf(pooled) + luckOfNewRounds;
-}
-
-function roundsToSettle(result) {
+/** The rounds after which the pooled range would probably leave out zero, if the change seen is real. */
+function roundsToSettle({ difference, variation }) {
+  const [margin, luck] = [marginOf(variation), usualLimit(variation, PROBABLY)];
   for (let count = 1; count <= MOST_ROUNDS_COUNTED; count += 1) {
-    if (wouldSettle(result, count)) return count;
+    const pooled = poolVariations([variation, ...Array(count).fill(variation.nextRound)]);
+    const narrowing = Math.min(pooled.standardError / variation.standardError, 1);
+    // Only the new rounds' share of the pooled figure is still left to luck.
+    if (Math.abs(difference) >= narrowing * (margin + luck * Math.sqrt(1 - narrowing ** 2))) return count;
   }
   return null;
 }

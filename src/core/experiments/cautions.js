@@ -2,7 +2,7 @@
 import { daySpan } from '../days.js';
 import { SIDE_DAYS, designOf } from './design.js';
 import { marginOf } from './effect.js';
-import { usualVariation } from './usualVariation.js';
+import { learnUsual, variationBetween } from './usualVariation.js';
 import { checkMap, isFilled, meanOf, validDays } from './validDays.js';
 
 // A baseline need not be extreme for the return to normal to look like an effect.
@@ -12,39 +12,39 @@ const LEAST_DAYS_TO_COMPARE = 5;
 const FEWER_ENTRIES_SHARE = 0.8;
 
 /** The change from `before` to `after` where it is beyond usual variation, else 0. */
-function shiftBetween(metric, { history, baseline }, before, after, rate) {
+function shiftBetween(usual, before, after, rate) {
   const shift = meanOf(after) - meanOf(before);
-  const variation = usualVariation(metric, { history, baseline }, before, after);
-  return Math.abs(shift) > marginOf(variation, rate) ? shift : 0;
+  return Math.abs(shift) > marginOf(variationBetween(usual, before, after), rate) ? shift : 0;
 }
 
-function unusualBaseline(metric, days) {
-  const usual = days.history;
-  if (!isFilled(days.baseline) || usual.length < LEAST_USUAL_DAYS) return [];
-  const shift = shiftBetween(metric, days, usual, days.baseline, UNUSUAL_BASELINE_RATE);
-  return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(usual) }];
+function unusualBaseline(usual, { history, baseline }) {
+  if (history.length < LEAST_USUAL_DAYS) return [];
+  const shift = shiftBetween(usual, history, baseline, UNUSUAL_BASELINE_RATE);
+  return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(history) }];
 }
 
 const halvesOf = (days) => [days.slice(0, days.length >> 1), days.slice(days.length >> 1)];
 
 // A slow trend hides in the baseline's own noise, but shows as four weeks that each go further.
-function fourWeekShift(metric, days) {
+function fourWeekShift(usual, days) {
   const earlier = days.history.filter(({ offset }) => offset >= -SIDE_DAYS);
   if (!isFilled(earlier)) return 0;
-  const shift = shiftBetween(metric, days, earlier, days.baseline);
+  const shift = shiftBetween(usual, earlier, days.baseline);
   const weeks = [earlier, days.baseline].flatMap(halvesOf).map(meanOf);
   return weeks.slice(1).every((mean, index) => (mean - weeks[index]) * shift > 0) ? shift : 0;
 }
 
-function priorTrend(metric, days) {
-  if (!isFilled(days.baseline)) return [];
-  const shift = shiftBetween(metric, days, ...halvesOf(days.baseline)) || fourWeekShift(metric, days);
+function priorTrend(usual, days) {
+  const shift = shiftBetween(usual, ...halvesOf(days.baseline)) || fourWeekShift(usual, days);
   return shift === 0 ? [] : [{ kind: 'prior_trend', direction: shift < 0 ? 'down' : 'up' }];
 }
 
 // Chance spreads a coin-flip round's two sides over the same weeks, so what led up to them favours neither.
-const leadUp = (design, metric, days) =>
-  design.kind === 'coin_flip' ? [] : [...unusualBaseline(metric, days), ...priorTrend(metric, days)];
+function leadUp(design, metric, days) {
+  if (design.kind === 'coin_flip' || !isFilled(days.baseline)) return [];
+  const usual = learnUsual(metric, { ...days, habit: [] });
+  return [...unusualBaseline(usual, days), ...priorTrend(usual, days)];
+}
 
 // One that ran on both sides is named once, for the side on which it could pass for the habit.
 function overlaps(design, otherExperiments) {

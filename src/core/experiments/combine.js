@@ -5,28 +5,35 @@ import { decideVerdict } from './verdict.js';
 const NO_FIGURES = { baselineMean: null, testMean: null, difference: null, effectPct: null };
 const NO_ROUNDS = { design: null, direction: null, ...NO_FIGURES, verdict: null, reason: null, ...NO_EVIDENCE };
 
-/** Each round's share of the pooled result, by its precision. Ratios keep tiny units from overflowing. */
-function sharesOf(rounds) {
-  const precisions = rounds.map(({ variation }) => (rounds[0].variation.standardError / variation.standardError) ** 2);
-  const total = sumOf(precisions, (precision) => precision);
+/** Each round's share of the pooled result, by its precision. */
+function sharesOf(variations) {
+  const precisions = variations.map(({ standardError }) => standardError ** -2);
+  const total = sumOf(precisions, Number);
   return precisions.map((precision) => precision / total);
 }
 
-function poolVariations(rounds, shares) {
-  const { variation: latest } = rounds.at(-1);
-  if (rounds.length === 1) return latest;
-  // Welch–Satterthwaite.
-  const doubts = rounds.map(({ variation }, index) => shares[index] ** 2 / variation.degreesOfFreedom);
-  return {
-    ...latest,
-    standardError: latest.standardError * Math.sqrt(shares.at(-1)),
-    degreesOfFreedom: 1 / sumOf(doubts, (doubt) => doubt),
-  };
+/** The variation of the pooled difference of rounds in a row. The errors of neighbours go together by their `recurrence`. */
+export function poolVariations(variations) {
+  if (variations.length === 1) return variations[0];
+  const shares = sharesOf(variations);
+  let variance = 0;
+  let doubt = 0;
+  let sharedByLast = 0;
+  variations.forEach(({ standardError, degreesOfFreedom, recurrence }, index) => {
+    const error = shares[index] * standardError;
+    const shared = error * Math.sqrt(recurrence);
+    variance += error ** 2 + 2 * shared * sharedByLast;
+    sharedByLast = shared;
+    // Welch–Satterthwaite.
+    doubt += shares[index] ** 2 / degreesOfFreedom;
+  });
+  return { ...variations.at(-1), standardError: Math.sqrt(variance), degreesOfFreedom: 1 / doubt };
 }
 
 function pool(rounds) {
   if (rounds.length === 0) return { rounds: 0, ...NO_ROUNDS };
-  const shares = sharesOf(rounds);
+  const variations = rounds.map(({ variation }) => variation);
+  const shares = sharesOf(variations);
   const weighted = (field) => rounds.reduce((sum, round, index) => sum + shares[index] * round[field], 0);
   const [baselineMean, testMean, difference] = ['baselineMean', 'testMean', 'difference'].map(weighted);
   const { design, direction } = rounds.at(-1);
@@ -36,7 +43,7 @@ function pool(rounds) {
     design: rounds.every((round) => round.design === design) ? design : 'mixed',
     ...figures,
     ...decideVerdict(figures),
-    ...weighEvidence({ ...figures, variation: poolVariations(rounds, shares) }),
+    ...weighEvidence({ ...figures, variation: poolVariations(variations) }),
   };
 }
 

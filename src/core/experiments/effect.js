@@ -22,14 +22,15 @@ export const marginOf = (variation, rate = FALSE_ALARM_RATE) => usualLimit(varia
 export const chanceOf = (difference, { standardError, degreesOfFreedom }) =>
   Math.min(1, 2 * studentCdf(-Math.abs(difference) / standardError, degreesOfFreedom));
 
+/** `variation.limits` are the least and the most that a mean can be, where the range stops. */
 export function weighEvidence({ difference, baselineMean, variation }) {
   const margin = marginOf(variation);
-  // No metric can fall below zero.
-  const low = Math.max(difference - margin, 0 - baselineMean);
-  const high = difference + margin;
+  const [floor, ceiling] = variation.limits;
+  const low = Math.max(difference - margin, Math.min(floor - baselineMean, difference, 0));
+  const high = Math.min(difference + margin, Math.max(ceiling - baselineMean, difference, 0));
   return {
     range: { lowPct: percentOf(low, baselineMean), highPct: percentOf(high, baselineMean), low, high },
-    evidence: low > 0 || high < 0 ? 'beyond_usual' : 'within_usual',
+    evidence: Math.abs(difference) > margin ? 'beyond_usual' : 'within_usual',
     chance: chanceOf(difference, variation),
     variation,
   };

@@ -1,16 +1,18 @@
-import { METRICS } from '../metrics.js';
+import { describeMetric } from '../metrics.js';
 import { compareSides } from './compare.js';
 import { dayOn, designOf, phaseOf } from './design.js';
 import { NO_EVIDENCE, weighEvidence } from './effect.js';
 import { nextRoundOf } from './forecast.js';
-import { usualVariation } from './usualVariation.js';
+import { learnUsual, variationOfRound } from './usualVariation.js';
 import { isFilled, validDays } from './validDays.js';
 import { decideVerdict, resolveDirection } from './verdict.js';
 
 export { THRESHOLD_PCT } from './verdict.js';
 
-// Where a metric only ever drifts, an earlier round's effect dwarfs the usual change and would hide this round's.
-const daysForRepeat = (metric, days) => (METRICS[metric].pattern.drift === 1 ? { ...days, history: [] } : days);
+function limitsOf(metric) {
+  const { kind, valid } = describeMetric(metric);
+  return kind === 'rating' ? valid : [0, valid[1]];
+}
 
 /**
  * An experiment as it stands on `today`. Means and the effect are given as soon as they are known; the verdict once
@@ -38,10 +40,11 @@ export function evaluateExperiment({ metric, startDate, habitDays, lag, today, v
   if (!isFilled(days.baseline) || !isFilled(days.habit)) {
     return { ...soFar, verdict: 'no_clear_change', reason: 'too_few_days' };
   }
-  const known = repeat ? daysForRepeat(metric, days) : days;
+  const usual = learnUsual(metric, days, { repeat });
   const variation = {
-    ...usualVariation(metric, known, days.baseline, days.habit),
-    nextRound: nextRoundOf(metric, known),
+    ...variationOfRound(design.kind, usual, days),
+    limits: limitsOf(metric),
+    nextRound: nextRoundOf(metric, usual),
   };
   return { ...soFar, ...decideVerdict({ ...soFar, metric }), ...weighEvidence({ ...soFar, variation }) };
 }

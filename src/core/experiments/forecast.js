@@ -1,10 +1,11 @@
 // What a round that has not run yet could show, from the days before it.
-import { METRICS } from '../metrics.js';
+import { LAST_DAY } from '../days.js';
+import { describeMetric } from '../metrics.js';
 import { planCoinFlips } from './coinFlips.js';
 import { SIDE_DAYS, designOf } from './design.js';
 import { marginOf, percentOf, usualLimit } from './effect.js';
-import { usualVariation } from './usualVariation.js';
-import { isFilled, meanOf, validDays } from './validDays.js';
+import { learnUsual, variationBetween } from './usualVariation.js';
+import { isFilled, meanOf, sumOf, validDays } from './validDays.js';
 import { reachesThreshold, resolveDirection } from './verdict.js';
 
 const CHANCE_OF_FINDING = 0.8;
@@ -24,19 +25,35 @@ function wholeRound(kind) {
 
 const WHOLE_ROUNDS = { before_after: wholeRound('before_after'), coin_flip: wholeRound('coin_flip') };
 
-const followsSingleDays = (metric) => METRICS[metric].pattern.drift < MOSTLY_DRIFT;
-
-/** The better design for another round, with the standard error that it would have. */
-export function nextRoundOf(metric, days) {
-  const design = followsSingleDays(metric) ? 'coin_flip' : 'before_after';
-  return { design, standardError: usualVariation(metric, days, ...WHOLE_ROUNDS[design]).standardError };
+/** A built-in metric or a rating is known to follow single days or not. For a number, the person's own days decide. */
+function followsSingleDays(metric, { patterns }) {
+  const { kind, pattern } = describeMetric(metric);
+  if (kind !== 'number') return pattern.drift < 1;
+  return sumOf(patterns, ({ drift, probability }) => (drift > MOSTLY_DRIFT ? probability : 0)) < 0.5;
 }
 
-/** Whether a habit could move the metric from one day to the next. `values` and `today` are read for an own number. */
-export const suitsCoinFlips = ({ metric }) => followsSingleDays(metric);
+/** The better design for another round, with the variation that it would have. */
+export function nextRoundOf(metric, usual) {
+  const design = followsSingleDays(metric, usual) ? 'coin_flip' : 'before_after';
+  const variation = variationBetween(usual, ...WHOLE_ROUNDS[design]);
+  return { design, ...variation, ...(design === 'coin_flip' && { recurrence: 0 }) };
+}
+
+/** The valid days before `date`, with the latest 14 standing in for a baseline that has too few. */
+function daysBefore(date, question) {
+  const known = validDays(designOf({ startDate: date }), question);
+  if (isFilled(known.baseline)) return { history: known.history, baseline: known.baseline };
+  const past = [...known.history, ...known.baseline];
+  return { history: past.slice(0, -SIDE_DAYS), baseline: past.slice(-SIDE_DAYS) };
+}
+
+/** Whether a habit could move the metric from one day to the next. `values` and `today` matter for a number alone. */
+export function suitsCoinFlips({ metric, values = {}, today = LAST_DAY }) {
+  return followsSingleDays(metric, learnUsual(metric, daysBefore(today, { metric, today, values })));
+}
 
 function isThresholdReachable(metric, direction, baselineMean) {
-  const [floor, ceiling] = METRICS[metric].valid;
+  const [floor, ceiling] = describeMetric(metric).valid;
   const room = direction === 'down' ? baselineMean - floor : ceiling - baselineMean;
   return room > 0 && (baselineMean === 0 || reachesThreshold(100 * (room / baselineMean)));
 }
@@ -49,19 +66,18 @@ function isThresholdReachable(metric, direction, baselineMean) {
 export function forecastExperiment({ metric, startDate, values, today = startDate, direction }) {
   const { baseline } = validDays(designOf({ startDate }), { metric, today, values });
   const wanted = resolveDirection(metric, direction);
-  const known = validDays(designOf({ startDate: today < startDate ? today : startDate }), { metric, today, values });
-  const past = [...known.history, ...known.baseline];
-  const recent = isFilled(known.baseline) ? known.baseline : past.slice(-SIDE_DAYS);
-  const baselineMean = meanOf(isFilled(baseline) ? baseline : recent);
+  const past = daysBefore(today < startDate ? today : startDate, { metric, today, values });
+  const baselineMean = meanOf(isFilled(baseline) ? baseline : past.baseline);
   const level = {
     baselineDays: baseline.length,
     baselineMean,
     thresholdReachable: baselineMean === null ? null : isThresholdReachable(metric, wanted, baselineMean),
   };
-  if (!isFilled(recent)) return { ...level, detectable: null, detectablePct: null, coinFlip: null };
+  if (!isFilled(past.baseline)) return { ...level, detectable: null, detectablePct: null, coinFlip: null };
 
+  const usual = learnUsual(metric, past);
   function detectableIn(sides) {
-    const variation = usualVariation(metric, { history: past.slice(0, -recent.length), baseline: recent }, ...sides);
+    const variation = variationBetween(usual, ...sides);
     const detectable = marginOf(variation) + usualLimit(variation, CHANCE_OF_FINDING);
     return { detectable, detectablePct: percentOf(detectable, baselineMean) };
   }
@@ -71,6 +87,6 @@ export function forecastExperiment({ metric, startDate, values, today = startDat
   return {
     ...level,
     ...detectableIn(isFilled(baseline) && today >= startDate ? withSameGaps : WHOLE_ROUNDS.before_after),
-    coinFlip: followsSingleDays(metric) ? detectableIn(WHOLE_ROUNDS.coin_flip) : null,
+    coinFlip: followsSingleDays(metric, usual) ? detectableIn(WHOLE_ROUNDS.coin_flip) : null,
   };
 }

@@ -1,6 +1,6 @@
 // Picks the days that count. Days are looked up by date, so the cost does not grow with the length of `values`.
 import { daySpan } from '../days.js';
-import { METRIC_NAMES, isValidValue } from '../metrics.js';
+import { METRIC_NAMES, describeMetric, isValidValue } from '../metrics.js';
 import { HISTORY_DAYS, MIN_VALID_DAYS, checkDay } from './design.js';
 
 /** @typedef {{ date: string, offset: number, value: number }} ValidDay `offset` counts from the design's first date */
@@ -9,9 +9,16 @@ export function checkMap(name, map) {
   if (Object.prototype.toString.call(map) !== '[object Object]') throw new TypeError(`${name} must be a plain object.`);
 }
 
+/** The metrics that `valuesByMetric` holds, the built-in ones first. Keys that this version does not know are passed over. */
+export function metricsIn(valuesByMetric) {
+  checkMap('valuesByMetric', valuesByMetric);
+  const keys = new Set([...METRIC_NAMES, ...Object.keys(valuesByMetric)]);
+  return [...keys].filter((key) => describeMetric(key) && valuesByMetric[key]);
+}
+
 export function checkQuestion({ metric, today, setAside = [] }) {
-  if (!METRIC_NAMES.includes(metric)) {
-    throw new RangeError(`Unknown metric "${metric}". Choose from: ${METRIC_NAMES.join(', ')}.`);
+  if (!describeMetric(metric)) {
+    throw new RangeError(`Unknown metric "${metric}". Choose from: ${METRIC_NAMES.join(', ')}, rating, number.`);
   }
   checkDay('today', today);
   if (!Array.isArray(setAside)) throw new TypeError('setAside must be a list of dates.');

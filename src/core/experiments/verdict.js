@@ -1,5 +1,5 @@
 // The 5 % rule.
-import { METRICS } from '../metrics.js';
+import { describeMetric } from '../metrics.js';
 
 export const THRESHOLD_PCT = 5;
 
@@ -8,9 +8,9 @@ const FLOATING_POINT_SLACK = 1e-9;
 
 export const reachesThreshold = (percent) => Math.abs(percent) >= THRESHOLD_PCT - FLOATING_POINT_SLACK;
 
-/** The user's choice, else the metric's own better direction; null for calories until the user chooses. */
+/** The user's choice, else the metric's own better direction; null for calories and own outcomes until the user chooses. */
 export function resolveDirection(metric, direction) {
-  const resolved = direction ?? METRICS[metric].better;
+  const resolved = direction ?? describeMetric(metric).better;
   if (!['up', 'down', null].includes(resolved)) {
     throw new RangeError(`direction must be "up" or "down", but is "${direction}".`);
   }
