@@ -10,3 +10,4 @@ export { findSideEffects } from './experiments/sideEffects.js';
 export { adviseNext, showsCause } from './experiments/advice.js';
 export { planCoinFlips } from './experiments/coinFlips.js';
 export { designOf } from './experiments/design.js';
+export { findPatterns } from './reports/patterns.js';

@@ -1,7 +1,7 @@
 // A thorough user's records, with values, times and ids as varied as real ones, since the device compresses them.
 import { randomBytes } from 'node:crypto';
 import { daySpan, shiftDay } from '../../src/core/days.js';
-import { uniformNoise } from '../../src/core/experiments/madeUpDays.js';
+import { uniformNoise } from './madeUpDays.js';
 import { STARTERS } from '../../src/core/experiments/starters.js';
 import { windowsOf } from '../../src/core/experiments/windows.js';
 import { dayValueId, experimentDayId } from '../../src/core/records/ids.js';

@@ -20,7 +20,9 @@ function shiftBetween(usual, before, after, rate) {
 function unusualBaseline(usual, { history, baseline }) {
   if (history.length < LEAST_USUAL_DAYS) return [];
   const shift = shiftBetween(usual, history, baseline, UNUSUAL_BASELINE_RATE);
-  return shift === 0 ? [] : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(history) }];
+  return shift === 0
+    ? []
+    : [{ kind: 'unusual_baseline', side: shift < 0 ? 'low' : 'high', usualMean: meanOf(history) }];
 }
 
 const halvesOf = (days) => [days.slice(0, days.length >> 1), days.slice(days.length >> 1)];

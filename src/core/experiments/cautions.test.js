@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { findCautions } from './cautions.js';
-import { AFTER, START, dayAt, daysOf, normalNoise } from './madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, normalNoise } from '../../../test/support/madeUpDays.js';
 
 function cautionsOf(readingAt, { first = -98, seed = 1, spread = 500, ...more } = {}) {
   const noise = normalNoise(seed);

@@ -69,7 +69,10 @@ function logLikelihood({ drift, driftDays }, series) {
   const fitted = [{ weight: sums.constants, fit: sums.valueConstant }];
   if (sums.habits > 0) {
     const overlap = sums.constantHabit / sums.constants;
-    fitted.push({ weight: sums.habits - overlap * sums.constantHabit, fit: sums.valueHabit - overlap * sums.valueConstant });
+    fitted.push({
+      weight: sums.habits - overlap * sums.constantHabit,
+      fit: sums.valueHabit - overlap * sums.valueConstant,
+    });
   }
   const unexplained = sums.values - sumOf(fitted, ({ weight, fit }) => fit ** 2 / weight);
   const logWeights = sumOf(fitted, ({ weight }) => Math.log(weight));

@@ -7,7 +7,7 @@ import { METRICS, METRIC_NAMES } from '../metrics.js';
 import { combineRounds } from './combine.js';
 import { evaluateExperiment } from './evaluate.js';
 import { forecastExperiment } from './forecast.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from './madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
 
 const check = (...args) => fc.assert(fc.property(...args), { seed: 14, numRuns: 200 });
 

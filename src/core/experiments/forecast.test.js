@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { evaluateExperiment } from './evaluate.js';
 import { forecastExperiment } from './forecast.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from './madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
 
 const forecast = (metric, values, more) => forecastExperiment({ metric, startDate: START, values, ...more });
 

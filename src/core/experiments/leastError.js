@@ -6,8 +6,8 @@ import { meanOf } from './validDays.js';
 const LEAST_UNITS = 0.5;
 const LEAST_SHARE_OF_TOTAL = 0.01;
 
-// Two days of a side, each off by one step of the scale. Five days with a headache against none are then beyond the
-// usual and four are not, as in Fisher's exact test.
+// Two days of a side, each off by one step of the scale. Four days with a headache against none are then never beyond
+// the usual, as in Fisher's exact test.
 const LEAST_STEPS = 2 / SIDE_DAYS;
 const LEAST_SHARE_OF_NUMBER = 0.002;
 const SMALLEST_STEP = 1e-12;

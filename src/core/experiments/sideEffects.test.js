@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, twoLevels } from './madeUpDays.js';
+import { AFTER, START, dayAt, twoLevels } from '../../../test/support/madeUpDays.js';
 import { findSideEffects } from './sideEffects.js';
 
 const question = { metric: 'steps', startDate: START, today: AFTER };

@@ -1,36 +1,98 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { METRICS } from '../metrics.js';
+import { planCoinFlips } from './coinFlips.js';
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels } from './madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '../../../test/support/madeUpDays.js';
 
 const evaluate = (metric, values, setAside) =>
-  evaluateExperiment({ metric, startDate: START, today: AFTER, values, setAside });
+  evaluateExperiment({ metric, startDate: START, today: AFTER, values, setAside, direction: 'up' });
 const widthOf = ({ range }) => range.high - range.low;
 
-function followingPattern(metric, first, noise) {
-  const { drift, driftDays, weekday } = METRICS[metric].pattern;
-  const carry = Math.exp(-1 / driftDays);
-  const week = Array.from({ length: 7 }, noise);
-  let level = noise();
-  return daysOf(first, 13, (offset) => {
-    level = carry * level + Math.sqrt(1 - carry ** 2) * noise();
-    const lasting = Math.sqrt(drift) * level + Math.sqrt(weekday) * week.at(offset % 7);
-    return 150 + 10 * (lasting + Math.sqrt(1 - drift - weekday) * noise());
-  });
-}
+// People as they might be, drawn by rules that the method does not share. Each gives a day's offset → its value.
+const PEOPLE = {
+  'a weekend walker': {
+    metrics: ['steps', 'number'],
+    draw: (noise) => (offset) => (Math.abs(offset % 7) === 3 ? 12_000 : 7000) * Math.exp(0.35 * noise()),
+  },
+  'a sleeper who catches up after a short night': {
+    metrics: ['sleep'],
+    draw: (noise) => {
+      const next = wandering(noise, -0.2);
+      return () => 430 + 55 * next();
+    },
+  },
+  'someone with spells of a few days': {
+    metrics: ['hrv', 'water', 'number'],
+    draw: (noise) => {
+      const next = wandering(noise, 0.45);
+      return () => 60 * Math.exp(0.25 * next());
+    },
+  },
+  'someone whose level wanders over weeks': {
+    metrics: ['sugar', 'number'],
+    draw: (noise) => {
+      const next = wandering(noise, 0.93);
+      return () => 100 + 10 * next() + 15 * noise();
+    },
+  },
+  'a smoothed heart rate': {
+    metrics: ['restingHr', 'number'],
+    draw: (noise) => {
+      const next = wandering(noise, 0.85);
+      return () => 60 + 3 * next();
+    },
+  },
+  'a rater who mostly gives top marks': {
+    metrics: ['rating'],
+    draw: (noise) => {
+      const next = wandering(noise, 0.3);
+      return () => Math.max(1, Math.min(5, Math.round(4.6 + next())));
+    },
+  },
+  'someone with a rare headache': { metrics: ['number'], draw: (noise) => () => Number(noise() > 1.2) },
+};
 
-for (const metric of ['steps', 'sleep', 'hrv', 'restingHr', 'water']) {
-  test(`false alarms are no more than about 1 in 20 on days that follow the pattern of ${metric}`, () => {
+for (const [who, { metrics, draw }] of Object.entries(PEOPLE)) {
+  test(`false alarms are no more than about 1 in 20 for ${who}, in both designs`, () => {
     const noise = normalNoise(3);
-    for (const first of [-14, -98]) {
-      const results = Array.from({ length: 500 }, () => evaluate(metric, followingPattern(metric, first, noise)));
-      const rate = results.filter(({ evidence }) => evidence === 'beyond_usual').length / results.length;
-      assert.ok(rate > 0 && rate < 0.08, `${rate} from day ${first}`);
+    const people = Array.from({ length: 200 }, () => daysOf(-70, 27, draw(noise)));
+    for (const metric of metrics) {
+      for (const planOf of [() => null, (seed) => planCoinFlips({ startDate: START, seed })]) {
+        const alarms = people.filter((values, seed) => {
+          const question = { metric, startDate: START, habitDays: planOf(seed), today: dayAt(28), values };
+          return evaluateExperiment({ ...question, direction: 'up' }).evidence === 'beyond_usual';
+        });
+        assert.ok(alarms.length <= 0.085 * people.length, `${alarms.length} for ${metric}`);
+      }
     }
   });
 }
+
+test('a heart rate that is not smoothed gets the narrower range that its days deserve', () => {
+  const values = twoLevels(60, 57, { spread: 2, history: 84 });
+  assert.equal(evaluate('restingHr', values).evidence, 'beyond_usual');
+});
+
+test('a number that drifts gets a wider range than one that only jitters as much from day to day', () => {
+  const next = wandering(normalNoise(1), 0.95);
+  const drifting = daysOf(-98, 13, () => 80 + 3 * next());
+  const jittering = twoLevels(80, 80, { spread: 0.7, history: 84 });
+  assert.ok(widthOf(evaluate('number', drifting)) > 3 * widthOf(evaluate('number', jittering)));
+});
+
+test('headaches on most days against none are beyond the usual, and on four days are not', () => {
+  const withHeadaches = (days) => daysOf(-98, 13, (offset) => Number(days.includes(offset)));
+  assert.equal(evaluate('number', withHeadaches([0, 2, 3, 5, 8, 9, 11, 13])).evidence, 'beyond_usual');
+  assert.equal(evaluate('number', withHeadaches([1, 4, 9, 12])).evidence, 'within_usual');
+});
+
+test('a rating’s range stays on its scale', () => {
+  const nearTop = daysOf(-14, 13, (offset) => (offset === -3 ? 4 : 5));
+  const { range, baselineMean, evidence } = evaluate('rating', nearTop);
+  assert.deepEqual([baselineMean + range.high, evidence], [5, 'within_usual']);
+  assert.equal(evaluate('rating', twoLevels(2, 1)).range.low, -1);
+});
 
 test('the same change is beyond usual for a steady person and within it for a changeable one', () => {
   assert.equal(evaluate('steps', twoLevels(8000, 9500, { spread: 500 })).evidence, 'beyond_usual');

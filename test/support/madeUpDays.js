@@ -1,5 +1,5 @@
 // Seeded series for the tests and the evidence benchmark.
-import { shiftDay } from '../days.js';
+import { shiftDay } from '../../src/core/days.js';
 
 export const START = '2024-03-04';
 export const AFTER = '2024-03-18';
@@ -29,4 +29,10 @@ export const daysOf = (first, last, valueAt) =>
 export function twoLevels(before, after, { spread = 0, history = 0, seed = 1 } = {}) {
   const noise = normalNoise(seed);
   return daysOf(-14 - history, 13, (offset) => (offset < 0 ? before : after) + spread * noise());
+}
+
+/** A source of standard normal numbers, each of which keeps the share `carry` of the one before. */
+export function wandering(noise, carry) {
+  let level = noise();
+  return () => (level = carry * level + Math.sqrt(1 - carry ** 2) * noise());
 }
