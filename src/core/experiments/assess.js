@@ -1,28 +1,51 @@
-// From an experiment's record and the dated records around it to all that is known about it.
-import { dailyReadings, valuesOf, wholeDays } from '../dailyValues.js';
-import { daySpan, daysFrom, shiftDay } from '../days.js';
-import { METRIC_NAMES, isValidValue } from '../metrics.js';
+// From an experiment's record and the dated records around it to its result and its days.
+import { dailyReadings, valuesOf } from '../dailyValues.js';
+import { shiftDay } from '../days.js';
+import { describeMetric, isValidValue } from '../metrics.js';
+import { dayNotesOf } from '../records/dayNotes.js';
 import { CHECK_IN_ANSWERS } from '../records/limits.js';
-import { findCautions } from './cautions.js';
+import { designOf, phaseOf } from './design.js';
 import { evaluateExperiment } from './evaluate.js';
-import { spareBaselineDays, spareDays } from './progress.js';
-import { findSideEffects } from './sideEffects.js';
-import { WINDOW_DAYS, phaseOn, windowsOf } from './windows.js';
+
+/**
+ * @typedef {import('./design.js').DesignDay & {
+ *   state: 'valid' | 'set_aside' | 'today' | 'ahead' | 'missing' | 'partial' | 'no_reading' | 'stopped',
+ *   value?: number, source?: string, reason?: string, answer?: string, note?: string
+ * }} AssessedDay  The state, value and source are those of its `valueDate`.
+ *
+ * @typedef {object} Assessment
+ * @property {object} experiment
+ * @property {import('./design.js').Design} design
+ * @property {object} result of `evaluateExperiment`
+ * @property {AssessedDay[]} days all 28, or up to the day on which it was abandoned
+ * @property {Record<string, number>} values the target's whole days
+ * @property {object} readings `dailyReadings` of every metric
+ * @property {{ kept: number, partly: number, missed: number }} adherence
+ * @property {boolean} awaitsLastNight its days are over, and the verdict waits for the last night
+ * @property {object | null} withEveryDay the result without setting days aside, where that reads differently
+ */
 
 /** 'scheduled', 'running', 'completed' or 'abandoned'. */
 export const stateOf = ({ data }, today) =>
-  data.status === 'abandoned' ? 'abandoned' : phaseOn(today, data.startDate);
+  data.status === 'abandoned' ? 'abandoned' : phaseOf(designOf(data), today);
 
 export const isLookBack = ({ data }) => data.startDate < (data.createdOn ?? data.startDate);
 
-/** The last day on the habit. It lies before the start for one that never ran. */
-export function lastDayOf({ data }) {
-  const { endDate } = windowsOf(data.startDate);
-  if (data.status !== 'abandoned') return endDate;
-  return [endDate, shiftDay(data.abandonedOn ?? data.startDate, -1)].sort()[0];
+/** The first date whose value no longer counts; undefined unless it was abandoned. */
+function stopDateOf({ data }, design) {
+  if (data.status !== 'abandoned') return undefined;
+  return [data.abandonedOn ?? data.startDate, design.lastValueDate].sort()[0];
 }
 
-const seriesOf = ({ id, data }) => data.seriesId ?? id;
+/** The last day on which it ran. It lies before the start for one that never did. */
+export function lastDayOf(experiment) {
+  const design = designOf(experiment.data);
+  const stopDate = stopDateOf(experiment, design);
+  return stopDate ? shiftDay(stopDate, -1) : design.endDate;
+}
+
+/** The id that all rounds of one habit share. */
+export const seriesOf = ({ id, data }) => data.seriesId ?? id;
 
 /** The rounds of an experiment's series that were not abandoned, in order. */
 export const roundsOf = (experiment, experiments) =>
@@ -30,111 +53,80 @@ export const roundsOf = (experiment, experiments) =>
     .filter((other) => seriesOf(other) === seriesOf(experiment) && other.data.status === 'active')
     .sort((a, b) => a.data.startDate.localeCompare(b.data.startDate));
 
-/** The data of another round of an experiment. */
-export function nextRound(experiment, { startDate, today }) {
-  const { habit, starter, targetMetric, direction } = experiment.data;
-  return {
-    habit,
-    starter,
-    targetMetric,
-    direction,
-    startDate,
-    createdOn: today,
-    status: 'active',
-    seriesId: seriesOf(experiment),
-  };
-}
-
-function notesByDate(experiment, records, wanted) {
-  const own = records.filter(({ type, data }) => type === wanted && data.experimentId === experiment.id);
-  return Object.fromEntries(own.map(({ data }) => [data.date, data]));
-}
-
-function questionOf(experiment, records, today) {
-  const { targetMetric: metric, startDate, direction, seriesId } = experiment.data;
-  const readings = dailyReadings(records);
-  const reasons = notesByDate(experiment, records, 'setAside');
-  const question = {
-    metric,
-    startDate,
-    today,
-    direction,
-    values: valuesOf(readings[metric]),
-    setAside: Object.keys(reasons),
-    repeat: Boolean(seriesId),
-  };
-  return { question, readings, reasons };
-}
-
-const WITHOUT_VERDICT = { verdict: null, reason: null, range: null, evidence: null, variation: null };
-
-function resultFor(experiment, question) {
-  const result = evaluateExperiment(question);
-  return experiment.data.status === 'abandoned' ? { ...result, ...WITHOUT_VERDICT } : result;
-}
-
-/** `evaluateExperiment` for a record, from the records between its `historyStart` and `endDate`. */
-export const resultOf = (experiment, records, today) =>
-  resultFor(experiment, questionOf(experiment, records, today).question);
-
-function dayState({ metric, date, today, reading, reason }) {
+function dayState({ metric, valueDate, today, stopDate, reading, reason }) {
+  if (valueDate >= stopDate) return 'stopped';
   if (reason) return 'set_aside';
-  if (date >= today) return date === today ? 'today' : 'ahead';
+  if (valueDate >= today) return valueDate === today ? 'today' : 'ahead';
   if (!reading) return 'missing';
   if (reading.partial) return 'partial';
   return isValidValue(metric, reading.value) ? 'valid' : 'no_reading';
 }
 
-const spansOf = (experiments) =>
-  experiments.map((one) => ({ id: one.id, startDate: one.data.startDate, lastDay: lastDayOf(one) }));
+function assessDays({ experiment, design, records, readings, today }) {
+  const metric = experiment.data.targetMetric;
+  const stopDate = stopDateOf(experiment, design);
+  const notes = dayNotesOf(experiment.id, records);
+  const days = [];
+  for (const day of design.days) {
+    const { answer, note, reason } = notes[day.date] ?? {};
+    // A device that had not heard of the stop may have checked in after it.
+    if (day.date > stopDate && !answer && !note) continue;
+    const reading = readings[metric]?.[day.valueDate];
+    const state = dayState({ metric, valueDate: day.valueDate, today, stopDate, reading, reason });
+    const { value, source } = (state !== 'stopped' && reading) || {};
+    days.push({ ...day, state, value, source, reason, answer, note });
+  }
+  return days;
+}
 
-const valuesIn = (readings) => Object.fromEntries(METRIC_NAMES.map((name) => [name, valuesOf(readings[name])]));
+// The last night stands under a date that ends at midnight, but is slept into the verdict's own day.
+function isLastNightToCome({ data }, design, days, today) {
+  if (data.status === 'abandoned' || today !== design.verdictDate) return false;
+  return Boolean(describeMetric(data.targetMetric).night) && !['valid', 'set_aside'].includes(days.at(-1).state);
+}
 
-/** The result, with each of the 28 days, the adherence, the days to spare and what could mislead. */
-export function assessExperiment({ experiment, experiments, records, today }) {
-  const { question, readings, reasons } = questionOf(experiment, records, today);
-  const { metric, startDate } = question;
-  const { baselineStart, endDate } = windowsOf(startDate);
-  const result = resultFor(experiment, question);
-  const checkIns = notesByDate(experiment, records, 'checkIn');
+const readsDifferently = (one, other) => ['verdict', 'reason', 'evidence'].some((key) => one[key] !== other[key]);
 
-  const days = daySpan(baselineStart, endDate).map((date) => {
-    const [reading, reason, offset] = [readings[metric][date], reasons[date]?.reason, daysFrom(startDate, date)];
-    return {
-      date,
-      window: offset < 0 ? 'baseline' : 'test',
-      number: ((offset + WINDOW_DAYS) % WINDOW_DAYS) + 1,
-      state: dayState({ metric, date, today, reading, reason }),
-      value: reading?.value,
-      source: reading?.source,
-      reason,
-      answer: checkIns[date]?.answer,
-      note: checkIns[date]?.note,
-    };
-  });
+/**
+ * `records` are the dated ones from the design's `historyStart` to its `verdictDate`.
+ * @returns {Assessment}
+ */
+export function assessExperiment({ experiment, records, today, readings = dailyReadings(records) }) {
+  const { targetMetric: metric, startDate, habitDays, lag, direction, seriesId } = experiment.data;
+  const design = designOf(experiment.data);
+  const days = assessDays({ experiment, design, records, readings, today });
+  const awaitsLastNight = isLastNightToCome(experiment, design, days, today);
+
+  // What has no verdict is shown as it stood on its last day.
+  const heldAt = awaitsLastNight ? design.lastValueDate : stopDateOf(experiment, design);
+  const countedUntil = heldAt && heldAt < today ? heldAt : today;
+  const values = valuesOf(readings[metric]);
+  const question = {
+    metric,
+    startDate,
+    habitDays,
+    lag,
+    direction,
+    values,
+    today: countedUntil,
+    repeat: Boolean(seriesId),
+  };
+  const setAside = days.filter(({ reason }) => reason).map(({ valueDate }) => valueDate);
+  const result = evaluateExperiment({ ...question, setAside });
+  const withEveryDay = result.verdict && setAside.length > 0 ? evaluateExperiment(question) : result;
 
   const count = (answer) => days.filter((day) => day.answer === answer).length;
-  const withEveryDay =
-    result.verdict && question.setAside.length > 0 ? evaluateExperiment({ ...question, setAside: [] }) : null;
-  const differs = withEveryDay && ['verdict', 'reason', 'evidence'].some((key) => withEveryDay[key] !== result[key]);
-  let cautions, sideEffects;
-
   return {
+    experiment,
+    design,
     result,
     days,
-    values: question.values,
-    withEveryDay: differs ? withEveryDay : null,
+    values,
+    readings,
     adherence: Object.fromEntries(CHECK_IN_ANSWERS.map((answer) => [answer, count(answer)])),
-    spare: { baseline: spareBaselineDays(question), test: spareDays({ ...question, from: startDate, to: endDate }) },
-    // These two read all the earlier weeks, so they wait until they are asked for and the verdict shows first.
-    get cautions() {
-      const otherExperiments = spansOf(experiments.filter(({ id }) => id !== experiment.id));
-      return (cautions ??= findCautions({ ...question, readings: wholeDays(readings[metric]), otherExperiments }));
-    },
-    get sideEffects() {
-      return (sideEffects ??= result.verdict
-        ? findSideEffects({ ...question, valuesByMetric: valuesIn(readings) })
-        : []);
-    },
+    awaitsLastNight,
+    withEveryDay: readsDifferently(result, withEveryDay) ? withEveryDay : null,
   };
 }
+
+export const resultOf = (experiment, records, today) => assessExperiment({ experiment, records, today }).result;

@@ -1,25 +1,34 @@
 import Papa from 'papaparse';
-import { METRICS } from '../metrics.js';
+import { shownUnit } from '../units.js';
 
-/** An experiment's 28 days from `assessExperiment`. A note that looks like a formula stays text in a spreadsheet. */
-export function daysAsCsv(metric, days) {
-  const { unit } = METRICS[metric];
-  const valueColumn = unit === metric ? metric : `${metric}_${unit}`;
-  const fields = [
-    metric === 'sleep' ? 'night_of' : 'date',
-    'window',
-    'day',
-    valueColumn,
-    'counted',
-    'set_aside',
-    'check_in',
-    'note',
-    'source',
+const SIDE_NAMES = { baseline: 'baseline', habit: 'test' };
+const UNIT_NAMES = { flOz: 'fl_oz' };
+
+function valueColumn({ key, own, unitName }, name, unit) {
+  if (!own) return unit === key ? key : `${key}_${UNIT_NAMES[unit] ?? unit}`;
+  const shown = unit === 'own' ? unitName : unit;
+  return shown ? `${name} (${shown})` : name;
+}
+
+/**
+ * An assessment's days, in the user's `units`. `metric` is the target's row of the metric table, and `name` its name.
+ * A name or note that looks like a formula stays text in a spreadsheet.
+ */
+export function daysAsCsv({ design, days }, { metric, name, units }) {
+  const { unit, size } = shownUnit(metric, units);
+  const columns = [
+    [metric.night ? 'night_of' : 'date', (day) => day.valueDate],
+    ['window', (day) => SIDE_NAMES[day.side]],
+    ['day', (day) => day.number],
+    [valueColumn(metric, name, unit), ({ value }) => value && Number((value / size).toFixed(3))],
+    ['counted', (day) => (day.state === 'valid' ? 'yes' : 'no')],
+    ['set_aside', (day) => day.reason],
+    ['check_in', (day) => day.answer],
+    ['note', (day) => day.note],
+    ['source', (day) => day.source],
   ];
-  const data = days.map(({ date, window, number, value, state, reason, answer, note, source }) => {
-    const counted = state === 'valid' ? 'yes' : 'no';
-    return [date, window, number, value && Number(value.toFixed(3)), counted, reason, answer, note, source];
-  });
+  if (design.lag > 0) columns.push(['planned_for', (day) => day.date]);
+  const rows = [columns.map(([heading]) => heading), ...days.map((day) => columns.map(([, cellOf]) => cellOf(day)))];
   // The byte order mark makes Excel read UTF-8. The library's own formula pattern misses notes of several lines.
-  return `\uFEFF${Papa.unparse({ fields, data }, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
+  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
 }

@@ -3,7 +3,7 @@
 import { LANGUAGES } from '../languages.js';
 import { isKnownMetric } from '../metrics.js';
 import { UNIT_SYSTEMS } from '../units.js';
-import { CHECK_IN_ANSWERS, INTAKE_RANGES, WORKOUT_KINDS } from './limits.js';
+import { CHECK_IN_ANSWERS, DECISIONS, INTAKE_RANGES, WORKOUT_KINDS } from './limits.js';
 
 export const SLEEP_SOURCES = ['watch', 'manual'];
 export const MEAL_INPUTS = ['photo', 'voice', 'manual'];
@@ -23,6 +23,7 @@ const KNOWN = {
   outcomeSample: { metric: isKnownMetric },
   experiment: { targetMetric: isKnownMetric, status: oneOf(EXPERIMENT_STATUSES) },
   checkIn: { answer: oneOf(CHECK_IN_ANSWERS) },
+  decision: { decision: oneOf(DECISIONS) },
   setting: { locale: oneOf(Object.keys(LANGUAGES)), units: oneOf(UNIT_SYSTEMS) },
 };
 

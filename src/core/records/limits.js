@@ -33,6 +33,7 @@ export const MEAL_ITEM_RANGES = {
 };
 
 export const CHECK_IN_ANSWERS = ['kept', 'partly', 'missed'];
+export const DECISIONS = ['keeping', 'unsure', 'dropped'];
 export const SET_ASIDE_REASONS = ['ill', 'travel', 'not_worn', 'not_fully_logged'];
 export const WORKOUT_KINDS = ['walk', 'run', 'cycle', 'strength', 'other'];
 export const TODAY_CARDS = ['sleep', 'steps', 'calories', 'daylight', 'water', 'sugar', 'spo2', 'hrv', 'experiment'];

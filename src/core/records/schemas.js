@@ -10,6 +10,7 @@ import { EDITABLE_TYPES } from './edits.js';
 import { EXPERIMENT_STATUSES, MEAL_INPUTS, MEAL_STATUSES, SLEEP_SOURCES } from './known.js';
 import {
   CHECK_IN_ANSWERS,
+  DECISIONS,
   INTAKE_RANGES,
   LIMITS,
   MEAL_ITEM_RANGES,
@@ -99,31 +100,18 @@ export const RECORD_SCHEMAS = {
       source: device,
     })
     .refine(({ kind, amount }) => amount <= INTAKE_RANGES[kind][1], 'The amount is too large for one entry'),
-<<<<<<< ours
-  meal: z.looseObject({
-    date: day,
-    eatenAt: instant,
-    inputType: z.enum(MEAL_INPUTS),
-    transcript: text(LIMITS.transcript).optional(),
-    items: z.array(mealItem).max(LIMITS.mealItems),
-    status: z.enum(MEAL_STATUSES),
-    // Why the analysis left a draft empty, as an error code.
-    problem: text(40).optional(),
-  }),
-=======
   meal: z
     .looseObject({
       date: day,
       eatenAt: instant,
-      inputType: z.enum(['photo', 'voice', 'manual']),
+      inputType: z.enum(MEAL_INPUTS),
       transcript: text(LIMITS.transcript).optional(),
       items: z.array(mealItem).max(LIMITS.mealItems),
-      status: z.enum(['pending_analysis', 'draft', 'approved', 'discarded']),
+      status: z.enum(MEAL_STATUSES),
       // Why the analysis left a draft empty, as an error code.
       problem: text(40).optional(),
     })
     .refine(isCountable, 'Each item of an approved meal needs its kcal'),
->>>>>>> theirs
   workout: z.looseObject({
     date: day,
     kind: z.enum(WORKOUT_KINDS),
@@ -168,8 +156,15 @@ export const RECORD_SCHEMAS = {
   edit: z
     .looseObject({ targetType: z.enum(EDITABLE_TYPES), targetId: recordId, changes: z.record(z.string(), z.unknown()) })
     .refine(fitsTarget, 'The changes do not fit their target'),
-  // The first verdict that the user saw, under its experiment's id.
-  firstVerdict: z.looseObject({ verdict: z.enum(['improved', 'worse', 'no_clear_change']), seenOn: day }),
+  // The first verdict that a device showed. One stored by 0.1.0 has its experiment's id in place of `experimentId`.
+  firstVerdict: z.looseObject({
+    experimentId: recordId.optional(),
+    verdict: z.enum(['improved', 'worse', 'no_clear_change']),
+    seenOn: day,
+  }),
+  // What the user decided about a habit, and their note on it, each under the id of its series.
+  decision: z.looseObject({ decision: z.enum(DECISIONS) }),
+  decisionNote: z.looseObject({ note: text(LIMITS.note) }),
   // Only a check-in stored by 0.1.0 has a `note`.
   checkIn: z.looseObject({
     experimentId: recordId,

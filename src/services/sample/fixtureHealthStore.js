@@ -1,5 +1,5 @@
-// Made-up history for the sample account and tests. A day's values depend only on its date and the habits in force.
-import { DAY_MS, daySpan, localDay, localInstant, localTime } from '../../core/days.js';
+// Made-up history for the sample account and tests. A day's values depend only on its number and the habits in force.
+import { daySpan, daysFrom, localDay, localInstant, localTime } from '../../core/days.js';
 import { NOTHING_READ } from '../health/healthStore.js';
 
 const SOURCE = 'Sample watch';
@@ -20,16 +20,25 @@ const PATTERNS = {
 };
 
 const noise = (seed) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
-const bell = (seed) => (noise(seed) + noise(seed + 0.31) + noise(seed + 0.67) - 1.5) * 2;
+/** Bell-shaped noise with a spread of 1. */
+export const bell = (seed) => (noise(seed) + noise(seed + 0.31) + noise(seed + 0.67) - 1.5) * 2;
 
-/** `habits` are `{ metric, from, to, share }`: that share of the usual value is added on those days. */
-export function createFixtureHealthStore({ habits = [], permission = 'granted', now = Date.now } = {}) {
+/**
+ * `habits` are `{ metric, days, share }`: that share of the usual value is added on those days.
+ * Days are numbered from `dayZero`.
+ */
+export function createFixtureHealthStore({
+  habits = [],
+  dayZero = '1970-01-01',
+  permission = 'granted',
+  now = Date.now,
+} = {}) {
   function valuesOn(date) {
-    const dayNumber = Date.parse(date) / DAY_MS;
+    const dayNumber = daysFrom(dayZero, date);
     const isToday = date === localDay(now());
     const dayShare = isToday ? Math.max(0.3, Number(localTime(now()).slice(0, 2)) / 23) : 1;
     const values = Object.entries(PATTERNS).map(([metric, [usual, spread, step]], index) => {
-      const habit = habits.find((one) => one.metric === metric && one.from <= date && date <= one.to);
+      const habit = habits.find((one) => one.metric === metric && one.days.includes(date));
       const whole = usual * (1 + (habit?.share ?? 0)) + spread * bell(dayNumber + index * 0.097);
       const soFar = NIGHTLY.includes(metric) ? whole : whole * dayShare;
       return [metric, Number((Math.max(1, Math.round(soFar / step)) * step).toFixed(1))];

@@ -1,38 +1,17 @@
 // The sample account lives on this device alone: its server is the in-memory fake and its health store a fixture.
-import { FIRST_DAY, daySpan, localDay, shiftDay } from '../../core/days.js';
-import { windowsOf } from '../../core/experiments/windows.js';
+import i18next from 'i18next';
+import { FIRST_DAY, localDay, shiftDay } from '../../core/days.js';
 import { STARTING_GOALS } from '../../core/goals.js';
-import { experimentDayId } from '../../core/records/ids.js';
 import { createFakeServer } from '../backend/fake/index.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { planHealthRead } from '../health/takeIn.js';
 import { createFixtureHealthStore } from './fixtureHealthStore.js';
-
-const SAMPLE_HISTORY_DAYS = 140;
-const ANSWERS = ['kept', 'kept', 'kept', 'partly', 'kept', 'kept', 'missed', 'kept', 'kept', 'kept'];
-
-const storiesFrom = (madeOn) => [
-  { starter: 'lunchWalk', metric: 'steps', from: shiftDay(madeOn, -38), share: 0.4 },
-  { starter: 'noLateCaffeine', metric: 'sleep', from: shiftDay(madeOn, -8), share: 0.06 },
-];
-
-function experimentWrites({ starter, metric, from, to }, madeOn, habitText) {
-  const id = `sample-${starter}`;
-  const data = { habit: habitText(starter), starter, targetMetric: metric, startDate: from, createdOn: from };
-  const checkIns = daySpan(from, to)
-    .filter((date) => date < madeOn)
-    .map((date, index) => ({
-      type: 'checkIn',
-      id: experimentDayId(id, date),
-      data: { experimentId: id, date, answer: ANSWERS[index % ANSWERS.length] },
-    }));
-  return [{ type: 'experiment', id, data: { ...data, status: 'active' } }, ...checkIns];
-}
+import { SAMPLE_HISTORY_DAYS, sampleHabits, storyWrites } from './stories.js';
 
 /** Fills `store` on first use, and returns the sample's backend and health store. */
-export async function openSampleAccount({ store, madeOn, habitText }) {
-  const stories = storiesFrom(madeOn).map((story) => ({ ...story, to: windowsOf(story.from).endDate }));
-  const healthStore = { ...createDeviceHealthStore(store), ...createFixtureHealthStore({ habits: stories }) };
+export async function openSampleAccount({ store, madeOn }) {
+  const fixture = createFixtureHealthStore({ habits: sampleHabits(madeOn), dayZero: madeOn });
+  const healthStore = { ...createDeviceHealthStore(store), ...fixture };
   const isNew = (await store.read(['goals'])).length === 0;
   const from = shiftDay(madeOn, -SAMPLE_HISTORY_DAYS);
   await store.save([
@@ -41,7 +20,7 @@ export async function openSampleAccount({ store, madeOn, habitText }) {
       ? [
           { type: 'goals', id: FIRST_DAY, data: { from: FIRST_DAY, ...STARTING_GOALS } },
           { type: 'setting', id: 'onboarded', data: { onboarded: true } },
-          ...stories.flatMap((story) => experimentWrites(story, madeOn, habitText)),
+          ...storyWrites({ madeOn, wordsFor: i18next.t }),
         ]
       : []),
   ]);

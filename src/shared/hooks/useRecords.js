@@ -45,10 +45,10 @@ function useShelves(joinedNames, isWanted = Boolean) {
 /** Every record of a type that has no date: experiment, firstVerdict, goals, importRun, outcome or setting. */
 export const useRecordsOf = (type) => useShelves(type) ?? NONE;
 
-/** The dated records from one day to another, both included; null for the moment that they take to load. */
-export function useRecordsBetween(from, to) {
+/** The dated records from one day to another, both included, in all or some of their months; null while they load. */
+export function useRecordsBetween(from, to, months = monthSpan(from, to)) {
   const isWanted = useCallback(({ data }) => data.date >= from && data.date <= to, [from, to]);
-  return useShelves(monthSpan(from, to).join(' '), isWanted);
+  return useShelves(months.join(' '), isWanted);
 }
 
 /** `dailyReadings` of a span, or null while it loads. */

@@ -2,7 +2,7 @@
 import { daysFrom } from '../../../core/days.js';
 import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
 import { METRICS } from '../../../core/metrics.js';
-import { effectText, habitText, rangeEnds, resultWords } from '../../../shared/i18n/resultWords.js';
+import { effectText, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
 import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryWords.js';
 
 // Anything less would read as zero.
@@ -80,17 +80,18 @@ function experimentLines(words, { subject, state, from, result }) {
       effect && t('results.effectSoFar', { effect }),
     ];
   }
-  const { headline, effect, explanation } = resultWords(words, subject, result);
+  const { headline, effect, sureness, explanation, range, limit } = resultWords(words, subject, result);
   if (!effect) return [headline, explanation];
   return [
     headline,
+    sureness,
     explanation,
     t('coach.means', {
       baseline: format.value(subject, result.baselineMean),
       test: format.value(subject, result.testMean),
     }),
-    result.range && t('results.range', rangeEnds(format, subject, result.range)),
-    t('results.noCause'),
+    range,
+    limit,
   ];
 }
 

@@ -1,35 +1,23 @@
+import { useMemo } from 'react';
 import { Notice, Section } from '../../../shared/components/index.js';
-import { useRecordsOf } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
+import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
 import { useWords } from '../hooks/useWords.js';
+import { cautionLines } from './doubtWords.js';
 
-export function cautionText({ t, format }, { metric, experiments }, caution) {
-  const key = `results.cautions.${caution.kind}`;
-  switch (caution.kind) {
-    case 'unusual_baseline':
-      return t(`${key}_${caution.side}`, { usual: format.value(metric, caution.usualMean) });
-    case 'prior_trend':
-      return t(`${key}_${caution.direction}`);
-    case 'other_experiment':
-      return t(`${key}_${caution.window}`, {
-        habit: habitText(t, experiments.find(({ id }) => id === caution.id).data),
-      });
-    case 'source_changed':
-      return t(key, { from: sourceText(t, caution.from), to: sourceText(t, caution.to) });
-    default:
-      return t(key, { before: format.number(caution.before, 1), during: format.number(caution.during, 1) });
-  }
-}
-
-export function Cautions({ metric, cautions }) {
-  const words = useWords();
+/** What could mislead about the open `round`, and once that has a verdict, about every round behind the result. */
+export function Cautions({ habit, round }) {
+  const { t, format } = useWords();
+  const today = useToday();
   const experiments = useRecordsOf('experiment');
-  if (cautions.length === 0) return null;
+  const lines = useMemo(() => {
+    const rounds = round.result.verdict ? habit.counted : [round];
+    return cautionLines({ t, format }, { habit, rounds, experiments, today, shownApart: round });
+  }, [t, format, habit, round, experiments, today]);
+  if (lines.length === 0) return null;
   return (
-    <Section title={words.t('results.cautions.title')}>
-      {cautions.map((caution, index) => (
-        <Notice key={index} tone="caution" text={cautionText(words, { metric, experiments }, caution)} />
+    <Section title={t('results.cautions.title')}>
+      {lines.map((line, index) => (
+        <Notice key={index} icon="warning" text={line} />
       ))}
     </Section>
   );

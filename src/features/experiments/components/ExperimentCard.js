@@ -1,89 +1,100 @@
 import { View } from 'react-native';
-import { isLookBack, stateOf } from '../../../core/experiments/assess.js';
-import { windowsOf } from '../../../core/experiments/windows.js';
-import { Card, Icon, Tag, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { isLookBack } from '../../../core/experiments/assess.js';
+import { Card, Icon, Tag, Text, Touch } from '../../../shared/components/index.js';
 import { habitText, resultWords } from '../../../shared/i18n/resultWords.js';
-import { accents, colors, layout } from '../../../shared/theme/index.js';
-import { useResult, useRevisedFrom } from '../hooks/useExperiment.js';
+import { colors, layout } from '../../../shared/theme/index.js';
+import { useHabit } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
+import { useRevisedFrom } from '../hooks/useRevisedFrom.js';
 import { useWords } from '../hooks/useWords.js';
+import { LastNight } from './LastNight.js';
+import { basisText, experimentsOf, subjectLine } from './habitWords.js';
 import { verdictLook } from './looks.js';
 
-function Summary({ experiment, look, headline, detail, revised, ...touch }) {
-  const { t, format } = useWords();
+function Summary({ experiment, spanned = [experiment], look, headline, detail, tags = [], children, ...touch }) {
+  const words = useWords();
+  const { t, format } = words;
   const { open } = useExperimentActions();
-  const { targetMetric: metric, startDate } = experiment.data;
   const habit = habitText(t, experiment.data);
-  const when = t('experiments.pair', {
-    first: t(`metrics.${metric}`),
-    second: format.dayRange(startDate, windowsOf(startDate).endDate),
-  });
-  const tags = [isLookBack(experiment) && t('results.lookBack'), revised && t('results.revised')].filter(Boolean);
+  const subject = subjectLine(words, spanned);
+  const shownTags = [...tags, spanned.some(isLookBack) && t('results.lookBack')].filter(Boolean);
   return (
-    <Card
-      label={format.list([habit, when, headline, detail, ...tags].filter(Boolean))}
-      onPress={() => open(experiment.id)}
-      {...touch}
-    >
-      <View style={layout.tight}>
-        <Text variant="overline" color={accents[metric]}>
-          {when}
-        </Text>
-        <Text variant="strong">{habit}</Text>
-      </View>
-      <View style={layout.row}>
-        <Icon name={look.icon} color={look.accent} />
-        <View style={layout.fill}>
-          <Text variant="strong" color={look.accent}>
-            {headline}
+    <Card>
+      <Touch
+        label={format.list([habit, subject, headline, detail, ...shownTags].filter(Boolean))}
+        onPress={() => open(experiment.id)}
+        style={layout.stack}
+        {...touch}
+      >
+        <View style={layout.tight}>
+          <Text variant="overline" color={format.accent(experiment.data.targetMetric)}>
+            {subject}
           </Text>
-          {detail ? <Text variant="caption">{detail}</Text> : null}
+          <Text variant="strong">{habit}</Text>
         </View>
-      </View>
-      {tags.length > 0 && (
-        <View style={layout.wrap}>
-          {tags.map((tag) => (
-            <Tag key={tag} label={tag} />
-          ))}
-        </View>
-      )}
+        {look && (
+          <View style={layout.row}>
+            <Icon name={look.icon} color={look.accent} />
+            <View style={layout.fill}>
+              <Text variant="strong" color={look.accent ?? colors.soft}>
+                {headline}
+              </Text>
+              {detail ? <Text variant="soft">{detail}</Text> : null}
+            </View>
+          </View>
+        )}
+        {shownTags.length > 0 && (
+          <View style={layout.wrap}>
+            {shownTags.map((tag) => (
+              <Tag key={tag} label={tag} />
+            ))}
+          </View>
+        )}
+      </Touch>
+      {children}
     </Card>
   );
 }
 
-function Finished(card) {
+/** A finished round, with the result of its whole habit. `renderMore(habit)` adds to the card. */
+export function HabitCard({ renderMore, ...card }) {
   const words = useWords();
-  const result = useResult(card.experiment);
-  const revised = useRevisedFrom(card.experiment, result?.verdict);
-  if (!result?.verdict)
+  const { t } = words;
+  const habit = useHabit(card.experiment);
+  const awaited = habit?.rounds.find(({ awaitsLastNight }) => awaitsLastNight);
+  const isRevised = useRevisedFrom(!awaited && habit?.counted.length === 1 ? habit.counted[0] : null);
+  if (awaited) {
     return (
-      <Summary
-        {...card}
-        look={{ icon: 'level', accent: colors.faint }}
-        headline={words.t('common.loading')}
-        detail=" "
-      />
+      <Summary {...card}>
+        <LastNight assessment={awaited} />
+      </Summary>
     );
-  const { headline, sureness } = resultWords(words, card.experiment.data.targetMetric, result);
-  return <Summary {...card} look={verdictLook(result)} headline={headline} detail={sureness} revised={revised} />;
-}
-
-/** An experiment that is not running: scheduled, finished or abandoned. */
-export function ExperimentCard(card) {
-  const { t, format } = useWords();
-  const state = stateOf(card.experiment, useToday());
-  const { startDate, lostConflict } = card.experiment.data;
-  if (state === 'completed') return <Finished {...card} />;
-  if (state === 'scheduled') {
-    const headline = t('experiments.startsOn', { date: format.day(startDate, 'weekday') });
-    return <Summary {...card} look={{ icon: 'calendar', accent: colors.text }} headline={headline} />;
   }
-  const look = { icon: lostConflict ? 'warning' : 'close', accent: lostConflict ? colors.caution : colors.soft };
+  if (!habit?.result) return <Summary {...card} look={{ icon: 'level' }} headline={t('common.loading')} detail=" " />;
+  const { headline, sureness } = resultWords(words, card.experiment.data.targetMetric, habit.result);
   return (
     <Summary
       {...card}
-      look={look}
+      spanned={experimentsOf(habit.counted)}
+      look={verdictLook(habit.result)}
+      headline={headline}
+      detail={sureness}
+      tags={[basisText(t, habit), isRevised && t('results.revised')]}
+    >
+      {renderMore?.(habit)}
+    </Summary>
+  );
+}
+
+/** An experiment that is over: finished or abandoned. */
+export function ExperimentCard(card) {
+  const { t } = useWords();
+  const { status, lostConflict } = card.experiment.data;
+  if (status !== 'abandoned') return <HabitCard {...card} />;
+  return (
+    <Summary
+      {...card}
+      look={lostConflict ? { icon: 'warning', accent: colors.caution } : { icon: 'close' }}
       headline={t('results.abandoned')}
       detail={lostConflict && t('results.lostConflict')}
     />

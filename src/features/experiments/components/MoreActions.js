@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shareFile } from '../../../services/files/files';
 import { Confirm, Row, Rows } from '../../../shared/components/index.js';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
+import { useWords } from '../hooks/useWords.js';
 
-export function MoreActions({ experiment, days, isOver }) {
-  const { t } = useTranslation();
+export function MoreActions({ assessment, isOver }) {
+  const { t, format } = useWords();
+  const { experiment } = assessment;
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { account } = useAccount();
-  const { abandon, remove } = useExperimentActions();
+  const { abandon, edit, remove } = useExperimentActions();
   const [asking, setAsking] = useState(false);
   const { targetMetric: metric, startDate } = experiment.data;
   const ending = isOver ? 'remove' : 'abandon';
@@ -21,7 +22,8 @@ export function MoreActions({ experiment, days, isOver }) {
   const exportDays = () =>
     attempt(async () => {
       const { daysAsCsv } = await import('../../../services/files/formats.js');
-      await shareFile({ name, type: 'text/csv', text: daysAsCsv(metric, days) });
+      const column = { metric: format.describe(metric), name: format.name(metric), units: format.units };
+      await shareFile({ name, type: 'text/csv', text: daysAsCsv(assessment, column) });
     });
 
   function end() {
@@ -33,9 +35,16 @@ export function MoreActions({ experiment, days, isOver }) {
   return (
     <>
       <Rows>
+        {!isOver && <Row icon="edit" title={t('experiments.edit.title')} onPress={() => edit(experiment)} />}
         {!isOver && (
           <Row icon="bell" title={t('experiments.reminders.title')} onPress={() => navigation.navigate('Reminders')} />
         )}
+        <Row
+          icon="chart"
+          title={format.name(metric)}
+          detail={t('outcomes.trend.title')}
+          onPress={() => navigation.navigate('Outcome', { metric })}
+        />
         <Row icon="file" title={t('results.exportDays')} trailing={null} onPress={exportDays} />
         <Row icon="info" title={t('results.method.title')} onPress={() => navigation.navigate('ExperimentMethod')} />
         <Row

@@ -1,22 +1,60 @@
-// What the reader of a verdict must know next: that it was revised, depends on set-aside days, or lacks data.
+// What the reader of a round's verdict must know next: that it was revised, depends on set-aside days, or lacks data.
 import { useNavigation } from '@react-navigation/native';
-import { MIN_VALID_DAYS, windowsOf } from '../../../core/experiments/windows.js';
-import { Button, Notice } from '../../../shared/components/index.js';
-import { resultWords } from '../../../shared/i18n/resultWords.js';
+import { daysFrom } from '../../../core/days.js';
+import { Button, Card, Notice, Text } from '../../../shared/components/index.js';
+import { useToday } from '../../../shared/hooks/index.js';
+import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
+import { useRevisedFrom } from '../hooks/useRevisedFrom.js';
 import { useWords } from '../hooks/useWords.js';
+import { dayTitle } from './dayWords.js';
+import { everyDayText } from './doubtWords.js';
 
-export function everyDayText(words, metric, { withEveryDay, days }) {
-  const count = days.filter(({ reason }) => reason).length;
-  return words.t('results.withEveryDay', { count, ...resultWords(words, metric, withEveryDay) });
-}
+// After a week, days that have not arrived are no longer on their way.
+const LATE_DATA_DAYS = 7;
 
-export function ResultNotes({ experiment, assessment, revisedFrom }) {
+const lacksData = ({ state }) => state === 'missing' || state === 'partial';
+
+function MissingDays({ assessment: { experiment, design, result, days } }) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { targetMetric: metric, startDate } = experiment.data;
-  const { result, withEveryDay } = assessment;
-  const until = windowsOf(startDate)[result.baselineDays < MIN_VALID_DAYS ? 'baselineEnd' : 'endDate'];
+  const isFresh = daysFrom(design.verdictDate, useToday()) < LATE_DATA_DAYS;
+  const atTheEnd = isFresh ? days.length - 1 - days.findLastIndex((day) => !lacksData(day)) : 0;
+  if (atTheEnd === 0 && result.reason !== 'too_few_days') return null;
+  const { valueDate: date } = days.findLast(lacksData) ?? days.at(-1);
+  const metric = experiment.data.targetMetric;
+  if (atTheEnd === 1 && result.range) {
+    return (
+      <Card>
+        <Text variant="strong">{t('results.lastDaysMissing', { count: 1 })}</Text>
+        <DayEntry metric={metric} date={date} label={dayTitle(words, metric, { date })} />
+      </Card>
+    );
+  }
+  return (
+    <Notice title={atTheEnd > 0 && t('results.lastDaysMissing', { count: atTheEnd })} text={t('results.fillIn')}>
+      <Button
+        small
+        kind="secondary"
+        icon="edit"
+        label={t('data.entry.title')}
+        onPress={() => navigation.navigate('DataEntry', { metric, date })}
+      />
+      <Button
+        small
+        kind="secondary"
+        icon="file"
+        label={t('data.import.title')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Notice>
+  );
+}
+
+export function ResultNotes({ assessment }) {
+  const words = useWords();
+  const { t } = words;
+  const revisedFrom = useRevisedFrom(assessment);
   return (
     <>
       {revisedFrom && (
@@ -26,27 +64,10 @@ export function ResultNotes({ experiment, assessment, revisedFrom }) {
           text={t('results.revisedFrom', { verdict: t(`results.verdicts.${revisedFrom}`) })}
         />
       )}
-      {withEveryDay && (
-        <Notice tone="caution" title={t('results.withEveryDayTitle')} text={everyDayText(words, metric, assessment)} />
+      {assessment.withEveryDay && (
+        <Notice tone="caution" title={t('results.withEveryDayTitle')} text={everyDayText(words, assessment)} />
       )}
-      {result.reason === 'too_few_days' && (
-        <Notice text={t('results.fillIn')}>
-          <Button
-            small
-            kind="secondary"
-            icon="edit"
-            label={t('data.entry.title')}
-            onPress={() => navigation.navigate('DataEntry', { metric, until })}
-          />
-          <Button
-            small
-            kind="secondary"
-            icon="file"
-            label={t('data.import.title')}
-            onPress={() => navigation.navigate('Import')}
-          />
-        </Notice>
-      )}
+      <MissingDays assessment={assessment} />
     </>
   );
 }

@@ -1,55 +1,55 @@
+import { adviseNext } from '../../../core/experiments/advice.js';
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { shareText } from '../../../services/files/files';
 import { RoundButton, useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useRecordsOf } from '../../../shared/hooks/index.js';
-import { habitText, rangeEnds, resultWords } from '../../../shared/i18n/resultWords.js';
+import { useAccount, useAttempt, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { adviceWords, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
 import { useWords } from '../hooks/useWords.js';
-import { cautionText } from './Cautions.js';
-import { adherenceText } from './HabitStrip.js';
-import { everyDayText } from './ResultNotes.js';
+import { adherenceText } from './dayWords.js';
+import { cautionLines, offPlanText } from './doubtWords.js';
+import { basisText, experimentsOf, pair, roundTitle, sidesOf, subjectLine } from './habitWords.js';
 
-// The shared text carries every doubt that the screen shows, and none of the private notes.
-function resultAsText(words, { experiment, experiments, assessment, sample }) {
-  const { t, format } = words;
-  const { result, cautions, withEveryDay } = assessment;
-  const { targetMetric: metric, startDate } = experiment.data;
-  const { headline, explanation } = resultWords(words, metric, result);
-  const windowLine = (window, mean, count) =>
-    mean !== null &&
-    t('results.windowLine', {
-      window: t(`results.sides.${window}`),
-      mean: format.value(metric, mean),
-      days: t('results.validDays', { count }),
-    });
+function roundLines(words, habit, round) {
+  const { t } = words;
+  const { headline, sureness } = resultWords(words, round.experiment.data.targetMetric, round.result);
   return [
-    sample && t('account.strip.sample'),
-    habitText(t, experiment.data),
-    t('experiments.pair', { first: t(`metrics.${metric}`), second: format.dayRange(startDate, result.endDate) }),
-    isLookBack(experiment) && t('results.lookBack'),
-    headline,
-    explanation,
-    result.range && t('results.range', rangeEnds(format, metric, result.range)),
-    windowLine('baseline', result.baselineMean, result.baselineDays),
-    windowLine('test', result.testMean, result.testDays),
-    adherenceText(words, assessment),
-    withEveryDay && everyDayText(words, metric, assessment),
-    ...cautions.map((caution) => cautionText(words, { metric, experiments }, caution)),
-    t('results.noCause'),
-    t('common.notMedicalAdvice'),
-  ]
-    .filter(Boolean)
-    .join('\n');
+    ...(habit.rounds.length > 1 ? [roundTitle(t, habit, round), pair(t, headline, sureness)] : []),
+    isLookBack(round.experiment) && t('results.lookBack'),
+    ...sidesOf(words, round).map(({ line }) => line),
+    round.design.lag > 0 && t('results.nextDay'),
+    adherenceText(words, round),
+  ];
 }
 
-export function ShareButton({ experiment, assessment }) {
+// The shared text carries every doubt that the screen shows, and none of the private notes.
+function habitAsText(words, { habit, experiments, today, sample }) {
+  const { t } = words;
+  const { data } = habit.judged.at(-1).experiment;
+  const said = resultWords(words, data.targetMetric, habit.result);
+  const paragraphs = [
+    [sample && t('account.strip.sample'), habitText(t, data), subjectLine(words, experimentsOf(habit.counted))],
+    [basisText(t, habit), said.headline, said.sureness, said.explanation, said.range],
+    ...habit.judged.map((round) => roundLines(words, habit, round)),
+    [offPlanText(t, habit), ...cautionLines(words, { habit, rounds: habit.counted, experiments, today }), said.limit],
+    [t('results.advice.title'), adviceWords(words, adviseNext(habit.result)).title],
+    [t('common.notMedicalAdvice')],
+  ];
+  return paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export function ShareButton({ habit }) {
   const words = useWords();
   const toast = useToast();
   const attempt = useAttempt();
+  const today = useToday();
   const { sample } = useAccount().account;
   const experiments = useRecordsOf('experiment');
   const share = () =>
     attempt(async () => {
-      const outcome = await shareText(resultAsText(words, { experiment, experiments, assessment, sample }));
+      const outcome = await shareText(habitAsText(words, { habit, experiments, today, sample }));
       if (outcome === 'copied') toast({ text: words.t('common.copied') });
     });
   return <RoundButton icon="share" label={words.t('results.share')} onPress={share} />;

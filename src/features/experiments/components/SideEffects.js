@@ -1,36 +1,33 @@
+import { useMemo } from 'react';
+import { whatElseMoved } from '../../../core/experiments/surroundings.js';
 import { Row, Rows, Section, Text } from '../../../shared/components/index.js';
+import { useToday } from '../../../shared/hooks/index.js';
 import { effectText } from '../../../shared/i18n/resultWords.js';
-import { accents } from '../../../shared/theme/index.js';
 import { useWords } from '../hooks/useWords.js';
 
-// Only what stood out gets figures: a list of percentages would invite reading chance as an effect.
-export function SideEffects({ sideEffects }) {
+// Only what stood out is shown: a list of percentages would invite reading chance as an effect.
+export function SideEffects({ assessment }) {
   const { t, format } = useWords();
-  if (sideEffects.length === 0) return null;
-  const moved = sideEffects.filter((effect) => effect.moved);
-  const steady = sideEffects.filter((effect) => !effect.moved).map(({ metric }) => t(`metrics.${metric}`));
+  const today = useToday();
+  const moved = useMemo(() => whatElseMoved(assessment, today), [assessment, today]);
+  if (moved.length === 0) return null;
   return (
     <Section title={t('results.sideEffects.title')}>
-      {moved.length > 0 && (
-        <Rows>
-          {moved.map((effect) => (
-            <Row
-              key={effect.metric}
-              icon={effect.metric}
-              accent={accents[effect.metric]}
-              title={t(`metrics.${effect.metric}`)}
-              detail={t('results.fromTo', {
-                from: format.value(effect.metric, effect.baselineMean),
-                to: format.value(effect.metric, effect.testMean),
-              })}
-              value={effectText(format, effect.metric, effect)}
-            />
-          ))}
-        </Rows>
-      )}
-      {steady.length > 0 && (
-        <Text variant="soft">{t('results.sideEffects.steady', { metrics: format.list(steady) })}</Text>
-      )}
+      <Rows>
+        {moved.map(({ metric, ...change }) => (
+          <Row
+            key={metric}
+            icon={format.icon(metric)}
+            accent={format.accent(metric)}
+            title={format.name(metric)}
+            detail={t('results.fromTo', {
+              from: format.value(metric, change.baselineMean),
+              to: format.value(metric, change.testMean),
+            })}
+            value={effectText(format, metric, change)}
+          />
+        ))}
+      </Rows>
       <Text variant="caption">{t('results.sideEffects.note')}</Text>
     </Section>
   );

@@ -1,34 +1,50 @@
+// A habit's result. Only a change beyond the usual gets colour and a big figure; otherwise the doubt is what stands out.
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text } from '../../../shared/components/index.js';
+import { Card, Figure, Icon, Text } from '../../../shared/components/index.js';
 import { resultWords } from '../../../shared/i18n/resultWords.js';
-import { layout } from '../../../shared/theme/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
 import { useWords } from '../hooks/useWords.js';
 import { RangeBar } from './RangeBar.js';
+import { offPlanText } from './doubtWords.js';
+import { basisText } from './habitWords.js';
 import { verdictLook } from './looks.js';
 
-export function VerdictCard({ metric, result }) {
+export function VerdictCard({ metric, habit }) {
   const words = useWords();
-  const { verdict, effect, explanation } = resultWords(words, metric, result);
+  const { result } = habit;
+  const said = resultWords(words, metric, result);
   const { icon, accent } = verdictLook(result);
-  // Only a change that stands out from the usual gets a coloured card.
+  const basis = basisText(words.t, habit);
+  const offPlan = offPlanText(words.t, habit);
   return (
-    <Card accent={result.evidence === 'beyond_usual' ? accent : undefined} testID="verdict">
-      <View>
+    <Card accent={accent} testID="verdict">
+      <View style={layout.tight}>
+        {basis ? <Text variant="overline">{basis}</Text> : null}
         <View style={[layout.row, styles.verdict]}>
           <Icon name={icon} color={accent} size={24} weight={2.6} />
           <Text variant="heading" level={2} color={accent} style={layout.fill}>
-            {verdict}
+            {accent ? said.verdict : said.headline}
           </Text>
         </View>
-        {effect ? <Text variant={result.effectPct === null ? 'title' : 'display'}>{effect}</Text> : null}
-        {effect && result.effectPct !== null ? (
-          <Text variant="soft">
-            {words.t('results.perDay', { amount: words.format.difference(metric, result.difference) })}
-          </Text>
-        ) : null}
+        {accent ? <Figure variant="display" text={said.effect} /> : null}
+        {said.otherFigure ? <Text variant="soft">{said.otherFigure}</Text> : null}
       </View>
-      <Text>{explanation}</Text>
-      {result.range && <RangeBar metric={metric} result={result} accent={accent} />}
+      <View style={layout.tight}>
+        <Text variant={result.evidence === 'within_usual' ? 'heading' : 'strong'}>{said.sureness}</Text>
+        <Text variant="soft">{said.explanation}</Text>
+      </View>
+      {result.range && (
+        <>
+          <View style={layout.tight}>
+            <Text variant="label" color={colors.text}>
+              {said.range}
+            </Text>
+            <RangeBar result={result} />
+          </View>
+          {offPlan ? <Text variant="soft">{offPlan}</Text> : null}
+          <Text variant="caption">{said.limit}</Text>
+        </>
+      )}
     </Card>
   );
 }

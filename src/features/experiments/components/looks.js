@@ -7,10 +7,14 @@ export const ANSWER_LOOKS = {
   missed: { icon: 'close', accent: colors.bad },
 };
 
-const VERDICT_ACCENTS = { improved: colors.good, worse: colors.bad, no_clear_change: colors.soft };
+/** 'improved' or 'worse' only for a change beyond the usual: in colour, noise would read as an answer. */
+export const toneOf = ({ verdict, evidence }) =>
+  evidence === 'beyond_usual' && verdict !== 'no_clear_change' ? verdict : 'plain';
 
-/** The arrow follows the numbers, the colour the verdict. */
-export function verdictLook({ verdict, difference }) {
-  const arrow = difference > 0 ? 'up' : 'down';
-  return { icon: verdict === 'no_clear_change' ? 'level' : arrow, accent: VERDICT_ACCENTS[verdict] };
+const TONE_ACCENTS = { improved: colors.good, worse: colors.bad };
+
+/** The arrow follows the numbers. There is an `accent` only where the result has a tone. */
+export function verdictLook(result) {
+  const arrow = result.difference > 0 ? 'up' : 'down';
+  return { icon: result.verdict === 'no_clear_change' ? 'level' : arrow, accent: TONE_ACCENTS[toneOf(result)] };
 }

@@ -1,44 +1,30 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
-import { assessExperiment, resultOf } from '../../../core/experiments/assess.js';
-import { windowsOf } from '../../../core/experiments/windows.js';
-import { useAccount, useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { useMemo } from 'react';
+import { assessExperiment, roundsOf } from '../../../core/experiments/assess.js';
+import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
+import { useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
 
 export const useExperiment = (id) => useRecordsOf('experiment').find((experiment) => experiment.id === id);
 
-function useRecordsAround(experiment) {
-  const { historyStart, endDate } = windowsOf(experiment.data.startDate);
-  return useRecordsBetween(historyStart, endDate);
+function useRecordsOfRounds(rounds) {
+  const { from, to, months } = useMemo(() => spanOfRounds(rounds), [rounds]);
+  return useRecordsBetween(from, to, months);
 }
 
-/** An experiment's result as it follows from today's data; null while that loads. */
-export function useResult(experiment) {
-  const today = useToday();
-  const records = useRecordsAround(experiment);
-  return useMemo(() => records && resultOf(experiment, records, today), [experiment, records, today]);
-}
-
+/** One round as it follows from today's data; null while that loads. */
 export function useAssessment(experiment) {
   const today = useToday();
-  const experiments = useRecordsOf('experiment');
-  const records = useRecordsAround(experiment);
-  return useMemo(
-    () => records && assessExperiment({ experiment, experiments, records, today }),
-    [experiment, experiments, records, today],
-  );
+  const records = useRecordsOfRounds(useMemo(() => [experiment], [experiment]));
+  return useMemo(() => records && assessExperiment({ experiment, records, today }), [experiment, records, today]);
 }
 
-/** Notes the first verdict that the user is shown. Returns it once the verdict has changed, else null. */
-export function useRevisedFrom({ id }, verdict) {
-  const { store } = useAccount();
+/** All rounds of an experiment's habit; null while they load. An abandoned experiment stands alone. */
+export function useHabit(experiment) {
   const today = useToday();
-  const first = useRecordsOf('firstVerdict').find((record) => record.id === id)?.data.verdict;
-  useFocusEffect(
-    useCallback(() => {
-      // Nobody asked for this write, so a failure stays quiet; it is tried again at the next showing.
-      if (verdict && !first)
-        store.save([{ type: 'firstVerdict', id, data: { verdict, seenOn: today } }]).catch(() => {});
-    }, [store, id, verdict, first, today]),
-  );
-  return verdict && first && first !== verdict ? first : null;
+  const all = useRecordsOf('experiment');
+  const experiments = useMemo(() => {
+    const rounds = roundsOf(experiment, all);
+    return rounds.some(({ id }) => id === experiment.id) ? rounds : [experiment];
+  }, [experiment, all]);
+  const records = useRecordsOfRounds(experiments);
+  return useMemo(() => records && assessHabit({ experiments, records, today }), [experiments, records, today]);
 }

@@ -1,52 +1,58 @@
-// The chart as a list: all 28 days, each of which can be checked in, corrected or set aside.
+// The chart as a list: each side's days, which can be checked in, corrected or set aside.
 import { useState } from 'react';
 import { Row, Rows, Screen, Section, Text } from '../../../shared/components/index.js';
 import { habitText } from '../../../shared/i18n/resultWords.js';
-import { accents } from '../../../shared/theme/index.js';
 import { DaySheet } from '../components/DaySheet.js';
 import { Missing } from '../components/Missing.js';
 import { dayRemarks, dayTitle } from '../components/dayWords.js';
+import { sidesOf } from '../components/habitWords.js';
 import { useAssessment, useExperiment } from '../hooks/useExperiment.js';
 import { useWords } from '../hooks/useWords.js';
 
-function Days({ experiment }) {
+function Sides({ assessment }) {
   const words = useWords();
   const { t, format } = words;
-  const days = useAssessment(experiment)?.days ?? [];
-  const [openDate, setOpenDate] = useState(null);
+  const { experiment, design, days } = assessment;
   const metric = experiment.data.targetMetric;
+  const [openDate, setOpenDate] = useState(null);
+  const sides = sidesOf(words, assessment).map(({ side, name }) => [name, days.filter((day) => day.side === side)]);
   return (
-    <Screen
-      leave="back"
-      accent={accents[metric]}
-      overline={habitText(t, experiment.data)}
-      title={t('results.days.title')}
-    >
-      <Text variant="soft">{t('results.days.intro')}</Text>
-      {['baseline', 'test'].map((window) => (
-        <Section key={window} title={t(`results.sides.${window}`)}>
-          <Rows>
-            {days
-              .filter((day) => day.window === window)
-              .map((day) => (
+    <>
+      {design.lag > 0 && <Text variant="soft">{t('results.nextDay')}</Text>}
+      {sides
+        .filter(([, ownDays]) => ownDays.length > 0)
+        .map(([name, ownDays]) => (
+          <Section key={name} title={name}>
+            <Rows>
+              {ownDays.map((day) => (
                 <Row
                   key={day.date}
                   title={dayTitle(words, metric, day)}
-                  detail={dayRemarks(words, day).join(' · ')}
+                  detail={dayRemarks(words, day, design).join(' · ')}
                   value={day.value === undefined ? undefined : format.value(metric, day.value)}
                   onPress={() => setOpenDate(day.date)}
                 />
               ))}
-          </Rows>
-        </Section>
-      ))}
-      {openDate && (
-        <DaySheet
-          experiment={experiment}
-          day={days.find(({ date }) => date === openDate)}
-          onClose={() => setOpenDate(null)}
-        />
-      )}
+            </Rows>
+          </Section>
+        ))}
+      {openDate && <DaySheet experiment={experiment} date={openDate} onClose={() => setOpenDate(null)} />}
+    </>
+  );
+}
+
+function Days({ experiment }) {
+  const { t, format } = useWords();
+  const assessment = useAssessment(experiment);
+  return (
+    <Screen
+      leave="back"
+      accent={format.accent(experiment.data.targetMetric)}
+      overline={habitText(t, experiment.data)}
+      title={t('results.days.title')}
+    >
+      <Text variant="soft">{t('results.days.intro')}</Text>
+      {assessment && <Sides assessment={assessment} />}
     </Screen>
   );
 }

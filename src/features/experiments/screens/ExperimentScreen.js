@@ -1,61 +1,84 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { isLookBack, roundsOf, stateOf } from '../../../core/experiments/assess.js';
-import { windowsOf } from '../../../core/experiments/windows.js';
-import { MedicalNotice, Notice, Screen, Tag, Text } from '../../../shared/components/index.js';
-import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { isLookBack } from '../../../core/experiments/assess.js';
+import { Card, MedicalNotice, Notice, Screen, Section, Tag } from '../../../shared/components/index.js';
 import { habitText } from '../../../shared/i18n/resultWords.js';
-import { accents, layout } from '../../../shared/theme/index.js';
+import { layout } from '../../../shared/theme/index.js';
+import { Advice } from '../components/Advice.js';
 import { Cautions } from '../components/Cautions.js';
 import { Comparison } from '../components/Comparison.js';
+import { Decision } from '../components/Decision.js';
 import { HabitStrip } from '../components/HabitStrip.js';
+import { LastNight } from '../components/LastNight.js';
 import { Missing } from '../components/Missing.js';
 import { MoreActions } from '../components/MoreActions.js';
-import { RepeatCard } from '../components/RepeatCard.js';
 import { ResultNotes } from '../components/ResultNotes.js';
 import { Rounds } from '../components/Rounds.js';
 import { ShareButton } from '../components/ShareButton.js';
 import { SideEffects } from '../components/SideEffects.js';
 import { StatusCard } from '../components/StatusCard.js';
 import { VerdictCard } from '../components/VerdictCard.js';
-import { useAssessment, useExperiment, useRevisedFrom } from '../hooks/useExperiment.js';
+import { experimentsOf, pair, roundName, subjectLine } from '../components/habitWords.js';
+import { useExperiment, useHabit } from '../hooks/useExperiment.js';
+import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useWords } from '../hooks/useWords.js';
 
-function Findings({ experiment, assessment, rounds, navigation }) {
+/** What the screen leads with: the habit's result once the open round has a verdict, else where that round stands. */
+function Lead({ habit, round }) {
   const { t } = useWords();
-  const today = useToday();
-  const { result, days } = assessment;
-  const revisedFrom = useRevisedFrom(experiment, result.verdict);
-  const { targetMetric: metric, lostConflict } = experiment.data;
-  const state = stateOf(experiment, today);
-  const [finished, abandoned] = [state === 'completed', state === 'abandoned'];
-  const belowTheFold = useDeferredValue(true, false);
-  const canRepeat = finished && rounds.every((round) => stateOf(round, today) === 'completed');
+  const { experiment, result, awaitsLastNight } = round;
+  const { targetMetric, status, lostConflict } = experiment.data;
+  if (result.verdict) return <VerdictCard metric={targetMetric} habit={habit} />;
+  if (status === 'abandoned') {
+    const text = t(lostConflict ? 'results.lostConflict' : 'results.abandonedText');
+    return <Notice tone={lostConflict ? 'caution' : 'info'} title={t('results.abandoned')} text={text} />;
+  }
+  if (!awaitsLastNight) return <StatusCard experiment={experiment} />;
   return (
+    <Card>
+      <LastNight assessment={round} />
+    </Card>
+  );
+}
+
+function Findings({ habit, round, navigation }) {
+  const { t, format } = useWords();
+  const { open } = useExperimentActions();
+  const { experiment, design, result, days } = round;
+  const [isJudged, isAbandoned] = [Boolean(result.verdict), experiment.data.status === 'abandoned'];
+  const hasRounds = habit.rounds.length > 1;
+  const belowTheFold = useDeferredValue(true, false);
+  const rounds = hasRounds && <Rounds habit={habit} current={round} onOpen={open} />;
+  const figures = (
     <>
-      {abandoned && (
-        <Notice
-          tone={lostConflict ? 'caution' : 'info'}
-          title={t('results.abandoned')}
-          text={t(lostConflict ? 'results.lostConflict' : 'results.abandonedText')}
+      {isJudged && <ResultNotes assessment={round} />}
+      {days.some(({ state }) => state !== 'ahead') && (
+        <Comparison
+          assessment={round}
+          onOpenDays={() => navigation.navigate('ExperimentDays', { id: experiment.id })}
         />
       )}
-      {!finished && !abandoned && <StatusCard experiment={experiment} assessment={assessment} />}
-      {finished && <VerdictCard metric={metric} result={result} />}
-      {finished && <ResultNotes {...{ experiment, assessment, revisedFrom }} />}
-      <Comparison
-        {...{ metric, days, result, abandoned }}
-        onOpenDays={() => navigation.navigate('ExperimentDays', { id: experiment.id })}
-      />
+    </>
+  );
+  const dates = format.dayRange(design.startDate, design.endDate);
+  return (
+    <>
+      <Lead habit={habit} round={round} />
+      {isJudged && rounds}
+      {isJudged && hasRounds ? (
+        <Section title={pair(t, roundName(t, habit, round), dates)}>{figures}</Section>
+      ) : (
+        figures
+      )}
       {belowTheFold && (
         <>
-          {!abandoned && <Cautions metric={metric} cautions={assessment.cautions} />}
-          {result.phase !== 'scheduled' && <HabitStrip experiment={experiment} assessment={assessment} />}
-          <SideEffects sideEffects={assessment.sideEffects} />
-          {rounds.length > 1 && <Rounds rounds={rounds} currentId={experiment.id} />}
-          {canRepeat && <RepeatCard experiment={experiment} />}
-          <MoreActions experiment={experiment} days={days} isOver={finished || abandoned} />
-          {finished && <Text variant="caption">{t('results.noCause')}</Text>}
+          {!isAbandoned && <Cautions habit={habit} round={round} />}
+          {(result.phase !== 'scheduled' || design.kind === 'coin_flip') && <HabitStrip experiment={experiment} />}
+          <SideEffects assessment={round} />
+          {!isJudged && rounds}
+          {isJudged && <Advice habit={habit} />}
+          {isJudged && <Decision experiment={experiment} />}
+          <MoreActions assessment={round} isOver={isJudged || isAbandoned || round.awaitsLastNight} />
           <MedicalNotice />
         </>
       )}
@@ -64,27 +87,26 @@ function Findings({ experiment, assessment, rounds, navigation }) {
 }
 
 function Experiment({ experiment, navigation }) {
-  const { t, format } = useWords();
-  const assessment = useAssessment(experiment);
-  const experiments = useRecordsOf('experiment');
-  const rounds = useMemo(() => roundsOf(experiment, experiments), [experiment, experiments]);
-  const { targetMetric: metric, startDate, direction } = experiment.data;
-  const number = rounds.indexOf(experiment) + 1;
+  const words = useWords();
+  const { t, format } = words;
+  const habit = useHabit(experiment);
+  const round = habit?.rounds.find((one) => one.experiment.id === experiment.id);
+  const isJudged = Boolean(round?.result.verdict);
+  const { targetMetric: metric, direction, habitDays } = experiment.data;
+  const hasRounds = habit?.rounds.length > 1;
   const tags = [
     isLookBack(experiment) && t('results.lookBack'),
-    rounds.length > 1 && number > 0 && t('results.rounds.round', { number }),
-    direction && t(`experiments.directions.${direction}`),
+    hasRounds && !isJudged && roundName(t, habit, round),
+    habitDays && !(hasRounds && isJudged) && t('results.designs.coin_flip'),
+    direction && !isJudged && t(`experiments.directions.${direction}`),
   ].filter(Boolean);
   return (
     <Screen
       leave="back"
-      accent={accents[metric]}
-      overline={t('experiments.pair', {
-        first: t(`metrics.${metric}`),
-        second: format.dayRange(startDate, windowsOf(startDate).endDate),
-      })}
+      accent={format.accent(metric)}
+      overline={subjectLine(words, isJudged ? experimentsOf(habit.counted) : [experiment])}
       title={habitText(t, experiment.data)}
-      action={assessment?.result.verdict && <ShareButton experiment={experiment} assessment={assessment} />}
+      action={isJudged && <ShareButton habit={habit} />}
     >
       {tags.length > 0 && (
         <View style={layout.wrap}>
@@ -93,7 +115,7 @@ function Experiment({ experiment, navigation }) {
           ))}
         </View>
       )}
-      {assessment && <Findings {...{ experiment, assessment, rounds, navigation }} />}
+      {round && <Findings {...{ habit, round, navigation }} />}
     </Screen>
   );
 }

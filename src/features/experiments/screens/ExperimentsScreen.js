@@ -2,31 +2,32 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { stateOf } from '../../../core/experiments/assess.js';
-import { Blank, Button, Screen, Section } from '../../../shared/components/index.js';
+import { latestFinishedRounds } from '../../../core/experiments/habits.js';
+import { Blank, Button, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
 import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
 import { ExperimentCard } from '../components/ExperimentCard.js';
 import { RunningCard } from '../components/RunningCard.js';
 
-const GROUPS = ['running', 'scheduled', 'past'];
 const GROW = { flexGrow: 1 };
 
+const oldestFirst = (a, b) => a.data.startDate.localeCompare(b.data.startDate);
+
+// The finished rounds of one habit share a card.
 function listRows(experiments, today) {
-  const newestFirst = [...experiments].sort((a, b) => b.data.startDate.localeCompare(a.data.startDate));
-  const states = newestFirst.map((experiment) => stateOf(experiment, today));
-  return GROUPS.flatMap((group) => {
-    const members = newestFirst.filter(
-      (_, index) => (GROUPS.includes(states[index]) ? states[index] : 'past') === group,
-    );
-    if (group === 'scheduled') members.reverse();
-    return members.map((experiment, index) => ({ key: experiment.id, experiment, group, first: index === 0 }));
-  });
+  const groups = { running: [], scheduled: [], abandoned: [], completed: [] };
+  for (const experiment of [...experiments].sort(oldestFirst)) groups[stateOf(experiment, today)].push(experiment);
+  const past = [...latestFinishedRounds(groups.completed, today), ...groups.abandoned].sort(oldestFirst).reverse();
+  const rows = Object.entries({ running: groups.running, scheduled: groups.scheduled, past }).flatMap(
+    ([group, members]) =>
+      members.map((experiment, index) => ({ key: experiment.id, experiment, group, first: index === 0 })),
+  );
+  return { rows, hasResults: groups.completed.length > 0 };
 }
 
 function ListRow({ experiment, group, first }) {
   const { t } = useTranslation();
-  const card =
-    group === 'running' ? <RunningCard experiment={experiment} /> : <ExperimentCard experiment={experiment} />;
+  const card = group === 'past' ? <ExperimentCard experiment={experiment} /> : <RunningCard experiment={experiment} />;
   return first ? <Section title={t(`results.groups.${group}`)}>{card}</Section> : card;
 }
 
@@ -36,7 +37,7 @@ export function ExperimentsScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const experiments = useRecordsOf('experiment');
-  const rows = useMemo(() => listRows(experiments, today), [experiments, today]);
+  const { rows, hasResults } = useMemo(() => listRows(experiments, today), [experiments, today]);
   return (
     <Screen
       overline={t('results.tagline')}
@@ -47,6 +48,17 @@ export function ExperimentsScreen({ navigation }) {
       }
     >
       {rows.length === 0 && <Blank icon="experiment" title={t('results.empty.title')} text={t('results.empty.text')} />}
+      {hasResults && (
+        <Rows>
+          <Row
+            icon="check"
+            accent={colors.brand}
+            title={t('results.works.title')}
+            detail={t('results.works.intro')}
+            onPress={() => navigation.navigate('WhatWorks')}
+          />
+        </Rows>
+      )}
       <View style={layout.wrap}>
         <Button
           small
@@ -63,6 +75,14 @@ export function ExperimentsScreen({ navigation }) {
           icon="file"
           label={t('data.import.title')}
           onPress={() => navigation.navigate('Import')}
+        />
+        <Button
+          small
+          kind="secondary"
+          style={GROW}
+          icon="star"
+          label={t('outcomes.title')}
+          onPress={() => navigation.navigate('Outcomes')}
         />
       </View>
     </Screen>

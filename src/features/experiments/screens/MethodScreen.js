@@ -1,5 +1,8 @@
 import { Article } from '../../../shared/components/Article.js';
 
 export const MethodScreen = () => (
-  <Article strings="experiments.method" topics={['windows', 'validDays', 'verdict', 'sureness', 'limits']} />
+  <Article
+    strings="experiments.method"
+    topics={['windows', 'validDays', 'verdict', 'sureness', 'coinFlip', 'rounds', 'limits']}
+  />
 );
