@@ -2,16 +2,14 @@
 // so the phone and the server agree without comparing clocks, and a finished look back holds nothing.
 import { DAY_MS } from '../days.js';
 import { withEdits } from '../records/edits.js';
-import { WINDOW_DAYS } from './windows.js';
-
-const ROUND_DAYS = 2 * WINDOW_DAYS;
+import { ROUND_DAYS, SIDE_DAYS } from './design.js';
 
 const dayNumber = (date) => Date.parse(date) / DAY_MS;
 
 /** `{ id, metric, from, to }` in day numbers, or null for a record that holds nothing. */
 function holdOf({ id, data, deleted }) {
   if (deleted || data.status !== 'active') return null;
-  const first = dayNumber(data.startDate) - (data.habitDays ? 0 : WINDOW_DAYS);
+  const first = dayNumber(data.startDate) - (data.habitDays ? 0 : SIDE_DAYS);
   const [from, to] = [Math.max(first, dayNumber(data.createdOn ?? data.startDate)), first + ROUND_DAYS - 1];
   return from <= to ? { id, metric: data.targetMetric, from, to } : null;
 }

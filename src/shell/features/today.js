@@ -1,7 +1,7 @@
-import { TodayExperiments } from '../../features/experiments/components/TodayExperiments.js';
 import { HealthReader } from '../../features/today/components/HealthReader.js';
 import { TodayScreen } from '../../features/today/screens/TodayScreen.js';
 import { lazyRoutes } from '../lazyRoutes.js';
+import { ExperimentCards } from './experiments.js';
 
 const { routes, preload } = lazyRoutes(
   () => import('../../features/today/screens/index.js'),
@@ -14,7 +14,7 @@ const { routes, preload } = lazyRoutes(
   ],
 );
 
-const Home = () => <TodayScreen ExperimentCards={TodayExperiments} />;
+const Home = () => <TodayScreen ExperimentCards={ExperimentCards} />;
 
 export const today = {
   routes: [{ tab: 'Today', name: 'TodayHome', path: '', screen: () => Home }, ...routes],

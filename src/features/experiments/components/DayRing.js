@@ -1,17 +1,30 @@
-import { useTranslation } from 'react-i18next';
-import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
-import { Ring, Text } from '../../../shared/components/index.js';
+import { daysFrom } from '../../../core/days.js';
+import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
+import { Icon, Ring, Text } from '../../../shared/components/index.js';
+import { useFormat, useToday } from '../../../shared/hooks/index.js';
 
-export function DayRing({ day, accent, size = 56 }) {
-  const { t } = useTranslation();
+const dayNumber = (design, today) => Math.min(daysFrom(design.startDate, today) + 1, design.length);
+
+/** "Day 3 of 14", or "Starts in 5 days". */
+export const counterText = (t, design, today) =>
+  today < design.startDate
+    ? t('experiments.startsIn', { count: daysFrom(today, design.startDate) })
+    : t('experiments.dayOf', { day: dayNumber(design, today), total: design.length });
+
+/** Fills with the baseline's days until day 1, and with the experiment's from then on. The text beside it says the same. */
+export function DayRing({ metric, design, baselineDays = 0, size = 56 }) {
+  const format = useFormat();
+  const day = dayNumber(design, useToday());
+  const accent = format.accent(metric);
   return (
-    <Ring
-      share={day / WINDOW_DAYS}
-      accent={accent}
-      size={size}
-      label={t('experiments.dayOf', { day, total: WINDOW_DAYS })}
-    >
-      <Text variant={size > 64 ? 'figure' : 'strong'}>{day}</Text>
+    <Ring share={day < 1 ? baselineDays / MIN_VALID_DAYS : day / design.length} accent={accent} size={size}>
+      {day < 1 ? (
+        <Icon name={format.icon(metric)} color={accent} />
+      ) : (
+        <Text aria-hidden variant={size > 64 ? 'figure' : 'strong'}>
+          {day}
+        </Text>
+      )}
     </Ring>
   );
 }

@@ -1,22 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { windowsOf } from '../../../core/experiments/windows.js';
+import { monthOf } from '../../../core/days.js';
+import { takesCheckIn } from '../../../core/experiments/dayAsks.js';
+import { dayOn } from '../../../core/experiments/design.js';
+import { answerWrite, noteWrites, setAsideWrite } from '../../../core/records/dayNotes.js';
 import { LIMITS, SET_ASIDE_REASONS } from '../../../core/records/limits.js';
+import { readingDate } from '../../../core/score.js';
 import { Button, Choices, Field, Labelled, Notice, Row, Rows, Sheet } from '../../../shared/components/index.js';
 import { useAccount, useErrorText, useToday } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { accents } from '../../../shared/theme/index.js';
-import { checkInWrite, setAsideWrite } from '../hooks/useExperimentActions.js';
+import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
+import { useProgress } from '../hooks/useProgress.js';
 import { useWords } from '../hooks/useWords.js';
-import { AnswerChoices } from './CheckIn.js';
-import { dayTitle } from './dayWords.js';
+import { CheckIn } from './CheckIn.js';
 
 const COUNTED = 'counted';
 
-/** One day's check-in, note and whether it counts. However the sheet is left, what was entered is saved. */
-export function DaySheet({ experiment, day, onClose }) {
-  const words = useWords();
-  const { t, format } = words;
+function DayValue({ metric, date, reading, onEdit }) {
+  const { t, format } = useWords();
+  const { night, typedAs } = format.describe(metric);
+  const day = format.day(date, 'weekday');
+  const label = t('experiments.pair', {
+    first: format.name(metric),
+    second: night ? t('data.nightOf', { date: day }) : day,
+  });
+  if (typedAs === 'rating') return <DayEntry metric={metric} date={date} label={label} />;
+  return (
+    <Labelled label={label}>
+      <Rows>
+        <Row
+          icon={format.icon(metric)}
+          accent={format.accent(metric)}
+          title={reading ? format.value(metric, reading.value) : t('common.noData')}
+          detail={reading ? sourceText(t, reading.source) : undefined}
+          value={t(reading ? 'experiments.days.correct' : 'experiments.days.enter')}
+          onPress={onEdit}
+        />
+      </Rows>
+    </Labelled>
+  );
+}
+
+function OpenDay({ experiment, progress: { metric, design, readings, notes }, day, onClose }) {
+  const { t, format } = useWords();
   const navigation = useNavigation();
   const { store } = useAccount();
   const errorText = useErrorText();
@@ -24,16 +50,21 @@ export function DaySheet({ experiment, day, onClose }) {
   const [edits, setEdits] = useState({});
   const [failure, setFailure] = useState(null);
   const edit = (fields) => setEdits((before) => ({ ...before, ...fields }));
-  const shown = { ...day, ...edits };
-  const { targetMetric: metric, startDate } = experiment.data;
+  const { date, valueDate, side } = day;
+  const shown = { ...notes[date], ...edits };
 
   async function leave(then) {
-    const writes = [
-      ('answer' in edits || 'note' in edits) && checkInWrite(experiment, { ...shown, note: shown.note?.trim() }),
-      'reason' in edits && setAsideWrite(experiment, shown),
-    ];
+    const { id } = experiment;
+    const writes = [];
+    if ('note' in edits) writes.push(...noteWrites(id, date, edits.note.trim(), store.shelf(monthOf(date))));
+    if ('answer' in edits) {
+      // A note that lay in the check-in has just been moved out of it, and must not come back with the answer.
+      const write = answerWrite(id, date, edits.answer);
+      writes.push('note' in edits ? { ...write, data: { ...write.data, note: undefined } } : write);
+    }
+    if ('reason' in edits) writes.push(setAsideWrite(id, date, edits.reason));
     try {
-      await store.save(writes.filter(Boolean));
+      await store.save(writes);
     } catch (error) {
       setFailure(error);
       return;
@@ -42,29 +73,31 @@ export function DaySheet({ experiment, day, onClose }) {
     then?.();
   }
 
-  const until = windowsOf(startDate)[day.window === 'baseline' ? 'baselineEnd' : 'endDate'];
+  const first = format.day(date, 'weekday');
+  const title =
+    design.kind === 'coin_flip' ? t('experiments.pair', { first, second: t(`experiments.sides.${side}`) }) : first;
   const options = [COUNTED, ...SET_ASIDE_REASONS].map((value) => ({ value, label: t(`experiments.reasons.${value}`) }));
   return (
-    <Sheet title={dayTitle(words, metric, day)} onClose={failure ? onClose : () => leave()}>
-      {day.date < today && (
-        <Rows>
-          <Row
-            icon={metric}
-            accent={accents[metric]}
-            title={day.value === undefined ? t('common.noData') : format.value(metric, day.value)}
-            detail={day.source ? sourceText(t, day.source) : undefined}
-            value={t(day.value === undefined ? 'experiments.days.enter' : 'experiments.days.correct')}
-            onPress={() => leave(() => navigation.navigate('DataEntry', { metric, until }))}
-          />
-        </Rows>
+    <Sheet title={title} onClose={failure ? onClose : () => leave()}>
+      {valueDate <= readingDate(metric, today) && (
+        <DayValue
+          metric={metric}
+          date={valueDate}
+          reading={readings[valueDate]}
+          onEdit={() => leave(() => navigation.navigate('DataEntry', { metric, date: valueDate }))}
+        />
       )}
-      {day.window === 'test' && day.date <= today && (
+      {takesCheckIn(design, date) && date <= today && (
         <>
-          <AnswerChoices
-            label={t('experiments.checkInDay')}
-            value={shown.answer}
-            onChange={(answer) => edit({ answer })}
-          />
+          <CheckIn {...{ design, date }} when="day" value={shown.answer} onChange={(answer) => edit({ answer })} />
+          {shown.answer && (
+            <Button
+              small
+              kind="quiet"
+              label={t('experiments.checkIn.clear')}
+              onPress={() => edit({ answer: undefined })}
+            />
+          )}
           <Field
             label={t('experiments.days.note')}
             multiline
@@ -86,4 +119,11 @@ export function DaySheet({ experiment, day, onClose }) {
       <Button label={t('common.done')} onPress={() => leave()} />
     </Sheet>
   );
+}
+
+/** One day's value, check-in, note and whether it counts. However the sheet is left, what was entered is saved. */
+export function DaySheet({ experiment, date, onClose }) {
+  const progress = useProgress(experiment);
+  const day = progress && dayOn(progress.design, date);
+  return day ? <OpenDay {...{ experiment, progress, day, onClose }} /> : null;
 }

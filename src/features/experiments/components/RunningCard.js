@@ -1,35 +1,39 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { daysFrom } from '../../../core/days.js';
-import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
+import { designOf } from '../../../core/experiments/design.js';
 import { Card, Icon, Text, Touch } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { habitText } from '../../../shared/i18n/resultWords.js';
-import { accents, colors, layout } from '../../../shared/theme/index.js';
+import { colors, layout } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
-import { CheckIn } from './CheckIn.js';
-import { DayRing } from './DayRing.js';
+import { useProgress } from '../hooks/useProgress.js';
+import { useWords } from '../hooks/useWords.js';
+import { DayDuty } from './DayDuty.js';
+import { DayRing, counterText } from './DayRing.js';
 
-/** A running experiment with its day and today's check-in. `onLongPress` is for a list that can be rearranged. */
+/** A scheduled or running experiment with all that today asks. `onLongPress` is for a list that can be rearranged. */
 export function RunningCard({ experiment, ...touch }) {
-  const { t } = useTranslation();
+  const { t, format } = useWords();
   const { open } = useExperimentActions();
-  const { targetMetric: metric, startDate } = experiment.data;
-  const day = daysFrom(startDate, useToday()) + 1;
-  const [habit, counter] = [habitText(t, experiment.data), t('experiments.dayOf', { day, total: WINDOW_DAYS })];
+  const progress = useProgress(experiment);
+  const metric = experiment.data.targetMetric;
+  const design = designOf(experiment.data);
+  const [habit, counter] = [habitText(t, experiment.data), counterText(t, design, useToday())];
   return (
-    <Card accent={accents[metric]}>
+    <Card accent={format.accent(metric)}>
       <Touch label={`${habit}, ${counter}`} onPress={() => open(experiment.id)} style={layout.row} {...touch}>
-        <DayRing day={day} accent={accents[metric]} />
-        <View style={[layout.fill, layout.tight]}>
-          <Text variant="overline" color={accents[metric]}>
-            {t('experiments.pair', { first: t(`metrics.${metric}`), second: counter })}
+        <DayRing metric={metric} design={design} baselineDays={progress?.sides.baseline.have} />
+        <View style={layout.fill}>
+          <Text variant="overline" color={format.accent(metric)}>
+            {format.name(metric)}
           </Text>
           <Text variant="strong">{habit}</Text>
+          <Text variant="caption" color={colors.soft}>
+            {counter}
+          </Text>
         </View>
         <Icon name="forward" color={colors.faint} size={16} />
       </Touch>
-      <CheckIn experiment={experiment} />
+      {progress && <DayDuty experiment={experiment} progress={progress} />}
     </Card>
   );
 }

@@ -2,7 +2,7 @@
 import { useSyncExternalStore } from 'react';
 import { deviceValue } from '../../../storage/deviceStore.js';
 
-export const NO_REMINDERS = { daily: false, verdict: false, time: '20:00' };
+export const NO_REMINDERS = { daily: false, verdict: false, time: '20:00', morningTime: '07:30' };
 
 const saved = deviceValue('reminders');
 const listeners = new Set();

@@ -1,58 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { monthSpan } from '../../../core/days.js';
-import { nextRound } from '../../../core/experiments/assess.js';
+import { designOf } from '../../../core/experiments/design.js';
 import { findRival } from '../../../core/experiments/holding.js';
-import { windowsOf } from '../../../core/experiments/windows.js';
-import { experimentDayId } from '../../../core/records/ids.js';
-import { useAccount, useAttempt, useOpenInTab, useSave, useSingleRun, useToday } from '../../../shared/hooks/index.js';
+import { startWrite, startingOn } from '../../../core/experiments/startDates.js';
+import { inUseWrites, metricTable } from '../../../core/outcomes.js';
+import {
+  useAccount,
+  useAttempt,
+  useOpenInTab,
+  useSingleRun,
+  useToday,
+  useUndoable,
+} from '../../../shared/hooks/index.js';
 import { newId } from '../../../storage/newId.js';
 
-const dayWrite = (type, { id }, date, fields) => ({
-  type,
-  id: experimentDayId(id, date),
-  data: { experimentId: id, date, ...fields },
-  deleted: Object.values(fields).every((value) => value === undefined),
-});
+const statusWrite = ({ type, id }, status, abandonedOn) => ({ type, id, data: { status, abandonedOn } });
 
-export const checkInWrite = (experiment, { date, answer, note }) =>
-  dayWrite('checkIn', experiment, date, { answer, note: note || undefined });
-
-export const setAsideWrite = (experiment, { date, reason }) => dayWrite('setAside', experiment, date, { reason });
+function checkIsFree(candidate, experiments) {
+  if (findRival(candidate, experiments))
+    throw Object.assign(new Error('The metric is taken.'), { code: 'metric_taken' });
+}
 
 export function useExperimentActions() {
+  const { t } = useTranslation();
   const { store } = useAccount();
+  const navigation = useNavigation();
   const today = useToday();
-  const save = useSave();
   const attempt = useAttempt();
+  const undoable = useUndoable();
   const openInTab = useOpenInTab();
   const once = useSingleRun();
 
   const open = (id) => openInTab('Experiments', 'Experiment', { id });
-  const abandoned = (experiment) => ({
-    ...experiment,
-    data: { ...experiment.data, status: 'abandoned', abandonedOn: today },
-  });
 
-  /** Saves a new experiment, in place of `replaced` if one is given, and opens it. */
-  async function begin(data, replaced) {
-    const experiment = { type: 'experiment', id: newId(), data };
-    const others = store.shelf('experiment').filter(({ id }) => id !== replaced?.id);
-    if (findRival(experiment, others)) throw Object.assign(new Error('The metric is taken.'), { code: 'metric_taken' });
-    await store.save(replaced ? [abandoned(replaced), experiment] : [experiment]);
-    open(experiment.id);
+  async function begin({ id, data }, replaced) {
+    const others = store.shelf('experiment').filter((other) => other.id !== replaced?.id);
+    // A second tap or another device has made this very round, and its plan stands.
+    if (others.some((other) => other.id === id && other.data.status === 'active')) return open(id);
+
+    const isUsed = store.hasHeld({ type: 'experiment', id, data });
+    const experiment = { type: 'experiment', id: isUsed ? newId() : id, data };
+    checkIsFree(experiment, others);
+    await store.save([
+      ...inUseWrites(data.targetMetric, metricTable(store.shelf('outcome'))),
+      ...(replaced ? [statusWrite(replaced, 'abandoned', today)] : []),
+      experiment,
+    ]);
+    return open(experiment.id);
   }
-  const start = (data, replaced) => once(() => attempt(() => begin(data, replaced)));
+
+  async function recordsOf(experiment) {
+    // The earlier weeks hold the check-ins of a start that was moved.
+    const { historyStart, verdictDate } = designOf(experiment.data);
+    const months = monthSpan(historyStart, [verdictDate, today].sort()[1]).slice(0, 12);
+    const stored = await store.readStored(['experiment', 'edit', 'firstVerdict', ...months]);
+    return stored.filter(({ id, data }) => (data.experimentId ?? data.targetId ?? id) === experiment.id);
+  }
 
   return {
     open,
-    start,
-    abandon: (experiment) => save(abandoned(experiment)),
-    repeat: (experiment, startDate) => start(nextRound(experiment, { startDate, today })),
-    restart: (experiment, startDate) => start(nextRound(experiment, { startDate, today }), experiment),
-    async remove(experiment) {
-      const { baselineStart, endDate } = windowsOf(experiment.data.startDate);
-      const around = await store.read(['firstVerdict', ...monthSpan(baselineStart, endDate)]);
-      const own = around.filter(({ id, data }) => (data.experimentId ?? id) === experiment.id);
-      return save([experiment, ...own].map((record) => ({ ...record, deleted: true })));
-    },
+    edit: ({ id }) => navigation.navigate('EditExperiment', { id }),
+    /** Opens the plan of a series' next round. `design` is 'before_after' or 'coin_flip'. */
+    startNextRound: ({ id }, design) => navigation.navigate('NextRound', { id, design }),
+    /** Saves a new experiment ({ id, data }), in place of `replaced` if one is given, and opens it. */
+    start: (experiment, replaced) => once(() => attempt(() => begin(experiment, replaced))),
+    moveStart: (experiment, startDate, more) =>
+      attempt(async () => {
+        const data = { ...experiment.data, ...startingOn(experiment.data, startDate) };
+        checkIsFree({ id: experiment.id, data }, store.shelf('experiment'));
+        await store.save([startWrite(experiment, startDate, more)]);
+      }),
+    abandon: (experiment) =>
+      undoable.change(
+        statusWrite(experiment, 'abandoned', today),
+        statusWrite(experiment, 'active'),
+        t('results.abandoned'),
+      ),
+    remove: (experiment) => attempt(async () => undoable.remove(await recordsOf(experiment))),
   };
 }

@@ -1,6 +1,10 @@
+export { CurrentExperiments } from '../components/CurrentExperiments.js';
+export { ReminderScheduler } from '../components/ReminderScheduler.js';
+export { EditExperimentScreen } from './EditExperimentScreen.js';
 export { ExperimentDaysScreen } from './ExperimentDaysScreen.js';
 export { ExperimentScreen } from './ExperimentScreen.js';
 export { ExperimentsScreen } from './ExperimentsScreen.js';
 export { MethodScreen } from './MethodScreen.js';
 export { NewExperimentScreen } from './NewExperimentScreen.js';
+export { NextRoundScreen } from './NextRoundScreen.js';
 export { RemindersScreen } from './RemindersScreen.js';

@@ -1,0 +1,88 @@
+// What to do about days without data: wait for an import, add them, or start again.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { shiftDay } from '../../../core/days.js';
+import { MIN_VALID_DAYS, daysOnSide } from '../../../core/experiments/design.js';
+import { answeredDates, hasValue } from '../../../core/experiments/progress.js';
+import { suggestedStart } from '../../../core/experiments/startDates.js';
+import { Button, Notice } from '../../../shared/components/index.js';
+import { useToday } from '../../../shared/hooks/index.js';
+import { useExperimentActions } from '../hooks/useExperimentActions.js';
+import { useWords } from '../hooks/useWords.js';
+
+const Offer = (button) => <Button small kind="secondary" style={styles.offer} {...button} />;
+
+/** The two ways to add days that the user already has. `date` is the one to open on. */
+export function AddDays({ metric, date }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Offer icon="file" label={t('data.import.title')} onPress={() => navigation.navigate('Import')} />
+      <Offer
+        icon="edit"
+        label={t('data.entry.title')}
+        onPress={() => navigation.navigate('DataEntry', { metric, date })}
+      />
+    </>
+  );
+}
+
+export function DataEnds({ metric, endsOn }) {
+  const { t, format } = useWords();
+  return (
+    <Notice
+      icon="file"
+      title={t('experiments.dataEnds.title', { date: format.day(endsOn) })}
+      text={t('experiments.dataEnds.text')}
+    >
+      <AddDays metric={metric} date={shiftDay(endsOn, 1)} />
+    </Notice>
+  );
+}
+
+function OutOfReach({ experiment, progress }) {
+  const { t, format } = useWords();
+  const today = useToday();
+  const { moveStart, startNextRound } = useExperimentActions();
+  const { metric, design, readings, shortSide } = progress;
+  const lastGap = daysOnSide(design, shortSide).findLast(
+    ({ valueDate }) => valueDate < today && !hasValue(metric, readings[valueDate]),
+  );
+  // Days already spent on the habit must not become the baseline.
+  const hasBegun = design.startDate < today || answeredDates(progress).length > 0;
+  const canMove = !hasBegun && design.kind === 'before_after';
+  const later = suggestedStart({ metric, readings, today, notBefore: shiftDay(design.startDate, 1) });
+  return (
+    <Notice
+      tone="caution"
+      title={t('experiments.reach.title')}
+      text={t(`experiments.reach.${shortSide}`, { needed: MIN_VALID_DAYS })}
+    >
+      <AddDays metric={metric} date={lastGap?.valueDate} />
+      {canMove ? (
+        <Offer
+          icon="calendar"
+          label={t('experiments.new.startOn', { date: format.day(later, 'weekday') })}
+          onPress={() => moveStart(experiment, later, { slides: true })}
+        />
+      ) : (
+        <Offer
+          icon="repeat"
+          label={t('experiments.restart.action')}
+          onPress={() => startNextRound(experiment, design.kind)}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** Nothing while the days come in as they should. */
+export function DataGaps({ experiment, progress }) {
+  const { metric, design, keeping, shortSide } = progress;
+  const hasDueDays = design.firstDate < useToday();
+  if (shortSide) return <OutOfReach experiment={experiment} progress={progress} />;
+  return keeping.endsOn && hasDueDays && <DataEnds metric={metric} endsOn={keeping.endsOn} />;
+}
+
+const styles = StyleSheet.create({ offer: { flexGrow: 1 } });

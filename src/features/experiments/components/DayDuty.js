@@ -1,0 +1,99 @@
+// The part of an experiment's card that is about today: what to do, what to enter, and what is missing.
+import { StyleSheet, View } from 'react-native';
+import { shiftDay } from '../../../core/days.js';
+import { MIN_VALID_DAYS, dayOn } from '../../../core/experiments/design.js';
+import { baselineBefore } from '../../../core/experiments/startDates.js';
+import { Button, Icon, Text } from '../../../shared/components/index.js';
+import { useToday } from '../../../shared/hooks/index.js';
+import { colors, layout, space, surfaces } from '../../../shared/theme/index.js';
+import { useExperimentActions } from '../hooks/useExperimentActions.js';
+import { useSlidingStart } from '../hooks/useProgress.js';
+import { useWords } from '../hooks/useWords.js';
+import { DataGaps } from './DataGaps.js';
+import { DayAsks } from './DayAsks.js';
+
+function SideOfDay({ progress: { metric, design } }) {
+  const { t, format } = useWords();
+  const today = useToday();
+  const [day, next] = [dayOn(design, today), dayOn(design, shiftDay(today, 1))];
+  const tomorrow = t(`experiments.tomorrow.${next?.side ?? 'none'}`);
+  if (!day) return next && <Text variant="strong">{tomorrow}</Text>;
+
+  const isOn = day.side === 'habit';
+  const ink = isOn ? colors.ground : colors.text;
+  return (
+    <View style={[surfaces.well, layout.row, styles.side, isOn && { backgroundColor: format.accent(metric) }]}>
+      <Icon name={isOn ? 'play' : 'pause'} color={ink} size={24} />
+      <View style={layout.fill}>
+        <Text variant="heading" color={ink}>
+          {t(`experiments.sides.${day.side}`)}
+        </Text>
+        <Text variant="label" color={isOn ? ink : colors.soft}>
+          {tomorrow}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function BaselineSoFar({ experiment, progress: { design, sides } }) {
+  const { t, format } = useWords();
+  const today = useToday();
+  if (today < design.firstDate) {
+    return (
+      <Text variant="soft">
+        {t('experiments.baseline.beginsOn', { date: format.day(design.firstDate, 'weekday') })}
+      </Text>
+    );
+  }
+  const days = sides.baseline.have;
+  return (
+    <View>
+      <Text variant="strong">
+        {t(`experiments.baseline.${days < MIN_VALID_DAYS ? 'progress' : 'ready'}`, { days, needed: MIN_VALID_DAYS })}
+      </Text>
+      <Text variant="caption" color={colors.soft}>
+        {t(`experiments.baseline.${experiment.data.movedFrom ? 'moved' : 'stayOff'}`, {
+          date: format.day(design.startDate, 'weekday'),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+// A later round also waits for the habit to wear off, so only a first one may begin early.
+function StartEarly({ experiment, progress: { metric, readings } }) {
+  const { t, format } = useWords();
+  const today = useToday();
+  const { moveStart } = useExperimentActions();
+  const { slides, seriesId } = experiment.data;
+  const isFilled = baselineBefore(today, { metric, readings, today }).have >= MIN_VALID_DAYS;
+  if (!slides || seriesId || !isFilled) return null;
+  return (
+    <Button
+      small
+      kind="secondary"
+      icon="play"
+      accent={format.accent(metric)}
+      label={t('experiments.baseline.startNow')}
+      onPress={() => moveStart(experiment, today)}
+    />
+  );
+}
+
+export function DayDuty(props) {
+  const { design, phase } = props.progress;
+  useSlidingStart(props.experiment, props.progress);
+  const isInBaseline = design.kind === 'before_after' && phase === 'scheduled';
+  return (
+    <>
+      {design.kind === 'coin_flip' && <SideOfDay {...props} />}
+      {isInBaseline && <BaselineSoFar {...props} />}
+      <DayAsks {...props} />
+      {isInBaseline && <StartEarly {...props} />}
+      <DataGaps {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ side: { paddingHorizontal: space.lg, paddingVertical: 10, borderWidth: 0 } });

@@ -1,0 +1,34 @@
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shiftDay } from '../../../core/days.js';
+import { HISTORY_DAYS } from '../../../core/experiments/design.js';
+import { planReminders } from '../../../core/experiments/reminderPlan.js';
+import { scheduleReminders } from '../../../services/reminders/reminders';
+import { useAttempt, useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
+import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperiments.js';
+
+/** Keeps the device's scheduled reminders in step with the experiments. */
+export function ReminderScheduler({ choice }) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const today = useToday();
+  const experiments = useCurrentExperiments();
+  const records = useRecordsBetween(shiftDay(today, -HISTORY_DAYS), today);
+  // As text, so that the schedule is replaced only when it differs.
+  const plan = useMemo(
+    () => records && JSON.stringify(planReminders({ experiments, records, choice, now: new Date() })),
+    [experiments, records, choice],
+  );
+
+  useEffect(() => {
+    if (!plan) return;
+    // The words are fixed: a lock screen shows neither a habit nor a value.
+    const reminders = JSON.parse(plan).map(({ kind, at }) => ({
+      at: new Date(at),
+      title: t(`experiments.reminders.${kind}Title`),
+      body: t(`experiments.reminders.${kind}Body`),
+    }));
+    attempt(() => scheduleReminders(reminders.filter(({ at }) => at > new Date())));
+  }, [plan, t, attempt]);
+  return null;
+}

@@ -1,0 +1,99 @@
+// One way to test a habit: what it asks, its 28 days, and the change that it could show.
+import { StyleSheet, View } from 'react-native';
+import { MIN_VALID_DAYS, designOf } from '../../../core/experiments/design.js';
+import { hasValue } from '../../../core/experiments/progress.js';
+import { Card, Icon, Text } from '../../../shared/components/index.js';
+import { useToday } from '../../../shared/hooks/index.js';
+import { colors, corners, layout, space } from '../../../shared/theme/index.js';
+import { useWords } from '../hooks/useWords.js';
+
+function DayPips({ data, readings, accent }) {
+  const today = useToday();
+  function lookOf({ date, side }) {
+    if (side === 'habit') return { backgroundColor: accent };
+    if (hasValue(data.targetMetric, readings[date])) return styles.recorded;
+    return date < today ? styles.missing : styles.ahead;
+  }
+  return (
+    <View style={styles.pips}>
+      {designOf(data).days.map((day) => (
+        <View key={day.date} style={[styles.pip, lookOf(day)]} />
+      ))}
+    </View>
+  );
+}
+
+function summaryText({ t, format }, { data, baseline }, today) {
+  if (data.habitDays) return t('experiments.plan.coinFlip.text');
+  const mustRecord = baseline.have < MIN_VALID_DAYS && baseline.spare >= 0 && data.startDate > today;
+  if (!mustRecord) return t('experiments.plan.beforeAfter.ready');
+  return t('experiments.plan.beforeAfter.recordFirst', { date: format.day(data.startDate) });
+}
+
+/** `detectable` is in the metric's units. With `onChoose` it is one of a radio group. */
+export function DesignCard({ proposal, readings, detectable, chosen, onChoose }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { data, baseline } = proposal;
+  const metric = data.targetMetric;
+  const accent = format.accent(metric);
+  const title = t(`experiments.plan.${data.habitDays ? 'coinFlip' : 'beforeAfter'}.title`);
+  const summary = summaryText(words, proposal, useToday());
+  const baselineText =
+    baseline &&
+    t(`experiments.baseline.${baseline.have < MIN_VALID_DAYS ? 'progress' : 'ready'}`, {
+      days: baseline.have,
+      needed: MIN_VALID_DAYS,
+    });
+  const direction = data.direction ?? format.describe(metric).better;
+  const forecast = detectable
+    ? t(`experiments.forecast.${direction}`, { amount: format.roughly(metric, detectable) })
+    : null;
+  const control = onChoose && {
+    role: 'radio',
+    'aria-checked': chosen,
+    label: format.list([title, summary, baselineText, forecast].filter(Boolean)),
+    onPress: onChoose,
+  };
+
+  return (
+    <Card
+      accent={chosen ? accent : undefined}
+      style={[styles.card, chosen && onChoose && { borderColor: accent }]}
+      {...control}
+    >
+      <View style={layout.between}>
+        <Text variant="strong" style={layout.fill}>
+          {title}
+        </Text>
+        {onChoose && (
+          <View style={[layout.centre, styles.radio, chosen && { backgroundColor: accent, borderColor: accent }]}>
+            {chosen && <Icon name="check" color={colors.ground} size={14} weight={3} />}
+          </View>
+        )}
+      </View>
+      <Text variant="soft">{summary}</Text>
+      <DayPips data={data} readings={readings} accent={chosen ? accent : colors.faint} />
+      {baselineText && (
+        <Text variant="caption" color={colors.soft}>
+          {baselineText}
+        </Text>
+      )}
+      {forecast && (
+        <Text variant="label" color={colors.text}>
+          {forecast}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  radio: { width: 22, height: 22, borderRadius: corners.round, borderWidth: 1.5, borderColor: colors.outline },
+  pips: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: 16 },
+  pip: { flex: 1, height: 16, borderRadius: 3 },
+  recorded: { height: 10, backgroundColor: colors.outline },
+  ahead: { height: 10, borderWidth: 1, borderColor: colors.outline },
+  missing: { height: 2, backgroundColor: colors.outline },
+});
