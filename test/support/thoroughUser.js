@@ -2,7 +2,6 @@
 import { randomBytes } from 'node:crypto';
 import { daySpan, shiftDay } from '../../src/core/days.js';
 import { uniformNoise } from './madeUpDays.js';
-import { STARTERS } from '../../src/core/experiments/starters.js';
 import { windowsOf } from '../../src/core/experiments/windows.js';
 import { dayValueId, experimentDayId } from '../../src/core/records/ids.js';
 
@@ -18,6 +17,8 @@ const MEASURED = {
   spo2: [950, 990, 10],
   vo2max: [390, 430, 10],
 };
+
+const TARGETS = { lunchWalk: 'steps', walkingCalls: 'steps', morningDaylight: 'daylight', noLateCaffeine: 'sleep' };
 
 let random;
 const randomInt = (low, high) => low + Math.floor(random() * (high - low));
@@ -74,7 +75,7 @@ function experimentFrom(startDate, starter, today) {
   const data = {
     habit: starter,
     starter,
-    targetMetric: STARTERS[starter],
+    targetMetric: TARGETS[starter],
     startDate,
     createdOn: startDate,
     status: 'active',

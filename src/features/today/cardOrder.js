@@ -8,3 +8,7 @@ export function withCardAt(order, card, place) {
   const others = order.filter((other) => other !== card);
   return [...others.slice(0, place), card, ...others.slice(place)];
 }
+
+/** `order` with the cards of a newer app back in the places that they have in `saved`. */
+export const withUnknownCards = (order, saved = []) =>
+  saved.reduce((all, card, place) => (TODAY_CARDS.includes(card) ? all : withCardAt(all, card, place)), order);

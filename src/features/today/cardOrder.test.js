@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { TODAY_CARDS } from '../../core/records/limits.js';
-import { completeOrder, withCardAt } from './cardOrder.js';
+import { completeOrder, withCardAt, withUnknownCards } from './cardOrder.js';
 
 const anyCard = fc.constantFrom(...TODAY_CARDS);
 
@@ -20,4 +20,8 @@ test('a move puts one card in its place and keeps the order of the others', () =
     assert.deepEqual(after.toSpliced(place, 1), before.toSpliced(before.indexOf(card), 1));
   });
   fc.assert(property, { seed: 5 });
+});
+
+test('the cards of a newer app keep their places when the others move', () => {
+  assert.deepEqual(withUnknownCards(['hrv', 'water'], ['water', 'pollen', 'hrv']), ['hrv', 'pollen', 'water']);
 });

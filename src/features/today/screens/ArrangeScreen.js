@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { liftHaptic } from '../../../shared/components/haptics';
 import { RoundButton, Screen, Text, loadLater } from '../../../shared/components/index.js';
-import { settingWrite, useSave, useSetting } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
-import { completeOrder, withCardAt } from '../cardOrder.js';
+import { withCardAt } from '../cardOrder.js';
 import { ARROWS_WIDTH, ArrangeRow } from '../components/ArrangeRow.js';
+import { useCardOrder } from '../hooks/useCardOrder.js';
 import { cardName } from '../words.js';
 
 const Sorter = loadLater(() => import('../components/Sorter.js'), 'Sorter');
@@ -16,9 +16,8 @@ const BESIDE_ARROWS = { right: -ARROWS_WIDTH };
 /** Today's cards as a list that fits the screen. Every move is saved at once. `params.card` is the one held. */
 export function ArrangeScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const save = useSave();
-  const saved = useSetting('cardOrder');
-  const [order, setOrder] = useState(() => completeOrder(saved));
+  const { order: saved, saveOrder } = useCardOrder();
+  const [order, setOrder] = useState(saved);
   const [moved, setMoved] = useState(null);
   const [dragging, setDragging] = useState(false);
 
@@ -28,8 +27,8 @@ export function ArrangeScreen({ navigation, route: { params } }) {
     const text = t('today.arrange.moved', { name: cardName(t, card), place: place + 1, total: order.length });
     setOrder(next);
     setMoved({ card, text });
-    if (await save(settingWrite('cardOrder', next))) return AccessibilityInfo.announceForAccessibility(text);
-    setOrder(completeOrder(saved));
+    if (await saveOrder(next)) return AccessibilityInfo.announceForAccessibility(text);
+    setOrder(saved);
     setMoved(null);
   }
 

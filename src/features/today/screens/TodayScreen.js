@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
-import { settingWrite, useFormat, useSave, useSetting, useToday } from '../../../shared/hooks/index.js';
-import { completeOrder, withCardAt } from '../cardOrder.js';
+import { useFormat, useToday } from '../../../shared/hooks/index.js';
+import { withCardAt } from '../cardOrder.js';
 import { CardDrag } from '../components/CardDrag.js';
 import { CardGrid } from '../components/CardGrid.js';
 import { ManualNotice } from '../components/ManualNotice.js';
 import { ScoreCard } from '../components/ScoreCard.js';
+import { useCardOrder } from '../hooks/useCardOrder.js';
 import { useDay } from '../hooks/useDay.js';
 import { useRefresh } from '../hooks/useRefresh.js';
 
@@ -18,9 +19,8 @@ export function TodayScreen({ ExperimentCards }) {
   const today = useToday();
   const facts = useDay(today);
   const refresh = refreshControl({ ...useRefresh(), label: t('today.refresh') });
-  const save = useSave();
-  const order = completeOrder(useSetting('cardOrder'));
-  const move = (card, place) => save(settingWrite('cardOrder', withCardAt(order, card, place)));
+  const { order, experimentLeads, saveOrder } = useCardOrder();
+  const move = (card, place) => saveOrder(withCardAt(order, card, place));
   return (
     <CardDrag order={order} onDrop={move}>
       {({ lift, isHeld }) => (
@@ -32,9 +32,15 @@ export function TodayScreen({ ExperimentCards }) {
         >
           {facts ? (
             <>
+              {experimentLeads && <ExperimentCards onLongPress={(event) => lift('experiment', event)} />}
               <ScoreCard score={facts.score} onPress={() => navigation.navigate('Score')} />
               <ManualNotice />
-              <CardGrid facts={facts} order={order} onLift={lift} ExperimentCards={ExperimentCards} />
+              <CardGrid
+                facts={facts}
+                order={order.slice(experimentLeads ? 1 : 0)}
+                onLift={lift}
+                ExperimentCards={ExperimentCards}
+              />
             </>
           ) : (
             <Waiting />
