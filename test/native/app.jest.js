@@ -79,7 +79,7 @@ test('the phone app opens the sample, draws every screen, schedules reminders an
   await press(/^Verdict ready/);
   await waitFor(() => expect(Notifications.scheduled).toHaveLength(1));
   expect(Notifications.scheduled[0]).toMatchObject({
-    content: { title: 'Your 14 days are over' },
+    content: { title: 'Your experiment is over' },
     trigger: { type: 'date' },
   });
 
