@@ -10,6 +10,7 @@ const { routes, preload } = lazyRoutes(load, [
   { tab: 'Experiments', name: 'Experiment', path: 'experiments/:id', screen: 'ExperimentScreen' },
   { tab: 'Experiments', name: 'ExperimentDays', path: 'experiments/:id/days', screen: 'ExperimentDaysScreen' },
   { tab: 'Experiments', name: 'ExperimentMethod', path: 'experiments/method', screen: 'MethodScreen' },
+  { tab: 'Experiments', name: 'WhatWorks', path: 'experiments/what-works', screen: 'WhatWorksScreen' },
   { name: 'NewExperiment', path: 'experiments/new', screen: 'NewExperimentScreen' },
   { name: 'NextRound', path: 'experiments/:id/next', screen: 'NextRoundScreen' },
   { name: 'EditExperiment', path: 'experiments/:id/edit', screen: 'EditExperimentScreen' },

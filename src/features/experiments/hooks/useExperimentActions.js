@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { monthSpan } from '../../../core/days.js';
+import { seriesOf } from '../../../core/experiments/assess.js';
 import { designOf } from '../../../core/experiments/design.js';
 import { findRival } from '../../../core/experiments/holding.js';
 import { startWrite, startingOn } from '../../../core/experiments/startDates.js';
@@ -55,7 +56,12 @@ export function useExperimentActions() {
     const { historyStart, verdictDate } = designOf(experiment.data);
     const months = monthSpan(historyStart, [verdictDate, today].sort()[1]).slice(0, 12);
     const stored = await store.readStored(['experiment', 'edit', 'firstVerdict', ...months]);
-    return stored.filter(({ id, data }) => (data.experimentId ?? data.targetId ?? id) === experiment.id);
+    const own = stored.filter(({ id, data }) => (data.experimentId ?? data.targetId ?? id) === experiment.id);
+    // The decision is the whole habit's, and goes with its last round.
+    const series = seriesOf(experiment);
+    const isLast = store.shelf('experiment').filter((other) => seriesOf(other) === series).length === 1;
+    const decided = isLast ? await store.readStored(['decision', 'decisionNote']) : [];
+    return [...own, ...decided.filter(({ id }) => id === series)];
   }
 
   return {

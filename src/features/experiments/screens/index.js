@@ -8,3 +8,4 @@ export { MethodScreen } from './MethodScreen.js';
 export { NewExperimentScreen } from './NewExperimentScreen.js';
 export { NextRoundScreen } from './NextRoundScreen.js';
 export { RemindersScreen } from './RemindersScreen.js';
+export { WhatWorksScreen } from './WhatWorksScreen.js';
