@@ -81,3 +81,47 @@ test('the order of records makes no difference', () => {
   });
   fc.assert(property, { seed: 5, numRuns: 300 });
 });
+
+const at = (time, held) => ({ ...held, updatedAt: `${DAY}T${time}:00.000Z` });
+const typedAt = (time, metric, value) => at(time, record('correction', { metric, value, asOf: time }));
+
+test('a total typed at noon is a part day, and gives way to a later count', () => {
+  const noon = typedAt('12:00', 'steps', 2000);
+  assert.deepEqual(reading('steps', noon), { value: 2000, source: 'typed', partial: true });
+  assert.deepEqual(reading('steps', noon, sample('steps', 9000)), { value: 9000, source: 'Band', measured: true });
+  assert.equal(reading('steps', noon, at('15:00', sample('steps', 5000, { partial: true }))).value, 5000);
+  assert.equal(reading('water', typedAt('12:00', 'water', 300), at('15:00', log('water', 500))).value, 500);
+});
+
+test('a total typed in the evening is the day, unless a later count is larger', () => {
+  const evening = typedAt('21:30', 'steps', 8000);
+  assert.deepEqual(reading('steps', evening), { value: 8000, source: 'typed' });
+  assert.equal(reading('steps', evening, sample('steps', 3000)).value, 8000);
+  assert.equal(reading('steps', evening, sample('steps', 8400)).value, 8400);
+  assert.equal(reading('steps', evening, at('20:00', sample('steps', 15_000, { partial: true }))).value, 8000);
+});
+
+test('a part day stays one when entries are added, and typing its own value confirms it', () => {
+  const part = at('23:00', sample('calories', 400, { partial: true }));
+  assert.deepEqual(valuesOf(dailyReadings([part, meal('approved', [100, 0])]).calories), {});
+  for (const confirmation of [typed('calories', 400), typedAt('23:10', 'calories', 400)]) {
+    assert.deepEqual(valuesOf(dailyReadings([part, confirmation]).calories), { [DAY]: 400 });
+  }
+});
+
+test('an own outcome takes the same path, and is there when it is asked for', () => {
+  const metric = 'number-day-waist';
+  const imported = record('outcomeSample', { metric, value: 91, source: 'CSV' });
+  assert.equal(reading(metric, imported).value, 91);
+  assert.deepEqual(reading(metric, imported, record('outcomeValue', { metric, value: 0 })), {
+    value: 0,
+    source: 'typed',
+  });
+  assert.deepEqual(dailyReadings([], [metric])[metric], {});
+});
+
+test('metrics, kinds and sources from a later version are passed over', () => {
+  const unknown = ['glucose', '__proto__', 'rating'].flatMap((name) => [sample(name, 5), typed(name, 5), log(name, 5)]);
+  const records = [...unknown, log('steps', 5), night('ring', 400), night('typed', 400), night('sample', 400)];
+  assert.deepEqual(dailyReadings(records), dailyReadings([]));
+});

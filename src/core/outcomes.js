@@ -39,6 +39,8 @@ export const presetWrite = (key) => ({ type: 'outcome', id: key, data: {} });
 export const renameWrite = (key, { name, unitName }) =>
   editWrite({ type: 'outcome', id: key }, 'words', { name: name || null, unitName: unitName || null });
 
+export const betterWrite = (key, better) => editWrite({ type: 'outcome', id: key }, 'better', { better });
+
 export const retireWrite = (key, retired) => editWrite({ type: 'outcome', id: key }, 'retired', { retired });
 
 /** What it takes for a metric to be in use: a preset is made, a retired outcome comes back, the rest need nothing. */

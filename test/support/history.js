@@ -1,5 +1,6 @@
 // Records of a made-up history, for tests of the coach and reports.
 import { shiftDay } from '../../src/core/days.js';
+import { dayValueWrite, presetWrite } from '../../src/core/outcomes.js';
 import { dayValueId } from '../../src/core/records/ids.js';
 
 /** Records of measured values, one for each day from `from` on. A null leaves a gap. */
@@ -34,3 +35,11 @@ export function walkExperiment(startDate, habit = 'Walk after lunch') {
     ...measured('steps', shiftDay(startDate, -14), [...fortnight(6000), ...fortnight(6600)]),
   ];
 }
+
+/** A preset outcome, rated on each of the `count` days up to `until`. */
+export const ratedDays = (metric, until, count) => [
+  presetWrite(metric),
+  ...Array.from({ length: count }, (_, back) =>
+    dayValueWrite({ metric, date: shiftDay(until, -back), value: [3, 4, 2, 3, 5, 4, 3, 2][back % 8] }),
+  ),
+];

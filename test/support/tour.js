@@ -2,8 +2,9 @@
 // button's label or a function of the page.
 import { historyUpTo } from './thoroughUser.js';
 import { mondayOf, shiftDay } from '../../src/core/days.js';
+import { PRESETS } from '../../src/core/metrics.js';
 import { button, chooseFile, createUser, shown } from './app.js';
-import { session } from './history.js';
+import { ratedDays, session } from './history.js';
 import { experimentWrite } from './records.js';
 
 // A Thursday in September has long names in most languages.
@@ -25,6 +26,8 @@ export async function fullAccount(server, locale) {
     planned('scheduled', 'water', 3, { starter: 'waterWithMeals' }),
     planned('abandoned', 'sugar', -9, { starter: 'noSweetDrinks', status: 'abandoned', abandonedOn: TODAY }),
     planned('sparse', 'restingHr', -66, { starter: 'earlyDinner' }),
+    ...ratedDays(PRESETS.sleepQuality, shiftDay(TODAY, -1), 60),
+    { type: 'outcome', id: 'number-day-waist', data: { name: 'Waist', unitName: 'cm', better: 'down' } },
     session('workout', TODAY, 35, { kind: 'strength' }),
     session('mindfulSession', TODAY, 3),
   ];
@@ -77,6 +80,12 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['reminders', '/reminders'],
   ['past-days', '/data'],
   ['metrics', '/data', startingWith(t('metrics.steps'))],
+  ['past-ratings', `/data?metric=${PRESETS.sleepQuality}&date=${shiftDay(TODAY, -5)}`],
+  ['outcomes', '/outcomes'],
+  ['add-outcome', '/outcomes', 'outcomes.add.title'],
+  ['new-outcome', '/outcomes', 'outcomes.add.title', 'outcomes.add.other'],
+  ['outcome', `/outcomes/${PRESETS.sleepQuality}`],
+  ['edit-outcome', '/outcomes/number-day-waist', 'outcomes.edit'],
   ['import', '/import'],
   [
     'import-preview',
@@ -120,6 +129,7 @@ export const emptyStops = (t) => [
   ['sleep', '/sleep'],
   ['empty-experiments', '/experiments'],
   ['no-baseline', '/experiments/new', 'experiments.new.ideas', startingWith(t('experiments.starters.lunchWalk'))],
+  ['empty-outcomes', '/outcomes'],
   ['empty-meals', '/meals'],
   ['new-meal', '/meals', 'meals.byHand'],
   ['empty-reports', '/reports'],

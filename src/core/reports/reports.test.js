@@ -22,7 +22,7 @@ function list(records, options, reads = []) {
 
 test('a week has its score average, a chart and plain findings', () => {
   const records = [
-    ...daysScoring85('2026-02-23', 13),
+    ...daysScoring85('2026-02-23', 13).filter(({ id }) => id !== 'steps_2026-03-04'),
     ...measured('steps', '2026-03-04', [8000]),
     session('workout', '2026-03-08', 45, { kind: 'run' }),
     session('workout', '2026-03-09', 10, { kind: 'run' }),

@@ -7,12 +7,14 @@ import { colors, face, tint } from '../theme/index.js';
 
 const PADDING = { top: 8, right: 4, bottom: 22, left: 46 };
 const LABELS = { ...face(400), fontSize: 11, fill: colors.faint, padding: 6 };
+const MOST_BIG_DOTS = 40;
 const NO_LINE = { stroke: 'transparent' };
 
 const across = ({ from, to }, point) => [from - 0.5, to + 0.5].map((x) => ({ x, ...point }));
 
 // The parts are drawn side by side on one scale, which takes a fraction of the time that VictoryChart does.
 export function DayPlot({ width, height, dayCount, ticks, series, levels, bands, marks, formatValue }) {
+  const dotSize = Math.min(...series.map(({ points }) => (points.length > MOST_BIG_DOTS ? 2 : 3)));
   const domain = { x: [-0.5, dayCount - 0.5], y: [ticks[0], ticks.at(-1)] };
   const frame = { standalone: false, width, height, padding: PADDING, domain };
   const drawn = series.filter(({ points }) => points.some(({ y }) => y !== null));
@@ -65,7 +67,7 @@ export function DayPlot({ width, height, dayCount, ticks, series, levels, bands,
         <VictoryScatter
           key={index}
           {...frame}
-          size={3}
+          size={dotSize}
           data={points.filter(({ y }) => y !== null)}
           style={{ data: hollow ? { fill: colors.card, stroke: color, strokeWidth: 1.5 } : { fill: color } }}
         />

@@ -6,6 +6,7 @@ import { shownUnit } from '../../core/units.js';
 
 const DAY_STYLES = {
   initial: { weekday: 'narrow' },
+  month: { month: 'short' },
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },

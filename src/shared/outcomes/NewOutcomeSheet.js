@@ -2,5 +2,5 @@ import { loadLater } from '../components/loadLater.js';
 
 const Nothing = () => null;
 
-/** Makes an own outcome: `{ name?, onMade(key), onClose }`. Several features open it, so its form arrives on first use. */
+/** Makes an own outcome: `{ name?, kind?, onMade(key), onClose }`. Its form arrives on first use. */
 export const NewOutcomeSheet = loadLater(() => import('./OutcomeForm.js'), 'OutcomeForm', Nothing);

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { outcomeWrite } from '../../core/outcomes.js';
+import { PRESETS, describeMetric } from '../../core/metrics.js';
+import { outcomeWrite, presetWrite } from '../../core/outcomes.js';
 import { LIMITS } from '../../core/records/limits.js';
 import { newId } from '../../storage/newId.js';
 import { Button, Choices, Field, Labelled, Sheet } from '../components/index.js';
 import { useFormat, useMetricTable, useSave, useSingleRun } from '../hooks/index.js';
-import { keyNamed } from './keyNamed.js';
+import { isSameName, keyNamed } from './keyNamed.js';
 
 const CHOICES = { kind: ['rating', 'number'], better: ['up', 'down'], of: ['day', 'night'] };
 
-export function OutcomeForm({ name: givenName = '', onMade, onClose }) {
+export function OutcomeForm({ name: givenName = '', kind = 'rating', onMade, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const table = useMetricTable();
   const save = useSave();
   const once = useSingleRun();
   const [id] = useState(newId);
-  const [form, setForm] = useState({ name: givenName, unitName: '', kind: 'rating', of: 'day' });
+  const [form, setForm] = useState({ name: givenName.slice(0, LIMITS.outcomeName), unitName: '', kind, of: 'day' });
   const [errors, setErrors] = useState({});
 
   const change = (field) => (value) => {
@@ -33,7 +34,16 @@ export function OutcomeForm({ name: givenName = '', onMade, onClose }) {
     if (!form.better) found.better = t('outcomes.form.betterMissing');
     setErrors(found);
     if (Object.keys(found).length > 0) return;
-    const write = outcomeWrite({ ...form, id, name, unitName: form.unitName.trim(), night: form.of === 'night' });
+    const night = form.of === 'night';
+    // Whoever types "Mood" means the ready-made rating, and must not end up with two.
+    const preset = Object.values(PRESETS).find((key) => {
+      const row = describeMetric(key);
+      const isAlike = row.kind === form.kind && Boolean(row.night) === night && row.better === form.better;
+      return row.kind === 'rating' && isAlike && !table[key] && isSameName(format.name(key), name);
+    });
+    const write = preset
+      ? presetWrite(preset)
+      : outcomeWrite({ ...form, id, name, unitName: form.unitName.trim(), night });
     if (await save(write)) onMade(write.id);
   }
 

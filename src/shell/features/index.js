@@ -8,8 +8,9 @@ import { experiments } from './experiments.js';
 import { family } from './family.js';
 import { history } from './history.js';
 import { meals } from './meals.js';
+import { outcomes } from './outcomes.js';
 import { settings } from './settings.js';
 import { today } from './today.js';
 import { watchLink } from './watchLink.js';
 
-export const FEATURES = [today, experiments, history, meals, coach, settings, family, watchLink];
+export const FEATURES = [today, experiments, history, outcomes, meals, coach, settings, family, watchLink];

@@ -1,39 +1,46 @@
 // Values typed for any metrics and days. They are kept while the user pages around, and saved together.
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clearingWrites, undoingWrite } from '../../../core/clearing.js';
+import { monthOf } from '../../../core/days.js';
+import { dayValueWrite } from '../../../core/outcomes.js';
 import { dayValueId } from '../../../core/records/ids.js';
-import { useFormat, useSave } from '../../../shared/hooks/index.js';
+import { useAccount, useFormat, useUndoable } from '../../../shared/hooks/index.js';
 
 export function useTypedDays() {
+  const { t } = useTranslation();
+  const { store } = useAccount();
   const format = useFormat();
-  const saveWrites = useSave();
+  const { change } = useUndoable();
   const [typed, setTyped] = useState({});
-  const entries = Object.entries(typed).map(([id, entry]) => ({
-    id,
-    ...entry,
-    ...(entry.text.trim() && format.readTyped(entry.metric, entry.text)),
-  }));
+
+  function read({ metric, text, isLogged }) {
+    if (text.trim()) return format.readTyped(metric, text);
+    return isLogged ? { error: t('data.entry.logged') } : {};
+  }
+  const entries = Object.entries(typed).map(([id, entry]) => ({ id, ...entry, ...read(entry) }));
 
   return {
     count: entries.length,
     firstWrong: entries.find(({ error }) => error),
     entryFor: (metric, date) => entries.find(({ id }) => id === dayValueId(metric, date)),
 
-    /** `shown` is what the field held before, so typing it back is no change. */
-    type({ metric, date, text, shown }) {
+    /** Typing what `reading` already holds is no change, unless it confirms a part day as the whole one. */
+    type({ metric, date, text, reading }) {
       const id = dayValueId(metric, date);
-      setTyped(({ [id]: _, ...others }) => (text === shown ? others : { ...others, [id]: { metric, date, text } }));
+      const isSame = !reading?.partial && text === (reading ? format.typed(metric, reading.value) : '');
+      const entry = { metric, date, text, isLogged: reading?.entries > 0 };
+      setTyped(({ [id]: _, ...others }) => (isSame ? others : { ...others, [id]: entry }));
     },
 
     async save() {
-      const writes = entries.map(({ id, metric, date, value }) => ({
-        type: 'correction',
-        id,
-        data: { date, metric, value },
-        deleted: value === undefined,
-      }));
-      const saved = await saveWrites(writes);
-      if (saved) setTyped({});
-      return saved;
+      // The months that were typed in have been on show, so they are loaded.
+      const heldAround = (date) => store.shelf(monthOf(date));
+      const writes = entries.flatMap((entry) =>
+        entry.value === undefined ? clearingWrites({ ...entry, held: heldAround(entry.date) }) : dayValueWrite(entry),
+      );
+      const undoWrites = writes.map((write) => undoingWrite(write, heldAround(write.data.date)));
+      if (await change(writes, undoWrites, t('data.entry.saved'))) setTyped({});
     },
   };
 }

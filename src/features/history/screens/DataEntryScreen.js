@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daySpan, isDay, shiftDay } from '../../../core/days.js';
-import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
-import { METRICS, METRIC_NAMES } from '../../../core/metrics.js';
+import { SIDE_DAYS } from '../../../core/experiments/design.js';
 import {
   Button,
   DayPicker,
@@ -15,40 +14,57 @@ import {
   Text,
   useToast,
 } from '../../../shared/components/index.js';
-import { useReadings, useToday } from '../../../shared/hooks/index.js';
-import { accents, layout } from '../../../shared/theme/index.js';
+import { useFormat, useMetricTable, useReadings, useToday } from '../../../shared/hooks/index.js';
+import { layout } from '../../../shared/theme/index.js';
 import { DayValueRow } from '../components/DayValueRow.js';
 import { useTypedDays } from '../hooks/useTypedDays.js';
 
 // Tonight has not happened, and today's water, sugar and calories come from their entries.
-const lastTypedDay = (metric, today) => (metric === 'sleep' || METRICS[metric].logged ? shiftDay(today, -1) : today);
+const lastTypedDay = ({ night, logged }, today) => (night || logged ? shiftDay(today, -1) : today);
 
-export function DataEntryScreen({ route: { params } }) {
+// The newest day stands first, so this keeps a marked day in view without scrolling.
+const DAYS_ABOVE_MARKED = 2;
+
+function firstUntil({ date, until }, today) {
+  if (isDay(date)) return shiftDay(date, DAYS_ABOVE_MARKED);
+  return isDay(until) ? until : today;
+}
+
+function hintsFor({ typedAs, night, own }) {
+  const how = { hours: 'hoursHint', rating: 'ratingHint' }[typedAs] ?? (own ? 'numberHint' : 'hint');
+  return night ? [how, 'nightHint'] : [how];
+}
+
+/** Opens at the fortnight up to `until`, or at `date`, which it marks. */
+export function DataEntryScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const toast = useToast();
   const today = useToday();
+  const format = useFormat();
+  const table = useMetricTable();
   const typedDays = useTypedDays();
-  const [metric, setMetric] = useState(METRIC_NAMES.includes(params?.metric) ? params.metric : 'steps');
-  const [wanted, setWanted] = useState(isDay(params?.until) ? params.until : today);
+  const [metric, setMetric] = useState(Object.hasOwn(table, params.metric) ? params.metric : 'steps');
+  const [wanted, setWanted] = useState(firstUntil(params, today));
   const [choosing, setChoosing] = useState(false);
   const [showErrors, setShowErrors] = useState(false);
 
-  const last = lastTypedDay(metric, today);
+  const row = format.describe(metric);
+  const last = lastTypedDay(row, today);
   const until = [wanted, last].sort()[0];
-  const from = shiftDay(until, 1 - WINDOW_DAYS);
+  const from = shiftDay(until, 1 - SIDE_DAYS);
   const days = useReadings(from, until)?.[metric];
 
   async function save() {
     const { firstWrong } = typedDays;
     setShowErrors(Boolean(firstWrong));
-    if (!firstWrong) return (await typedDays.save()) && toast({ text: t('data.entry.saved') });
+    if (!firstWrong) return typedDays.save();
     setMetric(firstWrong.metric);
     if (firstWrong.date < from || firstWrong.date > until) setWanted(firstWrong.date);
     return toast({ text: t('data.entry.fix'), failed: true });
   }
 
   const { count } = typedDays;
-  const name = t(`metrics.${metric}`);
+  const name = format.name(metric);
   return (
     <Screen
       leave="close"
@@ -63,16 +79,20 @@ export function DataEntryScreen({ route: { params } }) {
     >
       <Button
         kind="secondary"
-        accent={accents[metric]}
-        icon={metric}
+        accent={row.accent}
+        icon={row.icon}
         trailingIcon="expand"
         label={name}
         spoken={`${name}, ${t('data.entry.change')}`}
         onPress={() => setChoosing(true)}
       />
-      <DayPicker strings="data.entry" stride={WINDOW_DAYS} value={until} max={last} onChange={setWanted} />
-      <Text variant="caption">{t(metric === 'sleep' ? 'data.entry.sleepHint' : 'data.entry.hint')}</Text>
-      {metric === 'sleep' && days && Object.values(days).some(({ measured }) => measured) && (
+      <DayPicker strings="data.entry" stride={SIDE_DAYS} value={until} max={last} onChange={setWanted} />
+      <Text variant="caption">
+        {hintsFor(row)
+          .map((hint) => t(`data.entry.${hint}`))
+          .join(' ')}
+      </Text>
+      {row.measuredWins && days && Object.values(days).some(({ measured }) => measured) && (
         <Notice icon="lock" text={t('data.entry.measuredSleep')} />
       )}
       <View style={layout.stack}>
@@ -80,7 +100,12 @@ export function DataEntryScreen({ route: { params } }) {
           daySpan(from, until)
             .reverse()
             .map((date) => (
-              <DayValueRow key={metric + date} reading={days[date]} {...{ metric, date, typedDays, showErrors }} />
+              <DayValueRow
+                key={metric + date}
+                reading={days[date]}
+                marked={metric === params.metric && date === params.date}
+                {...{ metric, date, typedDays, showErrors }}
+              />
             ))}
       </View>
       {choosing && (

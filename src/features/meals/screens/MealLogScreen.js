@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDay } from '../../../core/days.js';
 import { isUnreviewed } from '../../../core/meals.js';
-import { Blank, DayPicker, Rows, Screen, Section, Text, Waiting } from '../../../shared/components/index.js';
+import { Blank, Button, DayPicker, Rows, Screen, Section, Text, Waiting } from '../../../shared/components/index.js';
 import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
 import { accents } from '../../../shared/theme/index.js';
 import { AddButtons, preloadCapture } from '../components/AddButtons.js';
@@ -56,6 +56,13 @@ export function MealLogScreen({ navigation, route }) {
         <Blank icon="calories" accent={accents.calories} title={t('meals.empty.title')} text={t('meals.empty.text')} />
       )}
       <RecentMeals meals={recent} date={date} />
+      <Button
+        small
+        kind="secondary"
+        icon="chart"
+        label={t('outcomes.trend.title')}
+        onPress={() => navigation.navigate('Outcome', { metric: 'calories' })}
+      />
       {!offer.voice && <Text variant="caption">{t(offer.photo ? 'meals.noVoice' : 'meals.noModel')}</Text>}
     </Screen>
   );

@@ -37,6 +37,7 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={t('settings.data')}>
         <Rows>
+          <Row icon="star" title={t('outcomes.title')} detail={t('outcomes.subtitle')} {...to('Outcomes')} />
           <Row icon="edit" title={t('data.entry.title')} {...to('DataEntry')} />
           <Row icon="file" title={t('data.import.title')} {...to('Import')} />
           <ExportRow />

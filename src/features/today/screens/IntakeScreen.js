@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button, DayPicker, Screen, Waiting } from '../../../shared/components/index.js';
 import { useSingleRun } from '../../../shared/hooks/index.js';
+import { Trend } from '../../../shared/outcomes/Trend.js';
 import { CustomAmount } from '../components/CustomAmount.js';
 import { IntakeEntries } from '../components/IntakeEntries.js';
 import { QuickAdd } from '../components/QuickAdd.js';
 import { ReadingCard } from '../components/ReadingCard.js';
-import { Trend } from '../components/Trend.js';
 import { useAddIntake } from '../hooks/useAddIntake.js';
 import { useDetailDay } from '../hooks/useDetailDay.js';
 
@@ -39,7 +39,7 @@ export function IntakeScreen({ route: { params } }) {
             />
           )}
           <IntakeEntries metric={metric} facts={facts} />
-          <Trend metric={metric} facts={facts} />
+          <Trend metric={metric} until={day} target={facts.targets[metric]} />
         </>
       )}
     </Screen>

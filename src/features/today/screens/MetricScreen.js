@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { METRICS, METRIC_NAMES } from '../../../core/metrics.js';
 import { Button, DayPicker, Row, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { accents } from '../../../shared/theme/index.js';
+import { Trend } from '../../../shared/outcomes/Trend.js';
 import { ReadingCard } from '../components/ReadingCard.js';
 import { Sessions } from '../components/Sessions.js';
-import { Trend } from '../components/Trend.js';
 import { useDetailDay } from '../hooks/useDetailDay.js';
 
 const BESIDE_HRV = ['restingHr', 'vo2max'];
-const SHOWN_HERE = ['steps', 'daylight', 'spo2', 'hrv', ...BESIDE_HRV];
+// Nights and logged metrics have screens of their own.
+const SHOWN_HERE = METRIC_NAMES.filter((name) => !METRICS[name].night && !METRICS[name].logged);
 
 /** The detail of a measured metric. */
 export function MetricScreen({ navigation, route: { params } }) {
@@ -22,9 +23,9 @@ export function MetricScreen({ navigation, route: { params } }) {
     return (
       <Row
         key={other}
-        icon={other}
-        accent={accents[other]}
-        title={t(`metrics.${other}`)}
+        icon={format.icon(other)}
+        accent={format.accent(other)}
+        title={format.name(other)}
         detail={reading ? format.value(other, reading.value) : t('common.noData')}
         onPress={() => navigation.push('Metric', { metric: other })}
       />
@@ -33,9 +34,9 @@ export function MetricScreen({ navigation, route: { params } }) {
   return (
     <Screen
       leave="back"
-      title={t(`metrics.${metric}`)}
+      title={format.name(metric)}
       overline={metric === 'hrv' && t('today.card.recovery')}
-      accent={accents[metric]}
+      accent={format.accent(metric)}
     >
       <DayPicker {...picker} />
       {facts ? (
@@ -44,13 +45,13 @@ export function MetricScreen({ navigation, route: { params } }) {
             <Button
               small
               kind="secondary"
-              accent={accents[metric]}
+              accent={format.accent(metric)}
               icon="edit"
               label={t('today.detail.enter')}
-              onPress={() => navigation.navigate('DataEntry', { metric, until: day })}
+              onPress={() => navigation.navigate('DataEntry', { metric, date: day })}
             />
           </ReadingCard>
-          <Trend metric={metric} facts={facts} />
+          <Trend metric={metric} until={day} target={facts.targets[metric]} />
           {metric === 'steps' && <Sessions type="workout" records={facts.records} />}
           {metric === 'hrv' && (
             <>

@@ -1,0 +1,2 @@
+export { OutcomeScreen } from './OutcomeScreen.js';
+export { OutcomesScreen } from './OutcomesScreen.js';

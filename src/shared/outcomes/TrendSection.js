@@ -1,0 +1,126 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { daysFrom, shiftDay } from '../../core/days.js';
+import { lastDayOf } from '../../core/experiments/assess.js';
+import { trendOf } from '../../core/trend.js';
+import { DayChart } from '../charts/DayChart.js';
+import { Card, Choices, Figure, Row, Rows, Section, Text, Waiting } from '../components/index.js';
+import { useFormat, useOpenInTab, useReadings, useRecordsOf, useToday } from '../hooks/index.js';
+import { habitText } from '../i18n/resultWords.js';
+import { colors, tint } from '../theme/index.js';
+
+const SPANS = {
+  fortnight: { length: 14, daysAPoint: 1, marksAt: [1, 6, 11], markStyle: 'short' },
+  quarter: { length: 91, daysAPoint: 1, marksAt: [10, 45, 80], markStyle: 'short' },
+  year: { length: 364, daysAPoint: 7, marksAt: [45, 136, 227, 318], markStyle: 'month' },
+};
+
+const CHART_HEIGHT = 170;
+
+/** The experiments on `metric` that ran between two days, oldest first, each with its days `from` and `to`. */
+function useRuns(metric, from, until) {
+  return useRecordsOf('experiment')
+    .filter(({ data }) => data.targetMetric === metric && data.startDate <= until)
+    .map((experiment) => ({ experiment, from: experiment.data.startDate, to: lastDayOf(experiment) }))
+    .filter((run) => run.from <= run.to && run.to >= from)
+    .sort((a, b) => a.from.localeCompare(b.from));
+}
+
+function Chart({ metric, from, until, span, trend, target, runs }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const color = format.accent(metric);
+  const { points, partDays } = trend;
+  const values = [...points, ...partDays].map(({ y }) => y).filter((y) => y !== null);
+  if (values.length === 0) return <Text variant="soft">{t('outcomes.trend.empty')}</Text>;
+  const last = span.length - 1;
+  const place = (date) => Math.min(Math.max(daysFrom(from, date), 0), last);
+  return (
+    <DayChart
+      label={t('today.detail.chart', {
+        name: format.name(metric),
+        range: format.dayRange(from, until),
+        low: format.value(metric, Math.min(...values)),
+        high: format.value(metric, Math.max(...values)),
+      })}
+      metric={metric}
+      height={CHART_HEIGHT}
+      dayCount={span.length}
+      series={[
+        { points, color },
+        { points: partDays, color, hollow: true },
+      ]}
+      levels={target === undefined ? [] : [{ from: 0, to: last, value: target, color: colors.soft, dashed: true }]}
+      bands={runs.map((run) => ({ from: place(run.from), to: place(run.to), color: tint(colors.brand, 0.16) }))}
+      marks={span.marksAt.map((x) => ({ x, label: format.day(shiftDay(from, x), span.markStyle, false) }))}
+    />
+  );
+}
+
+function Stretch({ metric, until, span, target }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const openInTab = useOpenInTab();
+  const from = shiftDay(until, 1 - span.length);
+  const days = useReadings(from, until)?.[metric];
+  const runs = useRuns(metric, from, until);
+  const trend = useMemo(
+    () => days && trendOf({ metric, days, from, to: until, today, daysAPoint: span.daysAPoint }),
+    [metric, days, from, until, today, span],
+  );
+  if (!trend) return <Waiting />;
+  return (
+    <>
+      <Card testID="trend">
+        <View>
+          <Text variant="label">{format.dayRange(from, until)}</Text>
+          {trend.mean !== null && (
+            <>
+              <Figure text={format.value(metric, trend.mean)} />
+              <Text variant="caption">{t('outcomes.trend.mean', { count: trend.dayCount })}</Text>
+            </>
+          )}
+        </View>
+        <Chart {...{ metric, from, until, span, trend, target, runs }} />
+        {trend.mean !== null && span.daysAPoint > 1 && <Text variant="caption">{t('outcomes.trend.weekly')}</Text>}
+        {trend.partDays.length > 0 && <Text variant="caption">{t('outcomes.trend.hollow')}</Text>}
+        {trend.mean !== null && runs.length > 0 && <Text variant="caption">{t('outcomes.trend.shaded')}</Text>}
+      </Card>
+      {runs.length > 0 && (
+        <Rows>
+          {runs.map(({ experiment: { id, data }, ...run }) => (
+            <Row
+              key={id}
+              icon="experiment"
+              accent={colors.brand}
+              title={habitText(t, data)}
+              detail={format.dayRange(run.from, run.to)}
+              onPress={() => openInTab('Experiments', 'Experiment', { id })}
+            />
+          ))}
+        </Rows>
+      )}
+    </>
+  );
+}
+
+export function TrendSection({ firstSpan = 'fortnight', ...stretch }) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState(firstSpan);
+  // A year takes a moment to read, so the tap is answered first.
+  const shown = useDeferredValue(chosen);
+  return (
+    <Section title={t('outcomes.trend.title')}>
+      <Choices
+        even
+        label={t('outcomes.trend.title')}
+        options={Object.keys(SPANS).map((value) => ({ value, label: t(`outcomes.trend.${value}`) }))}
+        value={chosen}
+        onChange={setChosen}
+      />
+      <Stretch span={SPANS[shown]} {...stretch} />
+    </Section>
+  );
+}
