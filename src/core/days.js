@@ -3,6 +3,8 @@ export const DAY_MS = 86_400_000;
 export const FIRST_DAY = '1900-01-01';
 export const LAST_DAY = '2199-12-31';
 
+const SHORTEST_MONTH = 28;
+
 const utcDay = (ms) => new Date(ms).toISOString().slice(0, 10);
 const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -17,8 +19,21 @@ export const shiftDay = (day, count) => utcDay(Date.parse(day) + count * DAY_MS)
 export const daysFrom = (from, to) => Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
 
 /** Every day from `from` to `to`, both included. */
-export const daySpan = (from, to) =>
-  Array.from({ length: Math.max(0, daysFrom(from, to) + 1) }, (_, index) => shiftDay(from, index));
+export function daySpan(from, to) {
+  const count = daysFrom(from, to) + 1;
+  const days = [];
+  // Asking Date is slow, and needless up to the 28th of a month.
+  let [month, date] = ['', SHORTEST_MONTH];
+  while (days.length < count) {
+    if (date < SHORTEST_MONTH) date += 1;
+    else {
+      const day = shiftDay(from, days.length);
+      [month, date] = [day.slice(0, 8), Number(day.slice(8))];
+    }
+    days.push(month + twoDigits(date));
+  }
+  return days;
+}
 
 /** The day that an instant falls on where this device is. */
 export function localDay(instant = new Date()) {

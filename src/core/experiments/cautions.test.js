@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { findCautions } from './cautions.js';
+import { planCoinFlips } from './coinFlips.js';
 import { AFTER, START, dayAt, daysOf, normalNoise } from '../../../test/support/madeUpDays.js';
 
 function cautionsOf(readingAt, { first = -98, seed = 1, spread = 500, ...more } = {}) {
@@ -71,4 +72,14 @@ test('a fifth fewer entries a day is named, over the valid days that were logged
   const halfLogged = (offset) => ({ entries: offset >= 10 ? 1 : 6 });
   assert.equal(cautionsOf(halfLogged).length, 1);
   assert.deepEqual(cautionsOf(halfLogged, { setAside: [10, 11, 12, 13].map(dayAt) }), []);
+});
+
+test('a coin-flip round is cautioned about what ran beside it, and not about what led up to it', () => {
+  const startDate = dayAt(-14);
+  const otherExperiments = [{ id: 'beside', startDate: dayAt(5), lastDay: dayAt(18) }];
+  const round = { startDate, habitDays: planCoinFlips({ startDate, seed: 1 }), otherExperiments, metric: 'number' };
+  assert.deepEqual(
+    cautionsOf((offset) => (offset < -14 ? { value: 3000 } : {}), round),
+    [{ kind: 'other_experiment', id: 'beside', window: 'test' }],
+  );
 });

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { PRESETS } from '../metrics.js';
 import { evaluateExperiment } from './evaluate.js';
-import { forecastExperiment } from './forecast.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
+import { forecastExperiment, suitsCoinFlips } from './forecast.js';
+import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '../../../test/support/madeUpDays.js';
 
 const forecast = (metric, values, more) => forecastExperiment({ metric, startDate: START, values, ...more });
 
@@ -60,4 +61,28 @@ test('the 5 % rule is out of reach near the ceiling, and downwards from zero', (
   assert.deepEqual([reachable('spo2', 97), reachable('spo2', 95)], [false, true]);
   assert.deepEqual([reachable('sugar', 0), reachable('sugar', 5), reachable('daylight', 0)], [false, true, true]);
   assert.equal(reachable('calories', 2000), true);
+});
+
+test('coin flips reveal a smaller change, and are not forecast where they do not suit', () => {
+  const { detectable, coinFlip } = forecast('steps', twoLevels(8000, 8000, { spread: 1500, history: 30 }));
+  assert.ok(coinFlip.detectable < 0.8 * detectable);
+  assert.equal(forecast('restingHr', twoLevels(60, 60, { spread: 2 })).coinFlip, null);
+});
+
+test('coin flips suit all but resting heart rate, VO₂ max and a number that mostly drifts', () => {
+  const unsuited = [
+    'steps',
+    'water',
+    'hrv',
+    'restingHr',
+    'vo2max',
+    'rating',
+    'number',
+    ...Object.values(PRESETS),
+  ].filter((metric) => !suitsCoinFlips({ metric }));
+  assert.deepEqual(unsuited, ['restingHr', 'vo2max', PRESETS.weight]);
+  const next = wandering(normalNoise(1), 0.95);
+  const suits = (values) => suitsCoinFlips({ metric: 'number', values, today: START });
+  assert.equal(suits(daysOf(-60, -1, () => 80 + 3 * next())), false);
+  assert.equal(suits(twoLevels(80, 80, { spread: 3, history: 46 })), true);
 });

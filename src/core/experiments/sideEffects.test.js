@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { planCoinFlips } from './coinFlips.js';
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, twoLevels } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
 import { findSideEffects } from './sideEffects.js';
 
 const question = { metric: 'steps', startDate: START, today: AFTER };
@@ -32,4 +33,16 @@ test('moving takes more than the target’s evidence does, and more again among 
     (sleep) => find({ sleep, water: steady, sugar: steady, hrv: steady, vo2max: steady })[0].moved,
   );
   assert.ok(asTarget < alone && alone < amongFive);
+});
+
+test('a coin-flip round compares own outcomes too, and an overnight reading by the morning after', () => {
+  const habitDays = planCoinFlips({ startDate: START, seed: 1 });
+  const raised = (daysLate, off, on) =>
+    daysOf(0, 28, (offset) => (habitDays.includes(dayAt(offset - daysLate)) ? on : off));
+  const valuesByMetric = { hrv: raised(1, 40, 50), 'rating-day-mood': raised(0, 3, 4), unheardOf: raised(0, 1, 2) };
+  const others = findSideEffects({ ...question, today: dayAt(29), habitDays, valuesByMetric });
+  assert.deepEqual(
+    others.map(({ metric, difference, moved }) => `${metric} ${difference} ${moved}`),
+    ['hrv 10 true', 'rating-day-mood 1 true'],
+  );
 });

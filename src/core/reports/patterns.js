@@ -30,6 +30,7 @@ import { testLink, withoutRoutine } from './links.js';
  */
 
 const LEAST_WEEKS = 6;
+const SLOWEST_DRIFT_DAYS = 30;
 const [WEDNESDAY, FRIDAY, SATURDAY] = [3, 5, 6];
 
 const directionOf = (difference) => (difference > 0 ? 'up' : 'down');
@@ -75,7 +76,9 @@ function testWeekend({ metric, days }, firstWeekday) {
 function testLinks(series) {
   const isNight = ({ metric }) => describeMetric(metric).night;
   if (!series.some(isNight)) return [];
-  const unusual = series.map(({ metric, days }) => ({ metric, surprises: withoutRoutine(days) }));
+  // What takes months to move cannot follow one night, and trying it would only raise the bar for the rest.
+  const quick = series.filter(({ metric }) => describeMetric(metric).pattern.driftDays <= SLOWEST_DRIFT_DAYS);
+  const unusual = quick.map(({ metric, days }) => ({ metric, surprises: withoutRoutine(days) }));
   const links = [];
   for (const night of unusual.filter(isNight)) {
     for (const day of unusual.filter((one) => !isNight(one))) {
