@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { daySpan, shiftDay } from '../../src/core/days.js';
 import { uniformNoise } from './madeUpDays.js';
-import { windowsOf } from '../../src/core/experiments/windows.js';
+import { designOf } from '../../src/core/experiments/design.js';
 import { dayValueId, experimentDayId } from '../../src/core/records/ids.js';
 
 const FOODS = 'oats rice lentil soup salad chicken tofu pasta bread cheese apple yoghurt curry eggs salmon beans'.split(
@@ -80,7 +80,7 @@ function experimentFrom(startDate, starter, today) {
     createdOn: startDate,
     status: 'active',
   };
-  const checkIns = daySpan(startDate, windowsOf(startDate).endDate)
+  const checkIns = daySpan(startDate, designOf({ startDate }).endDate)
     .filter((date) => date < today)
     .map((date) => ({
       type: 'checkIn',

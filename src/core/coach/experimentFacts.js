@@ -1,7 +1,7 @@
 // Finds the experiments that a question means, by metric, period or the words of their habit, and how they stand.
 import { VALUE_TYPES } from '../dailyValues.js';
 import { resultOf, stateOf } from '../experiments/assess.js';
-import { windowsOf } from '../experiments/windows.js';
+import { designOf } from '../experiments/design.js';
 import { plainText } from './scan.js';
 
 const MOST_EXPERIMENTS = 3;
@@ -15,7 +15,7 @@ const stemOf = (word) =>
 function isMeant({ data }, { named, unknown, periods, has }) {
   const habit = ` ${plainText(data.habit)}`;
   const inHabit = (word) => habit.includes(stemOf(word));
-  const { startDate, endDate } = windowsOf(data.startDate);
+  const { startDate, endDate } = designOf(data);
   return (
     unknown.every(inHabit) &&
     named.every(({ meaning, said }) => meaning === data.targetMetric || inHabit(said)) &&
@@ -34,8 +34,8 @@ function latestOf(newestFirst, today) {
 
 async function factOn(experiment, { today, read }) {
   const { habit, starter, targetMetric: subject, startDate } = experiment.data;
-  const { historyStart, endDate } = windowsOf(startDate);
-  const records = await read({ types: [...VALUE_TYPES, 'setAside'], from: historyStart, to: endDate });
+  const { historyStart, lastValueDate } = designOf(experiment.data);
+  const records = await read({ types: [...VALUE_TYPES, 'setAside'], from: historyStart, to: lastValueDate });
   const { phase, endDate: to, variation, ...result } = resultOf(experiment, records, today);
   const state = stateOf(experiment, today);
   return { kind: 'experiment', subject, habit, starter, state, from: startDate, to, result };

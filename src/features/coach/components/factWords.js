@@ -1,6 +1,6 @@
 // Puts the built-in coach's facts into the user's language and units. Each gives `{ title?, when?, lines }`.
 import { daysFrom } from '../../../core/days.js';
-import { WINDOW_DAYS } from '../../../core/experiments/windows.js';
+import { ROUND_DAYS, SIDE_DAYS } from '../../../core/experiments/design.js';
 import { METRICS } from '../../../core/metrics.js';
 import { effectText, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
 import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryWords.js';
@@ -76,7 +76,7 @@ function experimentLines(words, { subject, state, from, result }) {
   if (!result.verdict) {
     const effect = effectText(format, subject, result);
     return [
-      t('experiments.dayOf', { day: result.day, total: WINDOW_DAYS }),
+      t('experiments.dayOf', { day: result.day, total: result.design === 'coin_flip' ? ROUND_DAYS : SIDE_DAYS }),
       effect && t('results.effectSoFar', { effect }),
     ];
   }
