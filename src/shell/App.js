@@ -28,8 +28,11 @@ function OfflineKeeper() {
 }
 
 function Session() {
-  const { ready, opened, expired } = useSyncExternalStore(keeper.subscribe, keeper.state);
-  const session = useMemo(() => ({ begin: keeper.begin, end: keeper.end, expired }), [expired]);
+  const { ready, opened, farewell, orphans } = useSyncExternalStore(keeper.subscribe, keeper.state);
+  const session = useMemo(
+    () => ({ begin: keeper.begin, end: keeper.end, eraseKept: keeper.eraseKept, farewell, orphans }),
+    [farewell, orphans],
+  );
   const [failed, setFailed] = useState(false);
   useEffect(() => {
     launch.catch(() => setFailed(true));

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAccount, useAttempt, useSetting, useStoreStatus } from '../shared/hooks/index.js';
+import { useAccount, useAttempt, useIsOffline, useSetting, useStoreStatus } from '../shared/hooks/index.js';
 import { showLanguage } from '../shared/i18n/startI18n.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
@@ -21,6 +21,15 @@ function useAccountLanguage() {
   }, [locale]);
 }
 
+function PendingKeeper() {
+  const { pending } = useAccount();
+  const offline = useIsOffline();
+  useEffect(() => {
+    if (!offline) pending.refresh();
+  }, [pending, offline]);
+  return null;
+}
+
 export function SignedIn() {
   const { account, sync } = useAccount();
   const caughtUp = useStoreStatus('caughtUp') || account.sample;
@@ -39,6 +48,7 @@ export function SignedIn() {
     <>
       <StatusStrip />
       <Navigation />
+      {settled && <PendingKeeper />}
       {settled && <Backgrounds />}
     </>
   );

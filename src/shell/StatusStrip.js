@@ -1,10 +1,27 @@
-// The line above every screen that marks the sample account, or says that sync needs patience or attention.
+// The line above every screen that marks the sample account, or says what needs patience or attention.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AboveToasts, Button, Icon, Text, Touch } from '../shared/components/index.js';
-import { useAccount, useSession, useStoreStatus, useSyncProblem } from '../shared/hooks/index.js';
+import { useAccount, usePending, useSession, useStoreStatus, useSyncProblem } from '../shared/hooks/index.js';
 import { colors, layout, space, tint } from '../shared/theme/index.js';
 import { navigationRef } from './Navigation.js';
+
+const TO_SHARING = [
+  'Tabs',
+  { screen: 'Settings', params: { screen: 'Sharing', initial: false, pop: true } },
+  { pop: true },
+];
+
+function Line({ icon = 'warning', color = colors.caution, label, to }) {
+  return (
+    <Touch label={label} onPress={() => navigationRef.current?.navigate(...to)} style={[layout.row, styles.strip]}>
+      <Icon name={icon} color={color} size={18} />
+      <Text variant="label" color={color} style={layout.fill}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
 
 function SampleStrip() {
   const { t } = useTranslation();
@@ -27,16 +44,16 @@ function SyncStrip() {
   const trouble = { unreachable: 'offline', storage_failed: 'storage' }[problem] ?? (problem && 'attention');
   const kind = parked + damaged.length > 0 ? 'attention' : trouble;
   if (!kind) return null;
-  const color = kind === 'offline' ? colors.soft : colors.caution;
-  const label = t(`account.strip.${kind}`);
-  return (
-    <Touch label={label} onPress={() => navigationRef.current?.navigate('Sync')} style={[layout.row, styles.strip]}>
-      <Icon name={kind === 'offline' ? 'offline' : 'warning'} color={color} size={18} />
-      <Text variant="label" color={color} style={layout.fill}>
-        {label}
-      </Text>
-    </Touch>
-  );
+  const look = kind === 'offline' && { icon: 'offline', color: colors.soft };
+  return <Line label={t(`account.strip.${kind}`)} to={['Sync']} {...look} />;
+}
+
+function PendingStrip() {
+  const { t } = useTranslation();
+  const sharing = usePending('sharing');
+  const recoveryCode = usePending('recoveryCode');
+  if (sharing) return <Line icon="family" label={t('account.strip.sharing')} to={TO_SHARING} />;
+  return recoveryCode && <Line icon="lock" label={t('account.strip.recoveryCode')} to={['RecoveryCode']} />;
 }
 
 export function StatusStrip() {
@@ -45,6 +62,7 @@ export function StatusStrip() {
     <AboveToasts role="banner">
       {account.sample && <SampleStrip />}
       <SyncStrip />
+      <PendingStrip />
     </AboveToasts>
   );
 }

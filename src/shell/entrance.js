@@ -1,8 +1,11 @@
-// The screens before the app proper, which a signed-in user never has to fetch.
+// The screens before the app proper, which a signed-in user does not wait for.
 import { loadLater } from '../shared/components/loadLater.js';
 
-const load = () => import('../features/onboarding/screens/index.js');
+export const loadAccountScreens = () => import('../features/account/screens/index.js');
 
-export const Welcome = loadLater(load, 'WelcomeScreen');
-export const CatchUp = loadLater(load, 'CatchUpScreen');
-export const Onboarding = loadLater(load, 'OnboardingScreen');
+export const Welcome = loadLater(loadAccountScreens, 'WelcomeScreen');
+export const CatchUp = loadLater(loadAccountScreens, 'CatchUpScreen');
+export const Onboarding = loadLater(
+  () => import('../features/onboarding/screens/OnboardingScreen.js'),
+  'OnboardingScreen',
+);

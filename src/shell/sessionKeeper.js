@@ -1,50 +1,94 @@
 // Opens and closes the account. It starts at launch, before React does, so that storage is read while the app draws.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import i18next from 'i18next';
+import { createBackend } from '../services/backend/client.js';
 import { eraseSharedFiles } from '../services/files/files';
+import { noteOwner, reviewKeptAccounts } from '../services/session/keptAccounts.js';
 import { openAccount } from '../services/session/openAccount.js';
 import { SESSION_KEY, readSession, writeSession } from '../services/session/savedSession.js';
+import { askStanding, closeRefusedStore } from '../services/session/standing.js';
+import { onWake } from '../services/sync/wakeSignals';
+import { eraseAccountSpace } from '../storage/accountSpace.js';
 import { onOtherTabWrite } from '../storage/browserTabs';
 import { FEATURES } from './features/index.js';
 import { forgetOpeningLink } from './openingLink';
 
+const SIGNED_OUT = { opened: null, farewell: null, orphans: [] };
+
+const eraseFeatures = (accountId) => Promise.all(FEATURES.map(({ onSignOut }) => onSignOut?.(accountId)));
+
 export function createSessionKeeper() {
   const listeners = new Set();
-  let state = { ready: false, opened: null, expired: false };
+  let state = { ready: false, ...SIGNED_OUT };
   let latest;
 
-  function show(next) {
-    state = { ready: true, opened: null, expired: false, ...next };
+  function show(changes) {
+    state = { ...state, ready: true, ...changes };
     listeners.forEach((listener) => listener());
   }
 
+  async function eraseKept(accountId) {
+    await eraseFeatures(accountId);
+    await eraseAccountSpace(AsyncStorage, accountId);
+    eraseSharedFiles();
+    show({ orphans: state.orphans.filter(({ id }) => id !== accountId) });
+  }
+
+  async function reviewKept() {
+    const openId = state.opened?.account.id;
+    const { deleted, orphans } = await reviewKeptAccounts({ storage: AsyncStorage, connect: createBackend, openId });
+    for (const { id } of deleted) await eraseKept(id);
+    if (!state.opened) show({ orphans, ...(deleted.length > 0 && { farewell: 'deleted' }) });
+  }
+
+  // Nothing waits for a review, and the next one makes up for one that failed.
+  const reviewLater = () => void reviewKept().catch(() => {});
+
+  async function leave(farewell, closeStore) {
+    const { store, stop } = latest;
+    show({ ...SIGNED_OUT, farewell });
+    stop();
+    await writeSession(null);
+    await closeStore(store);
+    eraseSharedFiles();
+  }
+
+  async function leaveRefused(opened, { token, account }) {
+    // Without an answer the app stays open, and its next call is refused again.
+    const standing = await askStanding(opened.backend, { accountId: account.id, token }).catch(() => null);
+    if (!standing || state.opened !== opened) return;
+    await leave(standing, (store) => closeRefusedStore(store, standing));
+    if (standing === 'deleted') await eraseFeatures(account.id);
+    reviewLater();
+  }
+
   async function open(session) {
+    let asking = null;
     const opened = await openAccount({
       session,
-      onUnauthorized: () => state.opened === opened && leave({ expired: true }),
+      onUnauthorized: () => (asking ??= leaveRefused(opened, session).finally(() => (asking = null))),
       habitText: (starter) => i18next.t(`experiments.starters.${starter}`),
     });
     latest = opened;
-    show({ opened });
-  }
-
-  // The copy goes even when the queue stays: after a 401 the device may no longer be the user's.
-  async function leave({ expired = false, erase = false }) {
-    show({ expired });
-    await writeSession(null);
-    await latest.close({ erase: erase ? 'all' : 'copy' });
+    show({ ...SIGNED_OUT, opened });
+    if (session.address) await noteOwner(AsyncStorage, session);
   }
 
   async function resume() {
     const session = await readSession();
-    await state.opened?.close();
+    state.opened?.stop();
+    await state.opened?.store.close();
     if (session) await open(session);
-    else show({});
+    else show(SIGNED_OUT);
+    reviewLater();
   }
 
   onOtherTabWrite((key) => key === SESSION_KEY && resume());
+  onWake(() => state.ready && reviewLater());
 
   return {
     resume,
+    eraseKept,
     state: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -54,15 +98,14 @@ export function createSessionKeeper() {
       await writeSession(session);
       await open(session);
     },
-    async end({ erase = true } = {}) {
+    async end({ keepUnsent = false, farewell = null } = {}) {
       const { account, backend } = latest;
       // Offline the token cannot be ended; it leaves the device all the same, and expires unused.
       backend.signOut().catch(() => {});
-      await leave({ erase });
+      await leave(farewell, (store) => store.close({ erase: keepUnsent ? 'copy' : 'all' }));
       forgetOpeningLink();
-      if (!erase) return;
-      eraseSharedFiles();
-      await Promise.all(FEATURES.map(({ onSignOut }) => onSignOut?.(account.id)));
+      if (!keepUnsent) await eraseFeatures(account.id);
+      reviewLater();
     },
   };
 }

@@ -1,9 +1,12 @@
-// What the server has confirmed, and how far this device has read. All of it can be fetched again.
+// What the server has confirmed, and how far this device has read. All of it can be fetched again, unless the
+// server went back to a backup: then the copy is owed to the server until it has been uploaded.
 import { namesOfKind } from './accountSpace.js';
 import { packRecords, unpackRecords } from './packing.js';
 import { groupByShelf, keyedRecords, mergeIntoShelf } from './shelves.js';
 
 const PROGRESS_KEY = 'progress/sync';
+const RECEIPT_KEY = 'progress/receipt';
+const OWED = 'owed';
 const NO_PROGRESS = { cursor: null, caughtUp: false, shelves: [] };
 
 function parseProgress(text) {
@@ -34,12 +37,34 @@ export function createConfirmedCopy({ space, onDamaged }) {
   }
 
   const names = async () => namesOfKind(await space.keys(), 'shelf');
+  const shelfKeys = async () => (await names()).map((name) => `shelf/${name}`);
+  const isOwed = async () => (await space.read(RECEIPT_KEY)) === OWED;
+  const setReceipt = (receipt) => (receipt ? space.write(RECEIPT_KEY, String(receipt)) : space.remove([RECEIPT_KEY]));
 
   return {
     read,
     progress,
     names,
-    erase: async () => space.remove([PROGRESS_KEY, ...(await names()).map((name) => `shelf/${name}`)]),
+    isOwed,
+    setReceipt,
+    /** The server's receipt for the last upload. */
+    receipt: async () => Number(await space.read(RECEIPT_KEY)) || undefined,
+
+    /** A copy that is owed stays, like anything else that is unsent. */
+    async erase() {
+      if (!(await isOwed())) await space.remove([PROGRESS_KEY, RECEIPT_KEY, ...(await shelfKeys())]);
+    },
+
+    /** Everything is then uploaded, and read again from the start. */
+    async owe() {
+      await setReceipt((await names()).length > 0 && OWED);
+      await writeProgress({ ...(await progress()), cursor: null });
+    },
+
+    /** For a device that keeps only recent months. */
+    async keepLatest(count) {
+      await space.remove((await shelfKeys()).slice(0, -count));
+    },
 
     /** Notices shelves that have vanished since the last sync. */
     async checkWhole(keys) {

@@ -16,6 +16,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   let damaged = [];
   let status;
   let caughtUp = false;
+  let owesCopy = false;
   let closed = false;
   let turn = Promise.resolve();
 
@@ -30,7 +31,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   const parked = createWriteQueue({ space, kind: 'parked', onDamaged });
 
   function publish() {
-    const next = { unsent: queue.count(), parked: parked.count(), damaged, caughtUp };
+    const next = { unsent: queue.count(), parked: parked.count(), damaged, caughtUp, owesCopy };
     if (!status || Object.keys(next).some((key) => next[key] !== status[key])) status = next;
     listeners.forEach((listener) => listener());
   }
@@ -100,6 +101,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     const setAside = namesOfKind(await space.keys(), 'damaged');
     if (setAside.join() !== damaged.join()) damaged = setAside;
     ({ caughtUp } = await copy.progress());
+    owesCopy = await copy.isOwed();
     return keys;
   }
 
@@ -129,16 +131,20 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
 
     queued: queue.entries,
     /** The server has answered for these entries: `won` are its versions, `refused` wait for the user. */
-    settle: (entries, { won, refused }) =>
+    settle: (entries, { won, refused, receipt }) =>
       step(async () => {
         await parked.add(refused);
         // The server has them now, so a full device must not keep the queue from draining.
-        await confirm(won).finally(async () => {
-          await queue.remove(entries.map(({ name }) => name));
-          redraw(entries.flatMap(({ byShelf }) => [...byShelf.keys()]));
-        });
+        const noted = owesCopy ? Promise.resolve() : copy.setReceipt(receipt);
+        await noted
+          .then(() => confirm(won))
+          .finally(async () => {
+            await queue.remove(entries.map(({ name }) => name));
+            redraw(entries.flatMap(({ byShelf }) => [...byShelf.keys()]));
+          });
       }),
     cursor: () => step(async () => (await copy.progress()).cursor),
+    receipt: () => step(copy.receipt),
     acceptPage: (page) =>
       step(async () => {
         await confirm(page.records);
@@ -147,6 +153,17 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
       }),
     /** One shelf as the server confirmed it, tombstones included. */
     confirmedOn: (name) => step(async () => [...(await copy.read(name)).values()]),
+    /** The server may lack some of the copy, so the next sync uploads all of it. */
+    oweCopy: () => step(() => copy.owe().finally(readStorage)),
+    settleCopy: ({ refused, receipt }) =>
+      step(async () => {
+        await parked.add(refused);
+        await copy.setReceipt(receipt);
+        owesCopy = false;
+      }),
+    eraseCopy: () => step(copy.erase),
+    keepLatestShelves: (count) => step(() => copy.keepLatest(count)),
+    storedItems: () => step(space.items),
 
     parkedRecords: () => parked.entries().flatMap(({ records }) => records),
     /** Empties the parked writes, queueing them again with their own stamps if `retry` is set. */

@@ -6,7 +6,7 @@ import { createBackend } from '../services/backend/client.js';
 import { readServerAddress } from '../services/session/serverAddress';
 import { onWake } from '../services/sync/wakeSignals';
 import { onOtherTabWrite, withTabLock } from '../storage/browserTabs';
-import { openDeviceStore } from '../storage/deviceStore.js';
+import { deviceStoreNames, deviceValue, openDeviceStore } from '../storage/deviceStore.js';
 import { readSecret, writeSecret } from '../storage/secrets';
 import { createLinkKeeper } from './linkKeeper.js';
 import { parseStored } from './parseStored.js';
@@ -17,6 +17,8 @@ const SIGNED_OUT_POLL_MS = 2000;
 
 let address;
 
+export const storedWorkout = (accountId) => deviceValue(`watch-workout/${accountId}`);
+
 export const keeper = createLinkKeeper({
   vault: {
     read: async () => parseStored(await readSecret(LINK_KEY)),
@@ -25,6 +27,8 @@ export const keeper = createLinkKeeper({
   lock: (work) => withTabLock(LINK_KEY, work),
   connect: (options) => createBackend({ address, ...options }),
   openStore: openDeviceStore,
+  storeNames: deviceStoreNames,
+  onErased: (accountId) => storedWorkout(accountId).write(null),
   newSecret: () => fromByteArray(getRandomValues(new Uint8Array(32))),
 });
 

@@ -1,27 +1,36 @@
 // Keeps the watch linked to its account: fetches a code or a token, sends the queue and reads the score.
 // All of that runs one step at a time, so an account's queue only ever travels with that account's token.
 import { localDay } from '../core/days.js';
+import { askStanding } from '../services/session/standing.js';
 import { createSync } from '../services/sync/createSync.js';
 
 const SIGNED_OUT = { token: null, glance: null, code: null };
 
-// The watch shows no history, so it keeps no copy of what the server has confirmed.
-const keepingNoCopy = (store) => ({
+// The watch shows no history. It keeps its latest months of entries only for a server that goes back to a backup.
+const MONTHS_KEPT = 3;
+
+// Under a name of its own, which the phone app in the same browser neither opens nor erases.
+const STORE_PREFIX = 'watch-';
+
+// The server takes no deletion from a watch.
+const withoutDeleted = (store) => ({
   ...store,
-  settle: (entries, { refused }) => store.settle(entries, { won: [], refused }),
+  confirmedOn: async (name) => (await store.confirmedOn(name)).filter(({ deleted }) => !deleted),
 });
 
 /**
  * `vault` reads and writes the link, `{ secret, status, code, accountId, token, glance, locale }`, and `lock(work)`
  * keeps other tabs from changing it meanwhile. `state()` is the link with the account's `store` and a `problem` code.
+ * `storeNames()` lists what `openStore(name)` finds stored, and `onErased(accountId)` follows an account's deletion.
  */
-export function createLinkKeeper({ vault, lock, connect, openStore, newSecret }) {
+export function createLinkKeeper({ vault, lock, connect, openStore, storeNames, onErased, newSecret }) {
   const listeners = new Set();
   let state = null;
   let link = {};
   let store = null;
   let problem = null;
   let wantsCode = false;
+  let reviewedAs = null;
   let turn = Promise.resolve();
   let waiting = null;
 
@@ -31,8 +40,8 @@ export function createLinkKeeper({ vault, lock, connect, openStore, newSecret })
   }
 
   async function switchStore(accountId) {
-    // Under a name of its own, which the phone app in the same browser neither opens nor erases.
-    const opened = await openStore(`watch-${accountId}`);
+    const opened = await openStore(STORE_PREFIX + accountId);
+    await opened.keepLatestShelves(MONTHS_KEPT);
     await store?.close();
     let { unsent } = opened.status();
     opened.subscribe(() => {
@@ -70,8 +79,23 @@ export function createLinkKeeper({ vault, lock, connect, openStore, newSecret })
 
   async function exchange() {
     const backend = connect({ token: link.token });
-    ({ problem } = await createSync({ store: keepingNoCopy(store), backend, receive }).run());
-    if (problem === 'unauthorized') await change({ ...SIGNED_OUT, status: 'disconnected' });
+    ({ problem } = await createSync({ store: withoutDeleted(store), backend, receive }).run());
+    if (problem !== 'unauthorized') return;
+    await ((await askStanding(backend, link)) === 'ended' ? store.eraseCopy() : store.oweCopy());
+    await change({ ...SIGNED_OUT, status: 'disconnected' });
+  }
+
+  // At launch and whenever the link changes, also for accounts that this watch has left.
+  async function eraseDeletedAccounts() {
+    const stored = (await storeNames()).filter((name) => name.startsWith(STORE_PREFIX));
+    const ids = new Set([...stored.map((name) => name.slice(STORE_PREFIX.length)), link.accountId]);
+    for (const accountId of ids) {
+      if (!accountId || (await askStanding(connect(), { accountId })) !== 'deleted') continue;
+      await (await openStore(STORE_PREFIX + accountId)).close({ erase: 'all' });
+      await onErased?.(accountId);
+      if (accountId === link.accountId) await change({ accountId: null, locale: null });
+    }
+    reviewedAs = link.status;
   }
 
   const load = async () => adopt((await vault.read()) ?? {});
@@ -79,10 +103,12 @@ export function createLinkKeeper({ vault, lock, connect, openStore, newSecret })
   async function step() {
     await load();
     if (link.token) await exchange();
-    if (link.token) return;
-    await seekToken();
-    problem = null;
-    if (link.token) await exchange();
+    if (!link.token) {
+      await seekToken();
+      problem = null;
+      if (link.token) await exchange();
+    }
+    if (!problem && link.status !== reviewedAs) await eraseDeletedAccounts();
   }
 
   /** Resolves, never rejects, after a step that began no earlier than this call. */

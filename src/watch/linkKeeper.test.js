@@ -7,6 +7,7 @@ import { waterWrite } from '../../test/support/records.js';
 import { PAIRING_CODE_MS } from '../core/watch/pairing.js';
 import { BackendError } from '../services/backend/BackendError.js';
 import { createFakeServer } from '../services/backend/fake/index.js';
+import { storedAccountIds } from '../storage/accountSpace.js';
 import { openRecordStore } from '../storage/recordStore.js';
 import { createLinkKeeper } from './linkKeeper.js';
 
@@ -27,6 +28,7 @@ async function createWorld() {
       lock: (work) => work(),
       connect: (options) => Object.fromEntries(Object.entries(server.connect(options)).map(lossy)),
       openStore: (accountId) => openRecordStore({ storage: world.storage, accountId }),
+      storeNames: () => storedAccountIds(world.storage),
       newSecret: randomUUID,
     });
     await world.keeper.open();
@@ -76,8 +78,28 @@ test('unsent entries outlast a disconnect and the phone app’s sign-out, and ar
   world.loses = null;
   await world.look();
   assert.deepEqual(await phone.received(), ['glass']);
-  assert.equal(world.storage.items.size, 0);
+  assert.equal(world.keeper.state().store.status().unsent, 0);
 });
+
+for (const [state, before] of Object.entries({
+  connected: () => {},
+  disconnected: (phone) => phone.disconnectWatch(),
+})) {
+  test(`a ${state} watch erases the entries of a deleted account`, async () => {
+    const world = await createWorld();
+    const phone = await world.signUp();
+    await world.pairWith(phone);
+    await world.drink('sent').then(world.look);
+    await before(phone);
+    await world.look();
+    world.goOffline(true);
+    await world.drink('unsent').then(world.look);
+    world.goOffline(false);
+    await phone.deleteAccount({ password: 'long enough' });
+    assert.equal((await world.look()).accountId, null);
+    assert.equal(world.storage.items.size, 0);
+  });
+}
 
 test('whatever happens, each entry reaches the account that it was made for and no other', async () => {
   const moves = fc.constantFrom('drink', 'drink offline', 'disconnect', 'reconnect', 'switch', 'restart', 'look');

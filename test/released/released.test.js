@@ -44,7 +44,7 @@ for (const release of releases()) {
       assert.deepEqual(device.store.parkedRecords(), phone.parked);
 
       await device.sync();
-      assert.deepEqual(device.store.status(), { unsent: 0, parked: 1, damaged: [], caughtUp: true });
+      assert.deepEqual(device.store.status(), { unsent: 0, parked: 1, damaged: [], caughtUp: true, owesCopy: false });
       assert.deepEqual(await device.shown(), phone.shown);
       const onServer = (await server.withToken(member.token).syncAll()).records;
       assert.deepEqual(idsOf(onServer), [...idsOf(records), 'unsent']);

@@ -37,7 +37,7 @@ export async function startRestored(t, restoreInto, prepare = () => {}) {
 /** A client for `user`, newly signed in on `server`. */
 export async function signInAgain(server, { email, password }) {
   const { body } = await server.call('POST', '/auth/signin', { email, password });
-  return server.withToken(body.token);
+  return { ...server.withToken(body.token), url: server.url };
 }
 
 /** Pairs a new watch with `user`. Resolves to its secret and a client with its token. */

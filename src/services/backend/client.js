@@ -1,4 +1,4 @@
-// The app's calls to its own server. The in-memory fake has the same functions.
+// The app's calls to its own server. The in-memory fake has those that the sample account makes.
 import { BackendError } from './BackendError.js';
 import { accountCalls } from './calls/account.js';
 import { careCalls } from './calls/care.js';

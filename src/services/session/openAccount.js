@@ -1,4 +1,4 @@
-// Everything that a signed-in app needs, opened from a saved session and closed together.
+// Everything that a signed-in app needs, opened from a saved session.
 import { localDay, monthSpan, shiftDay } from '../../core/days.js';
 import { onOtherTabWrite } from '../../storage/browserTabs';
 import { openDeviceStore } from '../../storage/deviceStore.js';
@@ -6,6 +6,7 @@ import { createBackend } from '../backend/client.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { createSync } from '../sync/createSync.js';
 import { onWake } from '../sync/wakeSignals';
+import { createPending } from './pending.js';
 
 const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'importRun', 'outcome'];
 
@@ -22,7 +23,8 @@ export async function openAccount({ session, onUnauthorized, habitText }) {
   await store.load([...UNDATED_SHELVES, ...monthSpan(shiftDay(localDay(), -1), localDay())]);
   const { backend, healthStore } = await connect({ session, store, onUnauthorized, habitText });
   const sync = createSync({ store, backend });
-  const listeners = [onWake(sync.run), onOtherTabWrite(store.noticeChange)];
+  const pending = createPending(backend.pendingSteps);
+  const listeners = [onWake(sync.run), onWake(pending.refresh), onOtherTabWrite(store.noticeChange)];
 
   return {
     account: session.account,
@@ -31,10 +33,11 @@ export async function openAccount({ session, onUnauthorized, habitText }) {
     backend,
     healthStore,
     sync,
-    close(options) {
+    pending,
+    /** The store stays open, for whoever decides what it keeps. */
+    stop() {
       listeners.forEach((stop) => stop());
       sync.stop();
-      return store.close(options);
     },
   };
 }

@@ -14,11 +14,21 @@ export function createSync({ store, backend, receive = pullChanges }) {
   let timer;
   let failures = 0;
 
+  async function sendAndReceive() {
+    await pushQueue(store, backend);
+    await receive(store, backend);
+  }
+
+  async function mendRestored(error) {
+    if (error.code !== 'restored') throw error;
+    await store.oweCopy();
+    await sendAndReceive();
+  }
+
   async function exchange() {
     let problem = null;
     try {
-      await pushQueue(store, backend);
-      await receive(store, backend);
+      await sendAndReceive().catch(mendRestored);
     } catch (error) {
       problem = error.code ?? 'unknown';
     }

@@ -20,7 +20,7 @@ export function Labelled({ label, hint, error, style, children }) {
 }
 
 /**
- * A text field. `unit` stands inside its right edge; `hideLabel` keeps the label for screen readers only.
+ * A text field. `unit` or a `trailing` control stands inside its right edge; `hideLabel` keeps the label for screen readers only.
  * When `revealOn`, a form's count of tries to save, goes up, the field that `isFirstWrong` comes into view.
  */
 export function Field({
@@ -30,6 +30,7 @@ export function Field({
   error,
   invalid = Boolean(error),
   unit,
+  trailing,
   style,
   onBlur,
   revealOn,
@@ -68,6 +69,7 @@ export function Field({
           {...input}
         />
         {unit ? <Text variant="soft">{unit}</Text> : null}
+        {trailing}
       </View>
     </Labelled>
   );

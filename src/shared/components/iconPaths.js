@@ -2,6 +2,8 @@
 const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 const heart = 'M12 20 4.9 12.8a4.7 4.7 0 0 1 6.7-6.6l.4.5.4-.5a4.7 4.7 0 0 1 6.7 6.6z';
 
+const EYE = `M2.5 12C5 7.5 8.3 5.5 12 5.5s7 2 9.5 6.5C19 16.5 15.7 18.5 12 18.5S5 16.5 2.5 12z${circle(12, 12, 3)}`;
+
 export const ICON_PATHS = {
   back: 'M15 5l-7 7 7 7',
   forward: 'M9 5l7 7-7 7',
@@ -30,6 +32,8 @@ export const ICON_PATHS = {
   picture: `M4 5h16v14H4zM4 16l5-5 5 5 2.5-2.5L20 17${circle(15.5, 9, 1)}`,
   microphone: 'M9 6a3 3 0 0 1 6 0v6a3 3 0 0 1-6 0zM5.5 11.5a6.5 6.5 0 0 0 13 0M12 18v3',
   lock: 'M5.5 11h13v9h-13zM8.5 11V8a3.5 3.5 0 0 1 7 0v3',
+  eye: EYE,
+  eyeShut: `${EYE}M4 4l16 16`,
   offline: 'M7.5 18H17M20.5 15.5A4 4 0 0 0 17 10a6 6 0 0 0-7-3.7M6.5 9.5A4.3 4.3 0 0 0 7.5 18M4 4l16 16',
   globe: `${circle(12, 12, 9)}M3 12h18M12 3c-4.5 5-4.5 13 0 18M12 3c4.5 5 4.5 13 0 18`,
   target: `${circle(12, 12, 9)}${circle(12, 12, 4)}`,

@@ -1,4 +1,4 @@
-export { useAccount, useIsOffline, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
+export { useAccount, useIsOffline, usePending, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
 export { useFormat } from './useFormat.js';
 export { useMetricTable, useOutcomes } from './useMetricTable.js';
 export { useOpenInTab } from './useOpenInTab.js';

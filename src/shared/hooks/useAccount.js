@@ -3,13 +3,16 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 export const AccountContext = createContext(null);
 export const SessionContext = createContext(null);
 
-/** The open account: `{ account, address, store, backend, healthStore, sync }`. */
+/** The open account: `{ account, address, store, backend, healthStore, sync, pending }`. */
 export const useAccount = () => useContext(AccountContext);
 
-/** `{ begin(session), end(), expired }`: signing in, and signing out with the device's copy erased. */
+/**
+ * `begin(session)` signs in, and `end({ keepUnsent?, farewell? })` signs out. `farewell` is the standing with which the
+ * last account left. `orphans` are stored accounts that their server does not know, which `eraseKept(id)` removes.
+ */
 export const useSession = () => useContext(SessionContext);
 
-/** One of the store's `unsent`, `parked`, `damaged` and `caughtUp`. Only a change of that one redraws the reader. */
+/** One of the store's `unsent`, `parked`, `damaged`, `caughtUp` and `owesCopy`. Only its change redraws the reader. */
 export function useStoreStatus(field) {
   const { store } = useAccount();
   return useSyncExternalStore(store.subscribe, () => store.status()[field]);
@@ -19,6 +22,12 @@ export function useStoreStatus(field) {
 export function useSyncProblem() {
   const { sync } = useAccount();
   return useSyncExternalStore(sync.subscribe, sync.status).problem;
+}
+
+/** Whether the server waits for the user to confirm their 'recoveryCode' or their 'sharing'. */
+export function usePending(step) {
+  const { pending } = useAccount();
+  return useSyncExternalStore(pending.subscribe, () => Boolean(pending.status()[step]));
 }
 
 export const useIsOffline = () => useSyncProblem() === 'unreachable';

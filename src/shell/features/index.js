@@ -3,6 +3,7 @@
 //   Background  a component that draws nothing and works while the account is open
 //   preload()   fetches code that a tap will soon need
 //   onSignOut(accountId)   erases what the feature keeps on the device outside the record store
+import { account } from './account.js';
 import { coach } from './coach.js';
 import { experiments } from './experiments.js';
 import { family } from './family.js';
@@ -13,4 +14,4 @@ import { settings } from './settings.js';
 import { today } from './today.js';
 import { watchLink } from './watchLink.js';
 
-export const FEATURES = [today, experiments, history, outcomes, meals, coach, settings, family, watchLink];
+export const FEATURES = [today, experiments, history, outcomes, meals, coach, settings, account, family, watchLink];

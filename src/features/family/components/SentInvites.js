@@ -4,7 +4,9 @@ import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
 import { useCareWords } from '../hooks/useCareWords.js';
 import { EndLink } from './EndLink.js';
 
-/** The invites that nobody has accepted. One that still works is cancelled after a question; the rest just go. */
+const ENDINGS = { invited: 'cancel', paused: 'unfollow' };
+
+/** The links that wait for a relative's answer, or never got one. A live one ends after a question; the rest just go. */
 export function SentInvites({ invites, onChanged }) {
   const { t, moment } = useCareWords();
   const { backend } = useAccount();
@@ -14,7 +16,7 @@ export function SentInvites({ invites, onChanged }) {
 
   function rowOf({ id, alias, status, expiresAt }) {
     const name = alias ?? t('family.invites.unnamed');
-    const remove = () => (status === 'invited' ? setCancelling({ id, name }) : dismiss(id));
+    const remove = () => (ENDINGS[status] ? setCancelling({ id, name, kind: ENDINGS[status] }) : dismiss(id));
     return (
       <Row
         key={id}
@@ -28,7 +30,7 @@ export function SentInvites({ invites, onChanged }) {
   return (
     <Section title={t('family.invites.title')}>
       <Rows>{invites.map(rowOf)}</Rows>
-      {cancelling && <EndLink kind="cancel" {...cancelling} onEnded={onChanged} onClose={() => setCancelling(null)} />}
+      {cancelling && <EndLink {...cancelling} onEnded={onChanged} onClose={() => setCancelling(null)} />}
     </Section>
   );
 }

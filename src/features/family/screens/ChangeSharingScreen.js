@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isStanding } from '../../../core/care/links.js';
 import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
 import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
 import { deviceClock } from '../components/CareClock.js';
@@ -11,14 +12,15 @@ import { useFetched } from '../hooks/useFetched.js';
 
 function ChangeSharing({ route: { params }, navigation }) {
   const { t } = useTranslation();
-  const { backend } = useAccount();
+  const { backend, pending } = useAccount();
   const fetched = useFetched(backend.careLinks);
   const { busy, error, submit } = useSubmit();
   const [changed, setChanged] = useState(null);
-  const link = fetched.data?.asMember.find(({ id, status }) => id === params.id && status === 'active');
+  const link = fetched.data?.asMember.find((own) => own.id === params.id && isStanding(own));
 
   async function save() {
     await backend.changeSharing(link.id, { metrics: changed, ...deviceClock() });
+    pending.refresh();
     navigation.popTo('Sharing');
   }
 

@@ -9,7 +9,7 @@ import { SentInvites } from '../components/SentInvites.js';
 import { unlessSample } from '../components/unlessSample.js';
 import { useFetched } from '../hooks/useFetched.js';
 
-const UNACCEPTED = ['invited', 'declined', 'expired'];
+const UNACCEPTED = ['invited', 'paused', 'declined', 'expired'];
 
 async function loadFamily(backend) {
   const [{ members }, { asCarer }] = await Promise.all([backend.careMembers(), backend.careLinks()]);

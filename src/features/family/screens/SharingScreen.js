@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isStanding } from '../../../core/care/links.js';
 import { SHAREABLE } from '../../../core/care/shareable.js';
-import { Blank, Button, Card, Tag, Text } from '../../../shared/components/index.js';
+import { Blank, Button, Card, Notice, Tag, Text } from '../../../shared/components/index.js';
 import { useAccount } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
 import { EndLink } from '../components/EndLink.js';
@@ -13,8 +14,9 @@ import { useFetched } from '../hooks/useFetched.js';
 
 const GROW = { flexGrow: 1 };
 
-function CarerCard({ link: { carerEmail: name, shared, acceptedAt }, onChange, onRevoke }) {
+function CarerCard({ link: { carerEmail: name, status, shared, acceptedAt }, onChange, onRevoke }) {
   const { t, moment, nameOf } = useCareWords();
+  const paused = status === 'paused';
   const choices = SHAREABLE.filter((choice) => shared[choice]);
   const action = (label) => ({ small: true, style: GROW, label, spoken: t('family.sharing.spoken', { label, name }) });
   return (
@@ -23,14 +25,22 @@ function CarerCard({ link: { carerEmail: name, shared, acceptedAt }, onChange, o
         <Text variant="strong">{name}</Text>
         <Text variant="caption">{t('family.sharing.since', moment(acceptedAt))}</Text>
       </View>
+      {paused ? (
+        <Notice tone="caution" text={t('family.sharing.paused')} />
+      ) : (
+        <View style={layout.wrap}>
+          {choices.map((choice) => (
+            <Tag key={choice} {...lookOf(choice)} label={nameOf(choice)} />
+          ))}
+          {choices.length === 0 && <Text variant="soft">{t('family.sharesNothing')}</Text>}
+        </View>
+      )}
       <View style={layout.wrap}>
-        {choices.map((choice) => (
-          <Tag key={choice} {...lookOf(choice)} label={nameOf(choice)} />
-        ))}
-        {choices.length === 0 && <Text variant="soft">{t('family.sharesNothing')}</Text>}
-      </View>
-      <View style={layout.wrap}>
-        <Button kind="secondary" {...action(t('family.sharing.change'))} onPress={onChange} />
+        <Button
+          kind="secondary"
+          {...action(t(paused ? 'family.sharing.resume' : 'family.sharing.change'))}
+          onPress={onChange}
+        />
         <Button kind="danger" {...action(t('family.revoke.action'))} onPress={onRevoke} />
       </View>
     </Card>
@@ -39,9 +49,11 @@ function CarerCard({ link: { carerEmail: name, shared, acceptedAt }, onChange, o
 
 function Sharing({ navigation }) {
   const { t } = useCareWords();
-  const fetched = useFetched(useAccount().backend.careLinks);
+  const { backend, pending } = useAccount();
+  const fetched = useFetched(backend.careLinks);
   const [revoking, setRevoking] = useState(null);
-  const links = fetched.data?.asMember.filter(({ status }) => status === 'active');
+  const links = fetched.data?.asMember.filter(isStanding);
+  const refresh = () => Promise.all([fetched.refresh(), pending.refresh()]);
   return (
     <FetchedScreen
       fetched={fetched}
@@ -52,7 +64,7 @@ function Sharing({ navigation }) {
       {links?.length === 0 && (
         <Blank icon="lock" title={t('family.sharing.empty')} text={t('family.sharing.emptyText')} />
       )}
-      {links?.length > 0 && <Text variant="soft">{t('family.sharing.text')}</Text>}
+      {links?.some(({ status }) => status === 'active') && <Text variant="soft">{t('family.sharing.text')}</Text>}
       {links?.map((link) => (
         <CarerCard
           key={link.id}
@@ -61,7 +73,7 @@ function Sharing({ navigation }) {
           onRevoke={() => setRevoking({ id: link.id, name: link.carerEmail })}
         />
       ))}
-      {revoking && <EndLink kind="revoke" {...revoking} onEnded={fetched.refresh} onClose={() => setRevoking(null)} />}
+      {revoking && <EndLink kind="revoke" {...revoking} onEnded={refresh} onClose={() => setRevoking(null)} />}
     </FetchedScreen>
   );
 }

@@ -14,6 +14,8 @@ import {
 
 const PARKED_SHOWN = 20;
 
+const isCopyKey = (key) => key.startsWith('shelf/');
+
 function Parked() {
   const { t } = useTranslation();
   const { store } = useAccount();
@@ -60,7 +62,7 @@ function Damaged() {
   const attempt = useAttempt();
   const damaged = useStoreStatus('damaged');
   if (damaged.length === 0) return null;
-  const onlyCopies = damaged.every((key) => key.startsWith('shelf/'));
+  const onlyCopies = damaged.every(isCopyKey);
   return (
     <Section title={t('account.sync.damagedTitle')}>
       <Notice tone="caution" text={t(onlyCopies ? 'account.sync.damagedCopy' : 'account.sync.damagedQueue')}>
@@ -76,6 +78,10 @@ export function SyncScreen() {
   const errorText = useErrorText();
   const problem = useSyncProblem();
   const count = useStoreStatus('unsent');
+  const owesCopy = useStoreStatus('owesCopy');
+  const parked = useStoreStatus('parked');
+  const onlyCopies = useStoreStatus('damaged').every(isCopyKey);
+  const allSent = count + parked === 0 && !owesCopy && onlyCopies;
   return (
     <Screen
       leave="close"
@@ -83,11 +89,9 @@ export function SyncScreen() {
       footer={<Button label={t('account.sync.now')} onPress={sync.run} />}
     >
       {problem && <Notice tone="caution" text={errorText(problem)} />}
-      {count > 0 ? (
-        <Notice text={t('account.sync.unsent', { count })} />
-      ) : (
-        <Notice tone="good" text={t('account.sync.upToDate')} />
-      )}
+      {owesCopy && <Notice text={t('account.sync.owesCopy')} />}
+      {count > 0 && <Notice text={t('account.sync.unsent', { count })} />}
+      {allSent && <Notice tone="good" text={t('account.sync.upToDate')} />}
       <Parked />
       <Damaged />
     </Screen>

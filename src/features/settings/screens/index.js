@@ -1,4 +1,3 @@
-export { AccountScreen } from './AccountScreen.js';
 export { GoalsScreen } from './GoalsScreen.js';
 export { LanguageScreen } from './LanguageScreen.js';
 export { PrivacyScreen } from './PrivacyScreen.js';

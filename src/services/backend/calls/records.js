@@ -1,4 +1,4 @@
 export const recordCalls = (request) => ({
-  putRecords: (records) => request('post', '/records/batch', { data: { records } }),
-  changesSince: (since) => request('get', '/sync', { params: { since } }),
+  putRecords: (records, receipt) => request('post', '/records/batch', { data: { records, receipt } }),
+  changesSince: (since, receipt) => request('get', '/sync', { params: { since, receipt } }),
 });

@@ -5,18 +5,21 @@ import { createBackend } from '../../../services/backend/client.js';
 import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
 import { Button, Field, Notice } from '../../../shared/components/index.js';
 import { useErrorText } from '../../../shared/hooks/index.js';
+import { PasswordField } from './PasswordField.js';
 
 const CALLS = { signIn: 'signIn', signUp: 'signUp', reset: 'resetPassword' };
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+// Each mode has a password of its own, so that a failed guess never becomes the new password unseen.
+const NOTHING_TYPED = { address: '', email: '', recoveryCode: '', signIn: '', signUp: '', reset: '' };
 
-function findProblems(mode, { address, email, password, recoveryCode }) {
+function findProblems(mode, { address, email, [mode]: password, recoveryCode }) {
   const passwordProblem =
     mode === 'signIn' ? !password && 'password' : password.length < LIMITS.passwordMin && 'shortPassword';
   return {
     address: !/^https?:\/\/\S+$/i.test(address.trim()) && 'address',
     email: !/^\S+@\S+\.\S+$/.test(email.trim()) && 'email',
     recoveryCode: mode === 'reset' && !recoveryCode.trim() && 'recoveryCode',
-    password: passwordProblem,
+    [mode]: passwordProblem,
   };
 }
 
@@ -24,7 +27,7 @@ function findProblems(mode, { address, email, password, recoveryCode }) {
 export function CredentialsForm({ mode, onAccepted }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const [typed, setTyped] = useState({ address: '', email: '', password: '', recoveryCode: '' });
+  const [typed, setTyped] = useState(NOTHING_TYPED);
   const [attempt, setAttempt] = useState({});
   useEffect(() => {
     readServerAddress().then((address) => setTyped((before) => ({ ...before, address })));
@@ -39,7 +42,7 @@ export function CredentialsForm({ mode, onAccepted }) {
     setAttempt({ mode, busy });
     if (!busy) return;
     const address = typed.address.trim().replace(/\/+$/, '');
-    const { email, password, recoveryCode } = typed;
+    const { email, [mode]: password, recoveryCode } = typed;
     try {
       const reply = await createBackend({ address })[CALLS[mode]]({
         email,
@@ -74,13 +77,11 @@ export function CredentialsForm({ mode, onAccepted }) {
         {...field('email')}
       />
       {mode === 'reset' && <Field label={t('account.recoveryCode')} autoComplete="off" {...field('recoveryCode')} />}
-      <Field
+      <PasswordField
+        key={mode}
+        isNew={mode !== 'signIn'}
         label={t(mode === 'reset' ? 'account.newPassword' : 'account.password')}
-        hint={mode !== 'signIn' && t('account.passwordHint', { min: LIMITS.passwordMin })}
-        secureTextEntry
-        autoComplete={mode === 'signIn' ? 'current-password' : 'new-password'}
-        maxLength={LIMITS.passwordMax}
-        {...field('password')}
+        {...field(mode)}
       />
       {tried && attempt.failure && <Notice tone="bad" text={errorText(attempt.failure)} />}
       <Button label={t(`account.${mode}`)} busy={attempt.busy} onPress={submit} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { localDay } from '../../../core/days.js';
 import { LANGUAGES } from '../../../core/languages.js';
+import { createBackend } from '../../../services/backend/client.js';
 import {
   Button,
   Choices,
@@ -18,7 +19,10 @@ import { useAttempt, useSession } from '../../../shared/hooks/index.js';
 import { showLanguage } from '../../../shared/i18n/startI18n.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { CredentialsForm } from '../components/CredentialsForm.js';
-import { RecoveryCodeScreen } from './RecoveryCodeScreen.js';
+import { NewCode } from '../components/NewCode.js';
+import { Orphan } from '../components/Orphan.js';
+
+const FAREWELLS = { ended: 'account.expired', exists: 'account.forgotten', deleted: 'account.deleted' };
 
 function LanguageButton() {
   const { t, i18n } = useTranslation();
@@ -47,9 +51,9 @@ function LanguageButton() {
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { begin, expired } = useSession();
+  const { begin, farewell, orphans } = useSession();
   const attempt = useAttempt();
-  const [mode, setMode] = useState(expired ? 'signIn' : 'signUp');
+  const [mode, setMode] = useState(['ended', 'exists'].includes(farewell) ? 'signIn' : 'signUp');
   const [created, setCreated] = useState(null);
   const [opening, setOpening] = useState(false);
 
@@ -60,7 +64,15 @@ export function WelcomeScreen() {
     setOpening(false);
   }
 
-  if (created) return <RecoveryCodeScreen code={created.recoveryCode} onSaved={() => attempt(() => enter(created))} />;
+  async function enterWithCode() {
+    // If this does not arrive, the app asks for the code once more.
+    await createBackend(created)
+      .confirmRecoveryCode({ recoveryCode: created.recoveryCode })
+      .catch(() => {});
+    await enter(created);
+  }
+
+  if (created) return <NewCode code={created.recoveryCode} onSaved={enterWithCode} />;
 
   const resetting = mode === 'reset';
   const masthead = (
@@ -77,7 +89,10 @@ export function WelcomeScreen() {
   return (
     <Screen masthead={masthead} title={t(resetting ? 'account.resetTitle' : 'account.headline')}>
       <Text variant="soft">{t(resetting ? 'account.resetText' : 'account.pitch')}</Text>
-      {expired && <Notice tone="caution" text={t('account.expired')} />}
+      {FAREWELLS[farewell] && <Notice tone="caution" text={t(FAREWELLS[farewell])} />}
+      {orphans.map((account) => (
+        <Orphan key={account.id} account={account} />
+      ))}
       {!resetting && (
         <Choices
           even

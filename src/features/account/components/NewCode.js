@@ -1,16 +1,29 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Screen, Text, useToast } from '../../../shared/components/index.js';
+import { useAttempt } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 
-export function RecoveryCodeScreen({ code, onSaved }) {
+/** The one showing of a recovery code. */
+export function NewCode({ code, leave, onSaved }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const attempt = useAttempt();
+  const [busy, setBusy] = useState(false);
   const copy = async () => (await setStringAsync(code)) && toast({ text: t('common.copied') });
+
+  async function confirm() {
+    setBusy(true);
+    await attempt(onSaved);
+    setBusy(false);
+  }
+
   return (
     <Screen
+      leave={leave}
       title={t('account.recovery.title')}
-      footer={<Button label={t('account.recovery.saved')} onPress={onSaved} />}
+      footer={<Button label={t('account.recovery.saved')} busy={busy} onPress={confirm} />}
     >
       <Text variant="soft">{t('account.recovery.text')}</Text>
       <Card accent={colors.brand}>

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localDay } from '../../core/days.js';
+import { shareFile } from '../../services/files/files';
+import { useAccount } from '../hooks/useAccount.js';
+import { useAttempt } from '../hooks/useSave.js';
+import { Row } from './Rows.js';
+import { useToast } from './Toast.js';
+
+/** Exports the open account, or the one that `openSource()` gives. */
+export function ExportRow({ title, openSource }) {
+  const { t } = useTranslation();
+  const opened = useAccount();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [busy, setBusy] = useState(false);
+
+  async function exportAll() {
+    setBusy(true);
+    await attempt(async () => {
+      const { exportAccount } = await import('../../services/session/exportAccount.js');
+      const everything = await exportAccount(openSource ? await openSource() : opened);
+      await shareFile({
+        name: `health-score-coach-${localDay()}.json`,
+        type: 'application/json',
+        text: JSON.stringify(everything),
+      });
+      if (openSource || everything.familyLinks) return;
+      toast({ text: t(everything.checkedWithServer ? 'settings.export.noLinks' : 'settings.export.offline') });
+    });
+    setBusy(false);
+  }
+
+  return (
+    <Row
+      icon="share"
+      title={title ?? t('settings.export.title')}
+      detail={t(busy ? 'common.loading' : 'settings.export.detail')}
+      trailing={null}
+      disabled={busy}
+      onPress={exportAll}
+    />
+  );
+}
