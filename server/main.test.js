@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { SERVER_MAIN, spawnServer, startTestServer } from '../test/support/server.js';
+import { stallUpload } from '../test/support/stalledUpload.js';
 import { createStorage } from '../test/support/storage.js';
 import { sqliteFile } from './db/sqlite.js';
 import { readSettings } from './settings.js';
@@ -65,4 +66,11 @@ test('the data folder is private, and SIGTERM closes the database', async (t) =>
   assert.deepEqual(['.', ...readdirSync(DATA_DIR)].map(modeOf), [0o700, ...Array(5).fill(0o600)]);
   assert.deepEqual(await server.kill('SIGTERM'), [0, null]);
   assert.deepEqual(readdirSync(DATA_DIR), ['disk-reserve', 'health-score-coach.db', 'origin']);
+});
+
+test('SIGTERM does not wait for a stalled upload', { timeout: 60_000 }, async (t) => {
+  const server = await spawnServer();
+  t.after(server.close);
+  await stallUpload(server, await server.signUp());
+  assert.deepEqual(await server.kill('SIGTERM'), [0, null]);
 });

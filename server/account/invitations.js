@@ -17,33 +17,34 @@ export async function issueSignUpCode(db, now) {
   return code;
 }
 
-async function useUp(trx, code, now) {
-  const codeHash = hashCode(code);
-  const link = await findLink(trx, { code_hash: codeHash });
-  if (link && statusOf(link, now) === 'invited') {
-    await trx
-      .insertInto('sign_up_codes')
-      .values({ code_hash: codeHash, expires_at: link.expiresAt, used: 0 })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-  return trx
-    .updateTable('sign_up_codes')
-    .set({ used: 1 })
-    .where('code_hash', '=', codeHash)
-    .where('used', '=', 0)
-    .where('expires_at', '>', now)
-    .returning('used')
-    .executeTakeFirst();
+/** When the code expires, or null if it lets nobody in. */
+async function expiryOf(db, codeHash, now) {
+  const row = await db.selectFrom('sign_up_codes').selectAll().where('code_hash', '=', codeHash).executeTakeFirst();
+  if (row) return !row.used && row.expires_at > now ? row.expires_at : null;
+  const link = await findLink(db, { code_hash: codeHash });
+  return link && statusOf(link, now) === 'invited' ? link.expiresAt : null;
 }
 
+/** Gives nothing to the second of two sign-ups with one code. */
+const useUp = (trx, codeHash, expiresAt) =>
+  trx
+    .insertInto('sign_up_codes')
+    .values({ code_hash: codeHash, expires_at: expiresAt, used: 1 })
+    .onConflict((conflict) => conflict.column('code_hash').doUpdateSet({ used: 1 }).where('sign_up_codes.used', '=', 0))
+    .returning('used')
+    .executeTakeFirst();
+
+const unusable = () => apiError(403, 'invite_unusable', 'This invite code is wrong, has expired or has been used.');
+
 /** Throws if no account can be made now. Otherwise returns `admit(trx)`, for the transaction that makes it. */
-export async function prepareAdmission({ settings, disk, now }, inviteCode) {
+export async function prepareAdmission({ db, settings, disk, now }, inviteCode) {
   if (await disk.isFull()) throw diskFullError();
   if (settings.SIGN_UP === 'open') return async () => {};
   if (!inviteCode) throw apiError(403, 'invite_needed', 'This server takes new accounts by invitation only.');
+  const codeHash = hashCode(inviteCode);
+  const expiresAt = await expiryOf(db, codeHash, now());
+  if (!expiresAt) throw unusable();
   return async (trx) => {
-    if (await useUp(trx, inviteCode, now())) return;
-    throw apiError(403, 'invite_unusable', 'This invite code is wrong, has expired or has been used.');
+    if (!(await useUp(trx, codeHash, expiresAt))) throw unusable();
   };
 }

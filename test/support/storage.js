@@ -8,7 +8,7 @@ const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
 
-async function administerPostgres(statement) {
+export async function administerPostgres(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
