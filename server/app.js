@@ -3,7 +3,7 @@ import autoload from '@fastify/autoload';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { isDiskFull } from './db/diskFull.js';
+import { retryOnFullDisk } from './db/diskFull.js';
 import { openDatabase } from './db/open.js';
 import { postgresDisk } from './db/postgresReserve.js';
 import { sqliteDisk } from './db/sqliteReserve.js';
@@ -32,6 +32,7 @@ async function api(app) {
   });
   takeTurns(app);
   offerReadings(app);
+  retryOnFullDisk(app);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
     indexPattern: /^routes\.js$/,
@@ -54,7 +55,6 @@ export async function buildServer({ env, now = Date.now, logStream }) {
   app.decorate('db', db).decorate('now', now).decorate('settings', settings).decorate('env', env);
   const disk = settings.DATABASE_URL ? postgresDisk(db) : sqliteDisk(db, settings.DATA_DIR);
   app.decorate('disk', disk);
-  app.addHook('onError', async (request, reply, error) => isDiskFull(error) && disk.makeRoom());
   app.addHook('onClose', () => db.destroy());
   app.addHook('onResponse', logReply);
   app.setValidatorCompiler(validatorCompiler);

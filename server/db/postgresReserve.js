@@ -3,36 +3,39 @@
 import { sql } from 'kysely';
 import { isDiskFull } from './diskFull.js';
 
-// A megabyte, in rows too short for PostgreSQL to compress.
-const FILL = sql`insert into disk_reserve select repeat('-', 1000) from generate_series(1, 1000)`;
+// In rows too short for PostgreSQL to compress.
+const fill = (megabytes) =>
+  sql`insert into disk_reserve select repeat('-', 1000) from generate_series(1, ${1000 * megabytes})`;
 const EMPTY = sql`truncate disk_reserve`;
+const LOCK_NOT_AVAILABLE = '55P03';
 const RETRY_MS = 5000;
 
 /** `isFull()` says whether new records must wait. `makeRoom()` is for when a write has failed for want of it. */
 export function postgresDisk(db) {
   let fullAt = -Infinity;
 
+  // A backup locks the table for as long as it runs.
+  const change = (steps) =>
+    db.transaction().execute(async (trx) => {
+      for (const step of [sql`set local lock_timeout = 100`, ...steps]) await step.execute(trx);
+    });
+
   async function makeRoom() {
     fullAt = performance.now();
-    // A backup locks the table for as long as it runs.
-    await db
-      .transaction()
-      .execute(async (trx) => {
-        await sql`set local lock_timeout = 1000`.execute(trx);
-        await EMPTY.execute(trx);
-      })
-      .catch(() => {});
+    await change([EMPTY]).catch(() => {});
   }
 
   async function isFull() {
     if (performance.now() - fullAt < RETRY_MS) return true;
-    if (await db.selectFrom('disk_reserve').select(sql.lit(1).as('one')).limit(1).executeTakeFirst()) return false;
+    if (await db.selectFrom('disk_reserve').select('filler').limit(1).executeTakeFirst()) return false;
     try {
-      await FILL.execute(db);
+      // The room that the table gave back is not enough to count as room.
+      await change([EMPTY, fill(3), EMPTY, fill(1)]);
       return false;
     } catch (error) {
+      if (error.code === LOCK_NOT_AVAILABLE) return false;
       if (!isDiskFull(error)) throw error;
-      await makeRoom();
+      fullAt = performance.now();
       return true;
     }
   }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { LIMITS } from '../../src/core/records/limits.js';
 import { RECORD_TYPES, instant, recordId } from '../../src/core/records/schemas.js';
@@ -42,15 +43,20 @@ const BATCH = {
   },
 };
 
-/** Made with pauses, since the winners of a small batch can be 64 MB. */
-async function batchReply(results, receipt) {
+const PIECE_LENGTH = 256 * 1024;
+
+/** In pieces, since the winners of a small batch can be 64 MB. */
+async function* batchReply(results, receipt) {
   const pause = createPace();
-  const pieces = [Buffer.from(`{"receipt":${receipt},"results":[`)];
+  let piece = `{"receipt":${receipt},"results":[`;
   for (const [index, result] of results.entries()) {
-    pieces.push(Buffer.from(`${index === 0 ? '' : ','}${JSON.stringify(result)}`));
+    piece += `${index === 0 ? '' : ','}${JSON.stringify(result)}`;
+    if (piece.length < PIECE_LENGTH) continue;
+    yield piece;
+    piece = '';
     await pause();
   }
-  return Buffer.concat([...pieces, Buffer.from(']}')]);
+  yield `${piece}]}`;
 }
 
 export default async function recordRoutes(app) {
@@ -65,7 +71,7 @@ export default async function recordRoutes(app) {
     }
     await checkReceipt(app.db, userId, receipt);
     const results = await writeRecords(app, userId, records, { kind });
-    const json = await batchReply(results, await issueReceipt(app.db, userId));
+    const json = Readable.from(batchReply(results, await issueReceipt(app.db, userId)));
     reply.type('application/json; charset=utf-8');
     return json;
   });

@@ -12,6 +12,8 @@ const TO_SHARING = [
   { pop: true },
 ];
 
+const TROUBLES = { unreachable: 'offline', storage_failed: 'storage', quota_exceeded: 'noRoom', server_full: 'noRoom' };
+
 function Line({ icon = 'warning', color = colors.caution, label, to }) {
   return (
     <Touch label={label} onPress={() => navigationRef.current?.navigate(...to)} style={[layout.row, styles.strip]}>
@@ -41,7 +43,7 @@ function SyncStrip() {
   const problem = useSyncProblem();
   const parked = useStoreStatus('parked');
   const damaged = useStoreStatus('damaged');
-  const trouble = { unreachable: 'offline', storage_failed: 'storage' }[problem] ?? (problem && 'attention');
+  const trouble = TROUBLES[problem] ?? (problem && 'attention');
   const kind = parked + damaged.length > 0 ? 'attention' : trouble;
   if (!kind) return null;
   const look = kind === 'offline' && { icon: 'offline', color: colors.soft };

@@ -15,20 +15,21 @@ export function createSync({ store, backend, receive = pullChanges }) {
   let failures = 0;
 
   async function sendAndReceive() {
-    await pushQueue(store, backend);
+    const noRoom = await pushQueue(store, backend);
     await receive(store, backend);
+    return noRoom ?? null;
   }
 
   async function mendRestored(error) {
     if (error.code !== 'restored') throw error;
     await store.oweCopy();
-    await sendAndReceive();
+    return sendAndReceive();
   }
 
   async function exchange() {
-    let problem = null;
+    let problem;
     try {
-      await sendAndReceive().catch(mendRestored);
+      problem = await sendAndReceive().catch(mendRestored);
     } catch (error) {
       problem = error.code ?? 'unknown';
     }

@@ -4,33 +4,42 @@ import { BATCH_RECORDS, inBatches } from '../../storage/writeQueue.js';
 import { BackendError } from '../backend/BackendError.js';
 
 const REFUSALS = ['invalid_input', 'too_large'];
+const NO_ROOM = ['quota_exceeded', 'server_full'];
 
-function oldestEntries(store) {
+function oldestOf(entries) {
   let count = 0;
-  return store.queued().filter(({ records }, index) => (count += records.length) <= BATCH_RECORDS || index === 0);
+  return entries.filter(({ records }, index) => (count += records.length) <= BATCH_RECORDS || index === 0);
 }
 
-/** `receipt` is that of the upload before, which the server checks. The answer has this upload's. */
-async function offer(backend, records, receipt) {
+/** `receipt` is that of the upload before, which the server checks. Resolves to `results` and this upload's receipt. */
+async function send(backend, records, receipt) {
   try {
-    const { results, ...answer } = await backend.putRecords(records, receipt);
-    return {
-      won: results.flatMap(({ record }) => record ?? []),
-      refused: records.filter((_, index) => !results[index].record),
-      receipt: answer.receipt,
-    };
+    return await backend.putRecords(records, receipt);
   } catch (error) {
-    if (error.code === 'too_large' && records.length > 1) return offerInHalves(backend, records, receipt);
-    if (REFUSALS.includes(error.code)) return { won: [], refused: records, receipt };
-    throw error;
+    if (error.code === 'too_large' && records.length > 1) return sendInHalves(backend, records, receipt);
+    if (![...REFUSALS, ...NO_ROOM].includes(error.code)) throw error;
+    return { results: records.map(() => ({ error: error.code })), receipt };
   }
 }
 
-async function offerInHalves(backend, records, receipt) {
+async function sendInHalves(backend, records, receipt) {
   const half = Math.ceil(records.length / 2);
-  const first = await offer(backend, records.slice(0, half), receipt);
-  const second = await offer(backend, records.slice(half), first.receipt);
-  return { ...second, won: [...first.won, ...second.won], refused: [...first.refused, ...second.refused] };
+  const first = await send(backend, records.slice(0, half), receipt);
+  const second = await send(backend, records.slice(half), first.receipt);
+  return { ...second, results: [...first.results, ...second.results] };
+}
+
+/** `waiting` are the records that the server has no room for yet, and `noRoom` the code that says why. */
+async function offer(backend, records, earlierReceipt) {
+  const { results, receipt } = await send(backend, records, earlierReceipt);
+  const mustWait = ({ error }) => NO_ROOM.includes(error);
+  return {
+    won: results.flatMap(({ record }) => record ?? []),
+    refused: records.filter((_, index) => !results[index].record && !mustWait(results[index])),
+    waiting: records.filter((_, index) => mustWait(results[index])),
+    noRoom: results.find(mustWait)?.error,
+    receipt,
+  };
 }
 
 // A server that went back to a backup lacks what came after it; this device may be the only one to have that.
@@ -38,7 +47,8 @@ async function uploadCopy(store, backend) {
   const outcome = { refused: [] };
   for (const name of await store.shelfNames()) {
     for (const batch of inBatches(await store.confirmedOn(name))) {
-      const { refused, receipt } = await offer(backend, batch, outcome.receipt);
+      const { refused, receipt, noRoom } = await offer(backend, batch, outcome.receipt);
+      if (noRoom) return noRoom;
       outcome.refused.push(...refused);
       outcome.receipt = receipt;
     }
@@ -46,12 +56,28 @@ async function uploadCopy(store, backend) {
   await store.settleCopy(outcome);
 }
 
-/** Replays the queue in order. A refused write is parked, and the queue goes on. */
+/**
+ * Replays the queue in order. A refused write is parked, and the queue goes on. If the server has no room, writes stay
+ * queued and only deletions go on; it then resolves to the code that says why.
+ */
 export async function pushQueue(store, backend) {
-  if (store.status().owesCopy) await uploadCopy(store, backend);
-  for (let entries = oldestEntries(store); entries.length > 0; entries = oldestEntries(store)) {
+  let noRoom = store.status().owesCopy ? await uploadCopy(store, backend) : undefined;
+  const passedOver = new Set();
+  const isDue = ({ name, records }) => !passedOver.has(name) && (!noRoom || records.some(({ deleted }) => deleted));
+  for (;;) {
+    const entries = oldestOf(store.queued().filter(isDue));
+    if (entries.length === 0) return noRoom;
     const records = entries.flatMap((entry) => entry.records.map((record) => ({ ...record, writeId: entry.name })));
-    await store.settle(entries, await offer(backend, records, await store.receipt()));
+    const answer = await offer(backend, records, await store.receipt());
+    // An entry stays whole until all of it is answered. Sending a write twice does no harm.
+    const staying = new Set(answer.waiting.map(({ writeId }) => writeId));
+    const refused = answer.refused.filter(({ writeId }) => !staying.has(writeId));
+    await store.settle(
+      entries.filter(({ name }) => !staying.has(name)),
+      { ...answer, refused },
+    );
+    staying.forEach((name) => passedOver.add(name));
+    noRoom ??= answer.noRoom;
   }
 }
 

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PASTED_LENGTH, readInviteCode } from '../../../core/care/shareable.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { createBackend } from '../../../services/backend/client.js';
+import { openedLink } from '../../../services/session/openedLink';
 import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
 import { Button, Field, Notice } from '../../../shared/components/index.js';
 import { useErrorText } from '../../../shared/hooks/index.js';
@@ -10,7 +12,10 @@ import { PasswordField } from './PasswordField.js';
 const CALLS = { signIn: 'signIn', signUp: 'signUp', reset: 'resetPassword' };
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 // Each mode has a password of its own, so that a failed guess never becomes the new password unseen.
-const NOTHING_TYPED = { address: '', email: '', recoveryCode: '', signIn: '', signUp: '', reset: '' };
+const NOTHING_TYPED = { address: '', email: '', recoveryCode: '', invite: '', signIn: '', signUp: '', reset: '' };
+const INVITE_REFUSALS = ['invite_needed', 'invite_unusable'];
+
+const openedInvite = () => (/[/:]invite\//.test(openedLink() ?? '') ? openedLink() : '');
 
 function findProblems(mode, { address, email, [mode]: password, recoveryCode }) {
   const passwordProblem =
@@ -29,6 +34,8 @@ export function CredentialsForm({ mode, onAccepted }) {
   const errorText = useErrorText();
   const [typed, setTyped] = useState(NOTHING_TYPED);
   const [attempt, setAttempt] = useState({});
+  // Only a server that is closed to strangers asks for a code, and an invite's link brings its own.
+  const [asksInvite, setAsksInvite] = useState(false);
   useEffect(() => {
     readServerAddress().then((address) => setTyped((before) => ({ ...before, address })));
   }, []);
@@ -48,10 +55,14 @@ export function CredentialsForm({ mode, onAccepted }) {
         email,
         password,
         ...(mode === 'reset' && { recoveryCode }),
+        ...(mode === 'signUp' && {
+          inviteCode: readInviteCode(asksInvite ? typed.invite : openedInvite()).slice(0, LIMITS.passwordMax),
+        }),
       });
       await rememberServerAddress(address);
       await onAccepted({ ...reply, address });
     } catch (failure) {
+      if (INVITE_REFUSALS.includes(failure.code)) setAsksInvite(true);
       setAttempt({ mode, failure });
     }
   }
@@ -84,6 +95,9 @@ export function CredentialsForm({ mode, onAccepted }) {
         {...field(mode)}
       />
       {tried && attempt.failure && <Notice tone="bad" text={errorText(attempt.failure)} />}
+      {mode === 'signUp' && asksInvite && (
+        <Field label={t('account.inviteCode')} autoComplete="off" maxLength={PASTED_LENGTH} {...field('invite')} />
+      )}
       <Button label={t(`account.${mode}`)} busy={attempt.busy} onPress={submit} />
     </>
   );

@@ -1,0 +1,1 @@
+export const openedLink = () => window.location.href;
