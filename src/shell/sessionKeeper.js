@@ -1,6 +1,5 @@
 // Opens and closes the account. It starts at launch, before React does, so that storage is read while the app draws.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import i18next from 'i18next';
 import { createBackend } from '../services/backend/client.js';
 import { eraseSharedFiles } from '../services/files/files';
 import { noteOwner, reviewKeptAccounts } from '../services/session/keptAccounts.js';
@@ -67,7 +66,6 @@ export function createSessionKeeper() {
     const opened = await openAccount({
       session,
       onUnauthorized: () => (asking ??= leaveRefused(opened, session).finally(() => (asking = null))),
-      habitText: (starter) => i18next.t(`experiments.starters.${starter}`),
     });
     latest = opened;
     show({ ...SIGNED_OUT, opened });

@@ -31,7 +31,7 @@ test('the built-in coach answers from the user’s numbers, and says when it can
   await expectAccessible(page);
 
   await button(page, 'How did my last experiment go?').click();
-  await expect(answerWith(page, 'Walk after lunch')).toContainText(/Improved, \+10\.0\s%.*fortnights usually differ/);
+  await expect(answerWith(page, 'Walk after lunch')).toContainText(/Improved, \+10\.0\s%.*your usual ups and downs/);
 
   await ask(page, 'What lowered my score last week?');
   const score = answerWith(page, 'Last week');

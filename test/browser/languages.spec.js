@@ -7,7 +7,7 @@ import { wordsIn } from '../support/words.js';
 const TABS = ['today', 'experiments', 'coach', 'family', 'settings'];
 
 test('acceptance 12: each language changes the labels and plural forms without a restart', async ({ page, server }) => {
-  // One valid day before the habit and three with it ask for two plural forms, which Polish tells from a third.
+  // One day with data before the habit and three with it ask for two plural forms.
   const user = await createUser(server, [
     experimentWrite('walk'),
     ...measured('steps', '2026-03-01', [6000, 7000, 7000, 7000]),
@@ -25,9 +25,9 @@ test('acceptance 12: each language changes the labels and plural forms without a
     await expect(page.locator('html')).toHaveAttribute('lang', language);
     await tab(page, t('common.tabs.experiments')).click();
     await expect(shown(page, t('results.verdicts.too_few_days'))).toBeVisible();
-    for (const count of [1, 3]) await expect(shown(page, t('results.validDays', { count }))).toBeVisible();
+    for (const count of [1, 3]) await expect(shown(page, t('results.daysWithData', { count }))).toBeVisible();
     if (language === 'pl')
-      for (const text of ['1 wliczony dzień', '3 wliczone dni', '7000 kroków'])
+      for (const text of ['1 dzień z danymi', '3 dni z danymi', '7000 kroków'])
         await expect(shown(page, text)).toBeVisible();
     await tab(page, t('common.tabs.settings')).click();
   }

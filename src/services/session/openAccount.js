@@ -8,20 +8,29 @@ import { createSync } from '../sync/createSync.js';
 import { onWake } from '../sync/wakeSignals';
 import { createPending } from './pending.js';
 
-const UNDATED_SHELVES = ['setting', 'goals', 'experiment', 'firstVerdict', 'importRun', 'outcome'];
+const UNDATED_SHELVES = [
+  'setting',
+  'goals',
+  'experiment',
+  'firstVerdict',
+  'decision',
+  'decisionNote',
+  'importRun',
+  'outcome',
+];
 
-async function connect({ session, store, onUnauthorized, habitText }) {
+async function connect({ session, store, onUnauthorized }) {
   if (session.account.sample) {
     const { openSampleAccount } = await import('../withSchemas.js');
-    return openSampleAccount({ store, madeOn: session.madeOn, habitText });
+    return openSampleAccount({ store, madeOn: session.madeOn });
   }
   return { backend: createBackend({ ...session, onUnauthorized }), healthStore: createDeviceHealthStore(store) };
 }
 
-export async function openAccount({ session, onUnauthorized, habitText }) {
+export async function openAccount({ session, onUnauthorized }) {
   const store = await openDeviceStore(session.account.id);
   await store.load([...UNDATED_SHELVES, ...monthSpan(shiftDay(localDay(), -1), localDay())]);
-  const { backend, healthStore } = await connect({ session, store, onUnauthorized, habitText });
+  const { backend, healthStore } = await connect({ session, store, onUnauthorized });
   const sync = createSync({ store, backend });
   const pending = createPending(backend.pendingSteps);
   const listeners = [onWake(sync.run), onWake(pending.refresh), onOtherTabWrite(store.noticeChange)];

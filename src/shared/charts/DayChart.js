@@ -11,8 +11,8 @@ export const preloadCharts = Plot.preload;
 
 /**
  * Values over `dayCount` days, where x counts days from 0 and a null y is a gap. `label` is its text alternative.
- *   series  { points: [{ x, y }], color, hollow? }      levels  { from, to, value, color, dashed? }
- *   bands   { from, to, low?, high?, color }            marks   { x, label } along the foot
+ *   series  { points: [{ x, y }], color, hollow?, unjoined? }   levels  { from, to, value, color, dashed? }
+ *   bands   { from, to, low?, high?, color }                    marks   { x, label } along the foot
  * Without a `metric` the values are plain numbers, such as scores. At least one point needs a value.
  */
 export function DayChart({ label, metric, series, levels = [], bands = [], height = 200, ...plot }) {

@@ -45,8 +45,8 @@ export function DayPlot({ width, height, dayCount, ticks, series, levels, bands,
           style={{ data: { fill: color } }}
         />
       ))}
-      {drawn.map(({ points, color, hollow }, index) =>
-        hollow ? null : (
+      {drawn.map(({ points, color, hollow, unjoined = hollow }, index) =>
+        unjoined ? null : (
           <VictoryLine
             key={index}
             {...frame}
@@ -60,7 +60,9 @@ export function DayPlot({ width, height, dayCount, ticks, series, levels, bands,
           key={index}
           {...frame}
           data={across(span, { y: value })}
-          style={{ data: { stroke: color, strokeWidth: dashed ? 1 : 2.5, ...(dashed && { strokeDasharray: '4 4' }) } }}
+          style={{
+            data: { stroke: color, strokeWidth: dashed ? 1.5 : 2.5, ...(dashed && { strokeDasharray: '4 4' }) },
+          }}
         />
       ))}
       {drawn.map(({ points, color, hollow }, index) => (

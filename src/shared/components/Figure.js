@@ -4,7 +4,7 @@ import { Text } from './Text.js';
 
 export const NO_VALUE = '—';
 
-const NUMBER = /(\d(?:[\d.,'’\u00a0\u202f]*\d)?)/;
+const NUMBER = /([+−]?\d(?:[\d.,'’\u00a0\u202f]*\d)?)/;
 
 /** A formatted amount, such as "7 h 30 min", with its numbers big and its units small. It may wrap before a unit. */
 export function Figure({ text, variant = 'figure' }) {

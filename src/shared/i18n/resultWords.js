@@ -61,8 +61,9 @@ function limitText(t, result) {
 /**
  * For a result with a verdict: `verdict`, `effect` and both as a `headline`; `sureness` in a few words and its
  * `explanation`; the `otherFigure`, the `range` and the design's `limit`. Too few days leave the figures out.
+ * One round of several claims no cause: that is for all of them together to show.
  */
-export function resultWords(words, metric, result) {
+export function resultWords(words, metric, result, { isOneOfSeveral } = {}) {
   const { t, format } = words;
   if (result.reason === 'too_few_days') {
     const verdict = t('results.verdicts.too_few_days');
@@ -77,7 +78,7 @@ export function resultWords(words, metric, result) {
     verdict,
     effect,
     headline: t('results.headline', { verdict, effect }),
-    sureness: t(`results.sureness.${showsCause(result) ? 'cause' : result.evidence}`),
+    sureness: t(`results.sureness.${!isOneOfSeveral && showsCause(result) ? 'cause' : result.evidence}`),
     explanation: reasons.filter(Boolean).join(' '),
     otherFigure: otherFigure(words, metric, result),
     range: t('results.range', rangeEnds(format, metric, result.range)),

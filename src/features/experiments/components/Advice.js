@@ -8,28 +8,26 @@ import { layout } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useWords } from '../hooks/useWords.js';
 
-function NextRound({ habit, isAdvised }) {
+function NextRound({ habit, advice }) {
   const { t } = useWords();
   const { open, startNextRound } = useExperimentActions();
   const { experiment, design, result, values } = habit.rounds.at(-1);
   if (!result.verdict) {
     return <Button small kind="secondary" label={t('results.next.underWay')} onPress={() => open(experiment.id)} />;
   }
+  const isAdvised = advice.kind === 'test_more' || advice.kind === 'try_again';
+  // Whether another round has something to add: an answer, or the cause of a change.
+  const isOpen = advice.kind !== 'too_small' && !showsCause(habit.result);
   const canFlip = suitsCoinFlips({ metric: experiment.data.targetMetric, values, today: design.verdictDate });
-  const kinds = canFlip ? ['coin_flip', 'before_after'] : ['before_after'];
+  const kind = canFlip ? 'coin_flip' : 'before_after';
   return (
     <>
-      {canFlip && !showsCause(habit.result) && <Text variant="soft">{t('results.next.offer')}</Text>}
-      <View style={layout.tight}>
-        {kinds.map((kind, index) => (
-          <Button
-            key={kind}
-            {...(index > 0 ? { small: true, kind: 'quiet' } : !isAdvised && { small: true, kind: 'secondary' })}
-            label={t(`results.next.${kind}`)}
-            onPress={() => startNextRound(experiment, kind)}
-          />
-        ))}
-      </View>
+      {canFlip && isOpen && <Text variant="soft">{t('results.next.offer')}</Text>}
+      <Button
+        {...(!isAdvised && { small: true, kind: 'secondary' })}
+        label={t(isOpen ? `results.next.${kind}` : 'results.next.anyway')}
+        onPress={() => startNextRound(experiment, kind)}
+      />
     </>
   );
 }
@@ -47,7 +45,7 @@ export function Advice({ habit }) {
           </Text>
           <Text>{text}</Text>
         </View>
-        <NextRound habit={habit} isAdvised={advice.kind === 'test_more' || advice.kind === 'try_again'} />
+        <NextRound habit={habit} advice={advice} />
       </Card>
     </Section>
   );

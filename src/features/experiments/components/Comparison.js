@@ -19,6 +19,9 @@ function Chart({ assessment, sides, colorOf }) {
   const metric = experiment.data.targetMetric;
   const plot = daysPlot(assessment);
   const [baseline, test] = sides.map(({ name, figure, days }) => format.list([name, figure, days]));
+  // Dimmer than its text, so that the sides differ even beside a pale accent.
+  const inkOf = { ...colorOf, baseline: colors.outline };
+  const unjoined = design.kind === 'coin_flip';
   const shade = tint(colorOf.habit, 0.12);
   return (
     <>
@@ -28,17 +31,18 @@ function Chart({ assessment, sides, colorOf }) {
         dayCount={design.days.length}
         marks={MARKED_DAYS.map((x) => ({ x, label: format.day(design.days[x].date, 'short', false) }))}
         series={[
-          ...plot.sides.map(({ side, points }) => ({ points, color: colorOf[side] })),
+          ...plot.sides.map(({ side, points }) => ({ points, color: inkOf[side], unjoined })),
           { points: plot.setAside, color: colors.faint, hollow: true },
         ]}
-        levels={plot.sides.flatMap(({ side, level }) => (level ? { ...level, color: colorOf[side] } : []))}
+        levels={plot.sides.flatMap(({ side, level }) =>
+          level ? { ...level, color: colorOf[side], dashed: side === 'baseline' } : [],
+        )}
         bands={plot.shaded.map((stretch) => ({ ...stretch, color: shade }))}
       />
       <Legend
         items={[
-          { label: t('results.legend.day'), shape: 'dot', color: colors.soft },
+          ...sides.map(({ side, name }) => ({ label: name, shape: 'dot', color: inkOf[side] })),
           { label: t('results.legend.mean'), shape: 'line', color: colors.soft },
-          { label: sides[1].name, shape: 'box', color: tint(colorOf.habit, 0.3) },
           plot.setAside.some(({ y }) => y !== null) && {
             label: t('results.dayStates.set_aside'),
             shape: 'ring',

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/index.js';
 import { corners, layout, space } from '../../../shared/theme/index.js';
 
-/** `items` are `{ label, color, shape }`, where shape is dot, ring, line or box. */
+/** `items` are `{ label, color, shape }`, where shape is dot, ring or line. */
 export function Legend({ items }) {
   return (
     <View aria-hidden style={[layout.wrap, styles.legend]}>
@@ -22,5 +22,4 @@ const styles = StyleSheet.create({
   dot: { width: 9, height: 9, borderRadius: corners.round },
   ring: { width: 9, height: 9, borderRadius: corners.round, borderWidth: 1.5 },
   line: { width: 16, height: 4, borderRadius: corners.round },
-  box: { width: 12, height: 12, borderRadius: 3 },
 });

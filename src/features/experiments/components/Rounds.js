@@ -1,19 +1,17 @@
 // Every round of a habit with its own verdict. The open one is not a control.
 import { Row, Rows, Section } from '../../../shared/components/index.js';
-import { resultWords } from '../../../shared/i18n/resultWords.js';
 import { useWords } from '../hooks/useWords.js';
-import { roundTitle } from './habitWords.js';
+import { roundTitle, roundVerdict } from './habitWords.js';
 import { verdictLook } from './looks.js';
 
 function RoundRow({ habit, round, onPress }) {
   const words = useWords();
   const { t } = words;
-  const { experiment, result } = round;
+  const { result } = round;
   const title = roundTitle(t, habit, round);
   if (!result.verdict)
     return <Row icon="calendar" detail={t(`results.groups.${result.phase}`)} {...{ title, onPress }} />;
-  const { headline, sureness } = resultWords(words, experiment.data.targetMetric, result);
-  return <Row {...verdictLook(result)} detail={`${headline}\n${sureness}`} {...{ title, onPress }} />;
+  return <Row {...verdictLook(result)} detail={roundVerdict(words, round).join('\n')} {...{ title, onPress }} />;
 }
 
 export function Rounds({ habit, current, onOpen }) {

@@ -7,13 +7,12 @@ import { adviceWords, habitText, resultWords } from '../../../shared/i18n/result
 import { useWords } from '../hooks/useWords.js';
 import { adherenceText } from './dayWords.js';
 import { cautionLines, offPlanText } from './doubtWords.js';
-import { basisText, experimentsOf, pair, roundTitle, sidesOf, subjectLine } from './habitWords.js';
+import { basisText, experimentsOf, pair, roundTitle, roundVerdict, sidesOf, subjectLine } from './habitWords.js';
 
 function roundLines(words, habit, round) {
   const { t } = words;
-  const { headline, sureness } = resultWords(words, round.experiment.data.targetMetric, round.result);
   return [
-    ...(habit.rounds.length > 1 ? [roundTitle(t, habit, round), pair(t, headline, sureness)] : []),
+    ...(habit.rounds.length > 1 ? [roundTitle(t, habit, round), pair(t, ...roundVerdict(words, round))] : []),
     isLookBack(round.experiment) && t('results.lookBack'),
     ...sidesOf(words, round).map(({ line }) => line),
     round.design.lag > 0 && t('results.nextDay'),

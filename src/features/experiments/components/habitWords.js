@@ -1,5 +1,6 @@
 // A habit and its rounds in words, alike on the screen, in shared text and on paper.
 import { designOf } from '../../../core/experiments/design.js';
+import { resultWords } from '../../../shared/i18n/resultWords.js';
 
 export const pair = (t, first, second) => t('experiments.pair', { first, second });
 
@@ -15,6 +16,12 @@ export const roundName = (t, habit, round) => t('results.rounds.round', { number
 
 export const roundTitle = (t, habit, round) =>
   pair(t, roundName(t, habit, round), t(`results.designs.${round.design.kind}`));
+
+/** A round's own verdict and how sure it is, as two lines, where it is listed among others. */
+export function roundVerdict(words, { experiment, result }) {
+  const { headline, sureness } = resultWords(words, experiment.data.targetMetric, result, { isOneOfSeveral: true });
+  return [headline, sureness];
+}
 
 /** Which rounds the habit's result rests on; null where it has just one. */
 export function basisText(t, habit) {

@@ -1,8 +1,9 @@
 // What works for me as a page of HTML for paper, for a reader who has never seen the app.
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { habitText, resultWords } from '../../../shared/i18n/resultWords.js';
+import { adherenceText } from '../components/dayWords.js';
 import { cautionLines, offPlanText } from '../components/doubtWords.js';
-import { basisText, pair, roundTitle, sidesOf } from '../components/habitWords.js';
+import { basisText, pair, roundTitle, roundVerdict, sidesOf } from '../components/habitWords.js';
 import { toneOf } from '../components/looks.js';
 import { daysSvg, rangeSvg } from './charts.js';
 import { markup } from './markup.js';
@@ -17,6 +18,9 @@ const STYLE = markup`<style>
   section { padding: 8px 0; border-bottom: 1px solid #c5cad3; break-inside: avoid }
   .decision { flex: none; padding: 0 8px; border: 1px solid; border-radius: 9px; font-weight: 600 }
   .parts { display: grid; grid-template-columns: repeat(3, 1fr); gap: 6px 16px; margin: 4px 0 }
+  figcaption { margin-top: 3px }
+  figure:only-of-type { grid-column: span 2; display: grid; grid-template: auto 1fr / 1fr 1fr; column-gap: 16px }
+  figure:only-of-type > small { grid-column: span 2 }
   .note { white-space: pre-wrap }
   small, figcaption, footer, h2 span { color: #4a5261 }
   h2 span { font-weight: 400 }
@@ -37,11 +41,11 @@ const SIDE_MARKS = { baseline: '○', habit: '●' };
 function roundFigure(words, habit, round) {
   const { t } = words;
   const title = habit.rounds.length > 1 ? roundTitle(t, habit, round) : t(`results.designs.${round.design.kind}`);
-  const { headline } = resultWords(words, round.experiment.data.targetMetric, round.result);
   const lines = [
-    habit.rounds.length > 1 && headline,
+    habit.rounds.length > 1 && pair(t, ...roundVerdict(words, round)),
     ...sidesOf(words, round).map(({ side, line }) => `${SIDE_MARKS[side]} ${line}`),
     round.design.lag > 0 && t('results.nextDay'),
+    adherenceText(words, round),
   ];
   return markup`<figure>
     <small><b>${isLookBack(round.experiment) ? pair(t, title, t('results.lookBack')) : title}</b></small>
@@ -65,7 +69,7 @@ export function habitSection(words, { habit, decision, note, experiments, today 
     ${note && markup`<p class="note">${t('results.decision.quoted', { note })}</p>`}
     <div class="parts">
       <div>
-        <small><b>${basisText(t, habit)}</b></small>
+        <p><small><b>${basisText(t, habit)}</b></small></p>
         <h3 class="${toneOf(result)}">${said.headline}</h3>
         <p><b>${said.sureness}</b></p>
         <p><small>${said.explanation}</small></p>

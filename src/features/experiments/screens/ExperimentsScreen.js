@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,44 +11,35 @@ import { ExperimentCard } from '../components/ExperimentCard.js';
 import { RunningCard } from '../components/RunningCard.js';
 
 const GROW = { flexGrow: 1 };
+const TOOLS = [
+  { icon: 'edit', label: 'data.entry.title', route: 'DataEntry' },
+  { icon: 'file', label: 'data.import.title', route: 'Import' },
+  { icon: 'star', label: 'outcomes.title', route: 'Outcomes' },
+];
 
 const oldestFirst = (a, b) => a.data.startDate.localeCompare(b.data.startDate);
 
-// The finished rounds of one habit share a card.
+const rowsOf = (group, members) =>
+  members.map((experiment, index) => ({ key: experiment.id, experiment, group, first: index === 0 }));
+
+// What is under way comes first, and the links before the past, which may be years long. A habit's rounds share a card.
 function listRows(experiments, today) {
   const groups = { running: [], scheduled: [], abandoned: [], completed: [] };
   for (const experiment of [...experiments].sort(oldestFirst)) groups[stateOf(experiment, today)].push(experiment);
   const past = [...latestFinishedRounds(groups.completed, today), ...groups.abandoned].sort(oldestFirst).reverse();
-  const rows = Object.entries({ running: groups.running, scheduled: groups.scheduled, past }).flatMap(
-    ([group, members]) =>
-      members.map((experiment, index) => ({ key: experiment.id, experiment, group, first: index === 0 })),
-  );
-  return { rows, hasResults: groups.completed.length > 0 };
+  return [
+    ...rowsOf('running', groups.running),
+    ...rowsOf('scheduled', groups.scheduled),
+    { key: 'links', hasResults: groups.completed.length > 0 },
+    ...rowsOf('past', past),
+  ];
 }
 
-function ListRow({ experiment, group, first }) {
+function Links({ hasResults }) {
   const { t } = useTranslation();
-  const card = group === 'past' ? <ExperimentCard experiment={experiment} /> : <RunningCard experiment={experiment} />;
-  return first ? <Section title={t(`results.groups.${group}`)}>{card}</Section> : card;
-}
-
-const renderItem = ({ item: { key, ...row } }) => <ListRow {...row} />;
-
-export function ExperimentsScreen({ navigation }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const experiments = useRecordsOf('experiment');
-  const { rows, hasResults } = useMemo(() => listRows(experiments, today), [experiments, today]);
+  const navigation = useNavigation();
   return (
-    <Screen
-      overline={t('results.tagline')}
-      title={t('common.tabs.experiments')}
-      list={{ data: rows, renderItem, initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 }}
-      footer={
-        <Button icon="plus" label={t('experiments.new.title')} onPress={() => navigation.navigate('NewExperiment')} />
-      }
-    >
-      {rows.length === 0 && <Blank icon="experiment" title={t('results.empty.title')} text={t('results.empty.text')} />}
+    <View style={layout.stack}>
       {hasResults && (
         <Rows>
           <Row
@@ -60,31 +52,47 @@ export function ExperimentsScreen({ navigation }) {
         </Rows>
       )}
       <View style={layout.wrap}>
-        <Button
-          small
-          kind="secondary"
-          style={GROW}
-          icon="edit"
-          label={t('data.entry.title')}
-          onPress={() => navigation.navigate('DataEntry')}
-        />
-        <Button
-          small
-          kind="secondary"
-          style={GROW}
-          icon="file"
-          label={t('data.import.title')}
-          onPress={() => navigation.navigate('Import')}
-        />
-        <Button
-          small
-          kind="secondary"
-          style={GROW}
-          icon="star"
-          label={t('outcomes.title')}
-          onPress={() => navigation.navigate('Outcomes')}
-        />
+        {TOOLS.map(({ icon, label, route }) => (
+          <Button
+            key={route}
+            small
+            kind="secondary"
+            style={GROW}
+            icon={icon}
+            label={t(label)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
       </View>
+    </View>
+  );
+}
+
+function ListRow({ experiment, group, first }) {
+  const { t } = useTranslation();
+  const card = group === 'past' ? <ExperimentCard experiment={experiment} /> : <RunningCard experiment={experiment} />;
+  return first ? <Section title={t(`results.groups.${group}`)}>{card}</Section> : card;
+}
+
+const renderItem = ({ item: { key, ...row } }) => (row.experiment ? <ListRow {...row} /> : <Links {...row} />);
+
+export function ExperimentsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const experiments = useRecordsOf('experiment');
+  const rows = useMemo(() => listRows(experiments, today), [experiments, today]);
+  return (
+    <Screen
+      overline={t('results.tagline')}
+      title={t('common.tabs.experiments')}
+      list={{ data: rows, renderItem, initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 }}
+      footer={
+        <Button icon="plus" label={t('experiments.new.title')} onPress={() => navigation.navigate('NewExperiment')} />
+      }
+    >
+      {experiments.length === 0 && (
+        <Blank icon="experiment" title={t('results.empty.title')} text={t('results.empty.text')} />
+      )}
     </Screen>
   );
 }
