@@ -2,28 +2,32 @@
 import { daySpan } from './days.js';
 import { describeMetric, isValidValue } from './metrics.js';
 
-const meanOf = (values) => (values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null);
+const WEEK = 7;
+
+function meanOf(points) {
+  const known = points.filter(({ y }) => y !== null);
+  return known.length > 0 ? known.reduce((sum, { y }) => sum + y, 0) / known.length : null;
+}
 
 /**
- * `points` are the means of each `daysAPoint` days, counted back from `to`, at the middle of their days. `x` counts days
- * from `from`, and a null `y` is a gap. Part days are in no mean; a daily chart gets them as `partDays`.
- * `days` are one metric's `dailyReadings`.
+ * Points for each of the `wholeDays`, the `partDays` and the means of `weeks`, which are counted back from `to`.
+ * `x` counts days from `from`, and a null `y` is a gap. Part days are in no mean. `days` are one metric's `dailyReadings`.
  */
-export function trendOf({ metric, days, from, to, today, daysAPoint = 1 }) {
+export function trendOf({ metric, days, from, to, today }) {
   const isTotal = describeMetric(metric).daily === 'total';
   const partDays = [];
-  const values = daySpan(from, to).map((date, x) => {
+  const wholeDays = daySpan(from, to).map((date, x) => {
     const reading = days[date];
     const isPart = reading && (reading.partial || (isTotal && date >= today));
-    if (isPart && daysAPoint === 1) partDays.push({ x, y: reading.value });
-    return !isPart && isValidValue(metric, reading?.value) ? reading.value : null;
+    if (isPart) partDays.push({ x, y: reading.value });
+    return { x, y: !isPart && isValidValue(metric, reading?.value) ? reading.value : null };
   });
-  const known = (some) => some.filter((value) => value !== null);
 
-  const points = [];
-  for (let end = values.length; end > 0; end -= daysAPoint) {
-    const start = Math.max(0, end - daysAPoint);
-    points.unshift({ x: (start + end - 1) / 2, y: meanOf(known(values.slice(start, end))) });
+  const weeks = [];
+  for (let end = wholeDays.length; end > 0; end -= WEEK) {
+    const start = Math.max(0, end - WEEK);
+    weeks.unshift({ x: (start + end - 1) / 2, y: meanOf(wholeDays.slice(start, end)) });
   }
-  return { points, partDays, dayCount: known(values).length, mean: meanOf(known(values)) };
+  const dayCount = wholeDays.filter(({ y }) => y !== null).length;
+  return { wholeDays, partDays, weeks, dayCount, mean: meanOf(wholeDays) };
 }

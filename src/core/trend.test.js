@@ -12,7 +12,7 @@ test('an unworn day, a part day and today’s growing total are in no mean', () 
   const trend = trendOf({ metric: 'steps', days, from: FROM, to: day(4), today: day(4) });
   assert.deepEqual([trend.mean, trend.dayCount], [7000, 2]);
   assert.deepEqual(
-    trend.points.map(({ y }) => y),
+    trend.wholeDays.map(({ y }) => y),
     [6000, null, null, 8000, null],
   );
   assert.deepEqual(
@@ -23,8 +23,8 @@ test('an unworn day, a part day and today’s growing total are in no mean', () 
 
 test('weeks are counted back from the last day, and one without data is a gap', () => {
   const days = { [day(0)]: { value: 1 }, [day(14)]: { value: 2 }, [day(20)]: { value: 5 } };
-  const { points } = trendOf({ metric: 'rating', days, from: FROM, to: day(20), today: day(20), daysAPoint: 7 });
-  assert.deepEqual(points, [
+  const { weeks } = trendOf({ metric: 'rating', days, from: FROM, to: day(20), today: day(20) });
+  assert.deepEqual(weeks, [
     { x: 3, y: 1 },
     { x: 10, y: null },
     { x: 17, y: 3.5 },

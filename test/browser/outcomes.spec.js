@@ -34,7 +34,11 @@ test('a rating is added, tapped for last night and for a past one, renamed, reti
 
   await button(page, 'Sleep quality, Last night').click();
   await button(page, 'Enter past days').click();
-  await page.getByRole('radiogroup').nth(2).getByRole('radio', { name: '2 of 5' }).click();
+  await page
+    .getByRole('radiogroup', { name: /^Night of/ })
+    .nth(2)
+    .getByRole('radio', { name: '2 of 5' })
+    .click();
   await button(page, 'Save 1 day').click();
   await expect
     .poll(() => valuesOn(user, 'outcomeValue'))
@@ -74,6 +78,8 @@ test('a number of one’s own needs a free name and a direction, and takes a dec
   await choice(page, 'Lower').click();
   await button(page, 'Add').dblclick();
   await field(page, 'Waist, Today').fill('91,5');
+  await button(page, 'Close').click();
+  await button(page, 'Cancel').click();
   await button(page, 'Save: Waist, Today').click();
   await expect.poll(() => valuesOn(user, 'outcomeValue')).toEqual([[dayFromToday(), 91.5]]);
 });

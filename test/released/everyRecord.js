@@ -10,6 +10,7 @@ export const DAY = '2026-03-20';
 export const MOMENT = `${DAY}T12:00:00.000Z`;
 
 const START = '2026-03-02';
+const WAIST = 'number-day-waist';
 const AWKWARD = 'Żurek, 味噌汁 🍜 "quoted"\n=1+1';
 
 const [experiment, ...experimentDays] = walkExperiment(START);
@@ -52,6 +53,9 @@ export const EVERY_RECORD = [
     durationMin: 450,
     source: 'manual',
   }),
+  write('outcome', WAIST, { name: 'Waist', unitName: 'cm', better: 'down' }),
+  write('outcomeValue', dayValueId(WAIST, DAY), { date: DAY, metric: WAIST, value: 91.5 }),
+  write('outcomeSample', dayValueId(WAIST, START), { date: START, metric: WAIST, value: 92, source: 'CSV' }),
   drink('kept', 330, START),
   { ...drink('undone', 250, START), deleted: true },
   write('meal', 'lunch', {

@@ -14,7 +14,6 @@ const across = ({ from, to }, point) => [from - 0.5, to + 0.5].map((x) => ({ x, 
 
 // The parts are drawn side by side on one scale, which takes a fraction of the time that VictoryChart does.
 export function DayPlot({ width, height, dayCount, ticks, series, levels, bands, marks, formatValue }) {
-  const dotSize = Math.min(...series.map(({ points }) => (points.length > MOST_BIG_DOTS ? 2 : 3)));
   const domain = { x: [-0.5, dayCount - 0.5], y: [ticks[0], ticks.at(-1)] };
   const frame = { standalone: false, width, height, padding: PADDING, domain };
   const drawn = series.filter(({ points }) => points.some(({ y }) => y !== null));
@@ -69,7 +68,7 @@ export function DayPlot({ width, height, dayCount, ticks, series, levels, bands,
         <VictoryScatter
           key={index}
           {...frame}
-          size={dotSize}
+          size={points.length > MOST_BIG_DOTS ? 2 : 3}
           data={points.filter(({ y }) => y !== null)}
           style={{ data: hollow ? { fill: colors.card, stroke: color, strokeWidth: 1.5 } : { fill: color } }}
         />

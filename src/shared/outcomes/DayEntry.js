@@ -5,13 +5,14 @@ import { dayValueWrite } from '../../core/outcomes.js';
 import { AmountField } from '../components/AmountField.js';
 import { Button } from '../components/Button.js';
 import { Labelled } from '../components/Field.js';
+import { LeaveGuard } from '../components/LeaveGuard.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useReadings } from '../hooks/useRecords.js';
 import { useSave } from '../hooks/useSave.js';
 import { layout } from '../theme/index.js';
 import { RatingRow } from './RatingRow.js';
 
-function AmountEntry({ metric, label, reading, onSave }) {
+function AmountEntry({ metric, label, reading, guarded, onSave }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [{ text, error }, setTyped] = useState({});
@@ -49,12 +50,16 @@ function AmountEntry({ metric, label, reading, onSave }) {
           onPress={save}
         />
       </View>
+      {guarded && <LeaveGuard unsaved={Boolean(text)} />}
     </Labelled>
   );
 }
 
-/** Shows and saves one day's value of any metric: one tap for a rating, a field for the rest. */
-export function DayEntry({ metric, date, label, hideLabel, onSaved }) {
+/**
+ * Shows and saves one day's value of any metric: one tap for a rating, a field for the rest.
+ * `guarded` asks before its screen is left with a number unsaved.
+ */
+export function DayEntry({ metric, date, label, hideLabel, guarded, onSaved }) {
   const format = useFormat();
   const saveWrites = useSave();
   const reading = useReadings(date, date)?.[metric]?.[date];
@@ -72,7 +77,14 @@ export function DayEntry({ metric, date, label, hideLabel, onSaved }) {
         <RatingRow metric={metric} label={name} value={reading?.value} onChange={save} />
       ) : (
         // Text that was typed for one day must not pass to the next at midnight.
-        <AmountEntry key={metric + date} metric={metric} label={name} reading={reading} onSave={save} />
+        <AmountEntry
+          key={metric + date}
+          metric={metric}
+          label={name}
+          reading={reading}
+          guarded={guarded}
+          onSave={save}
+        />
       )}
     </Labelled>
   );

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { daysFrom, shiftDay } from '../../core/days.js';
 import { lastDayOf } from '../../core/experiments/assess.js';
 import { trendOf } from '../../core/trend.js';
@@ -8,15 +8,25 @@ import { DayChart } from '../charts/DayChart.js';
 import { Card, Choices, Figure, Row, Rows, Section, Text, Waiting } from '../components/index.js';
 import { useFormat, useOpenInTab, useReadings, useRecordsOf, useToday } from '../hooks/index.js';
 import { habitText } from '../i18n/resultWords.js';
-import { colors, tint } from '../theme/index.js';
+import { colors, layout, tint } from '../theme/index.js';
 
 const SPANS = {
-  fortnight: { length: 14, daysAPoint: 1, marksAt: [1, 6, 11], markStyle: 'short' },
-  quarter: { length: 91, daysAPoint: 1, marksAt: [10, 45, 80], markStyle: 'short' },
-  year: { length: 364, daysAPoint: 7, marksAt: [45, 136, 227, 318], markStyle: 'month' },
+  fortnight: { length: 14, shows: 'days', marksAt: [1, 6, 11], markStyle: 'short' },
+  quarter: { length: 91, shows: 'both', marksAt: [10, 45, 80], markStyle: 'short' },
+  year: { length: 364, shows: 'weeks', marksAt: [45, 136, 227, 318], markStyle: 'month' },
 };
 
 const CHART_HEIGHT = 170;
+
+function seriesOf({ wholeDays, partDays, weeks }, shows, color) {
+  const means = { points: weeks, color };
+  if (shows === 'weeks') return [means];
+  if (shows === 'both') return [{ points: wholeDays, color: tint(color, 0.4), unjoined: true }, means];
+  return [
+    { points: wholeDays, color },
+    { points: partDays, color, hollow: true },
+  ];
+}
 
 /** The experiments on `metric` that ran between two days, oldest first, each with its days `from` and `to`. */
 function useRuns(metric, from, until) {
@@ -30,10 +40,16 @@ function useRuns(metric, from, until) {
 function Chart({ metric, from, until, span, trend, target, runs }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const color = format.accent(metric);
-  const { points, partDays } = trend;
-  const values = [...points, ...partDays].map(({ y }) => y).filter((y) => y !== null);
-  if (values.length === 0) return <Text variant="soft">{t('outcomes.trend.empty')}</Text>;
+  const series = seriesOf(trend, span.shows, format.accent(metric));
+  const values = series.flatMap(({ points }) => points.map(({ y }) => y)).filter((y) => y !== null);
+  if (values.length === 0)
+    return (
+      <View style={[layout.fill, layout.centre]}>
+        <Text variant="soft" centred>
+          {t('outcomes.trend.empty')}
+        </Text>
+      </View>
+    );
   const last = span.length - 1;
   const place = (date) => Math.min(Math.max(daysFrom(from, date), 0), last);
   return (
@@ -47,10 +63,7 @@ function Chart({ metric, from, until, span, trend, target, runs }) {
       metric={metric}
       height={CHART_HEIGHT}
       dayCount={span.length}
-      series={[
-        { points, color },
-        { points: partDays, color, hollow: true },
-      ]}
+      series={series}
       levels={target === undefined ? [] : [{ from: 0, to: last, value: target, color: colors.soft, dashed: true }]}
       bands={runs.map((run) => ({ from: place(run.from), to: place(run.to), color: tint(colors.brand, 0.16) }))}
       marks={span.marksAt.map((x) => ({ x, label: format.day(shiftDay(from, x), span.markStyle, false) }))}
@@ -67,13 +80,18 @@ function Stretch({ metric, until, span, target }) {
   const days = useReadings(from, until)?.[metric];
   const runs = useRuns(metric, from, until);
   const trend = useMemo(
-    () => days && trendOf({ metric, days, from, to: until, today, daysAPoint: span.daysAPoint }),
-    [metric, days, from, until, today, span],
+    () => days && trendOf({ metric, days, from, to: until, today }),
+    [metric, days, from, until, today],
   );
-  if (!trend) return <Waiting />;
+  if (!trend)
+    return (
+      <Card style={styles.card}>
+        <Waiting />
+      </Card>
+    );
   return (
     <>
-      <Card testID="trend">
+      <Card testID="trend" style={styles.card}>
         <View>
           <Text variant="label">{format.dayRange(from, until)}</Text>
           {trend.mean !== null && (
@@ -84,8 +102,10 @@ function Stretch({ metric, until, span, target }) {
           )}
         </View>
         <Chart {...{ metric, from, until, span, trend, target, runs }} />
-        {trend.mean !== null && span.daysAPoint > 1 && <Text variant="caption">{t('outcomes.trend.weekly')}</Text>}
-        {trend.partDays.length > 0 && <Text variant="caption">{t('outcomes.trend.hollow')}</Text>}
+        {trend.mean !== null && span.shows !== 'days' && <Text variant="caption">{t('outcomes.trend.weekly')}</Text>}
+        {span.shows === 'days' && trend.partDays.length > 0 && (
+          <Text variant="caption">{t('outcomes.trend.hollow')}</Text>
+        )}
         {trend.mean !== null && runs.length > 0 && <Text variant="caption">{t('outcomes.trend.shaded')}</Text>}
       </Card>
       {runs.length > 0 && (
@@ -108,6 +128,7 @@ function Stretch({ metric, until, span, target }) {
 
 export function TrendSection({ firstSpan = 'fortnight', ...stretch }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [chosen, setChosen] = useState(firstSpan);
   // A year takes a moment to read, so the tap is answered first.
   const shown = useDeferredValue(chosen);
@@ -117,6 +138,7 @@ export function TrendSection({ firstSpan = 'fortnight', ...stretch }) {
         even
         label={t('outcomes.trend.title')}
         options={Object.keys(SPANS).map((value) => ({ value, label: t(`outcomes.trend.${value}`) }))}
+        accent={format.accent(stretch.metric)}
         value={chosen}
         onChange={setChosen}
       />
@@ -124,3 +146,6 @@ export function TrendSection({ firstSpan = 'fortnight', ...stretch }) {
     </Section>
   );
 }
+
+// The card keeps its height while it loads, so that nothing under it moves from beneath a finger.
+const styles = StyleSheet.create({ card: { minHeight: 320 } });

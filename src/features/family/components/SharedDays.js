@@ -29,7 +29,7 @@ export function SharedChart({ member, choice }) {
 }
 
 export function dayLabel({ t, format }, member, choice, date) {
-  if (choice === 'sleep') return t('family.member.night', { date: format.day(date, 'weekday') });
+  if (METRICS[choice]?.night) return t('family.member.night', { date: format.day(date, 'weekday') });
   return date === member.today ? t('family.member.soFar') : format.day(date, 'weekday');
 }
 

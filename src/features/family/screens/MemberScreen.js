@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { SHAREABLE } from '../../../core/care/shareable.js';
+import { METRICS } from '../../../core/metrics.js';
 import {
   Blank,
   Button,
@@ -51,7 +52,7 @@ function Values({ member }) {
       detail: dayLabel(words, member, choice, latest.date),
       onPress: () => setOpen(choice),
     };
-    const startsTonight = choice === 'sleep' && member.shared.sleep >= member.today;
+    const startsTonight = METRICS[choice]?.night && member.shared[choice] >= member.today;
     const empty = startsTonight ? { detail: t('family.member.fromTonight') } : { value: t('common.noData') };
     return <Row key={choice} {...lookOf(choice)} title={words.nameOf(choice)} {...(filled ?? empty)} />;
   }

@@ -57,10 +57,16 @@ function TypedDay({ metric, date, title, reading, entry, marked, showErrors, onT
     <>
       <View style={[layout.row, styles.row]}>
         <DayTitle title={title} reading={entry ? reading && { ...reading, partial: false } : reading} />
-        {isLocked && !entry ? (
+        {isLocked ? (
           <View style={[layout.row, styles.locked]}>
-            <Text variant="soft">{format.value(metric, reading.value)}</Text>
-            <RoundButton icon="trash" label={t('data.entry.clear', { day: title })} onPress={() => onType('')} />
+            <Text variant="soft" style={entry && styles.removed}>
+              {format.value(metric, reading.value)}
+            </Text>
+            <RoundButton
+              icon={entry ? 'refresh' : 'trash'}
+              label={entry ? `${t('common.undo')}: ${title}` : t('data.entry.clear', { day: title })}
+              onPress={() => onType(entry ? shown : '')}
+            />
           </View>
         ) : (
           <AmountField
@@ -69,7 +75,6 @@ function TypedDay({ metric, date, title, reading, entry, marked, showErrors, onT
             label={title}
             value={entry?.text ?? shown}
             invalid={Boolean(error)}
-            editable={!isLocked}
             autoFocus={marked}
             onChangeText={type}
             onBlur={() => setTyping(false)}
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
   ratedHead: { minHeight: sizes.touch },
   field: { width: '52%' },
   locked: { gap: space.sm },
+  removed: { textDecorationLine: 'line-through' },
   error: { textAlign: 'right' },
   marked: { padding: space.sm, marginHorizontal: -space.sm, borderWidth: 1, borderRadius: corners.field },
 });

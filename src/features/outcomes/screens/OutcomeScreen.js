@@ -40,7 +40,7 @@ function Outcome({ navigation, row: { key: metric, own, night, retired, accent }
       />
       {own && !retired && (
         <Card accent={accent}>
-          <DayEntry metric={metric} date={day} label={night ? t('data.nightOf', { date: weekday }) : weekday} />
+          <DayEntry guarded metric={metric} date={day} label={night ? t('data.nightOf', { date: weekday }) : weekday} />
         </Card>
       )}
       <Trend metric={metric} until={day} firstSpan="quarter" />

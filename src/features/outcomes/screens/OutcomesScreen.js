@@ -37,14 +37,20 @@ export function OutcomesScreen({ navigation }) {
     return (
       <Card key={key} style={styles.card}>
         {rowOf(key, { detail: when, style: layout.row })}
-        <DayEntry hideLabel metric={key} date={readingDate(key, today)} label={`${format.name(key)}, ${when}`} />
+        <DayEntry
+          hideLabel
+          guarded
+          metric={key}
+          date={readingDate(key, today)}
+          label={`${format.name(key)}, ${when}`}
+        />
       </Card>
     );
   }
 
   return (
     <Screen
-      leave="back"
+      leave="close"
       title={t('outcomes.title')}
       footer={<Button icon="plus" label={t('outcomes.add.title')} onPress={() => setAdding(true)} />}
     >

@@ -30,7 +30,7 @@ export function IntakeEntries({ metric, facts: { day, recordsOf } }) {
     return (
       <Row
         key={entry.id}
-        icon={metric}
+        icon={format.icon(metric)}
         accent={accents[metric]}
         title={format.value(metric, amount)}
         detail={source === 'watch' ? sourceText(t, source) : undefined}

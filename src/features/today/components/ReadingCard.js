@@ -16,7 +16,7 @@ export function ReadingCard({ metric, facts, children }) {
     <Card accent={accents[metric]}>
       <View style={layout.tight}>
         <Tag
-          icon={metric}
+          icon={format.icon(metric)}
           accent={accents[metric]}
           label={reading ? sourceText(t, reading.source) : t('common.noData')}
         />

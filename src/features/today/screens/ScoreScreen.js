@@ -25,7 +25,7 @@ function Parts({ facts: { score, readingOf } }) {
     return (
       <Row
         key={metric}
-        icon={metric}
+        icon={format.icon(metric)}
         accent={accents[metric]}
         title={name}
         detail={detail}
