@@ -1,7 +1,8 @@
 /* global expect, jest, test */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { getItemAsync } from 'expo-secure-store';
 import { SESSION_KEY } from '../../src/services/session/savedSession.js';
@@ -10,6 +11,8 @@ import { navigationRef } from '../../src/shell/Navigation.js';
 import { ROUTES_ABOVE_TABS, TABS } from '../../src/shell/routes.js';
 import { everydayRecords, exportXml, exportZip } from '../support/healthExport.js';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
 configure({ asyncUtilTimeout: 60_000 });
 
 const PARAMS = { id: 'sample-lunchWalk', metric: 'water', code: 'ABCD' };
@@ -17,13 +20,11 @@ const PARAMS = { id: 'sample-lunchWalk', metric: 'water', code: 'ABCD' };
 const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const go = (...route) => act(async () => navigationRef.navigate(...route));
 
-function pickedFile(bytes) {
-  const handle = {
-    offset: 0,
-    readBytes: (count) => Uint8Array.from(bytes.subarray(handle.offset, handle.offset + count)),
-    close() {},
-  };
-  return { name: 'export.zip', size: bytes.length, open: () => handle };
+function pickFile(bytes) {
+  const file = new File(Paths.cache, 'inbox');
+  file.write(Uint8Array.from(bytes));
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'export.zip', size: bytes.length }] });
+  return file;
 }
 
 async function expectDrawn(name) {
@@ -69,10 +70,11 @@ test('the phone app opens the sample, draws every screen, schedules reminders an
 
   await go('Import');
   const zip = exportZip(exportXml(everydayRecords('2025-06-30', 30)));
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: pickedFile(zip) });
+  const picked = pickFile(zip);
   await press('Choose a file');
   await press('Import 31 days');
   await screen.findByText('90 values imported');
+  expect([picked.exists, new Directory(Paths.cache, 'picked').exists]).toEqual([false, false]);
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   await go('Reminders');

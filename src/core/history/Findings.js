@@ -1,14 +1,13 @@
 // Collects what a reader finds. Every value passes through `keep`, so none is out of range or in the future.
-import { isEnterable } from '../metrics.js';
+import { describeMetric, isEnterable } from '../metrics.js';
 import { dayText } from './clock.js';
 import { HISTORY_LIMITS } from './limits.js';
 
 const SHOWN_LENGTH = 120;
-const ZERO_IS_A_VALUE = ['water', 'sugar', 'daylight'];
 
 export const shorten = (text) => (text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH - 1)}…` : text);
 
-export const isNoReading = (metric, value) => value === 0 && !ZERO_IS_A_VALUE.includes(metric);
+export const isNoReading = (metric, value) => value === 0 && describeMetric(metric).valid[0] > 0;
 
 const rounded = (metric, value) => (metric === 'steps' ? Math.round(value) : Math.round(value * 1000) / 1000);
 
@@ -21,6 +20,8 @@ export class Findings {
   skipped = [];
   skippedCount = 0;
   questions = [];
+  // Among several files, the one that is being read.
+  file = undefined;
 
   /** `today` is a day number. */
   constructor(today, answers = {}) {
@@ -31,39 +32,56 @@ export class Findings {
   skip(reason, { line = null, text, column }) {
     this.skippedCount += 1;
     if (this.skipped.length >= HISTORY_LIMITS.skippedListed) return;
-    this.skipped.push({ line, reason, text: shorten(text), ...(column !== undefined && { column }) });
+    this.skipped.push({
+      line,
+      reason,
+      text: shorten(text),
+      ...(column !== undefined && { column }),
+      ...(this.file && { file: this.file }),
+    });
   }
 
   /** The caller's answer if it is among `accepted`. Otherwise null, and the question goes into the result. */
   ask(question, accepted = question.options) {
     const answer = accepted.find((option) => String(option) === String(this.answers[question.key]));
     if (answer !== undefined) return answer;
-    if (!this.questions.some(({ key }) => key === question.key)) this.questions.push(question);
+    if (!this.questions.some(({ key }) => key === question.key))
+      this.questions.push({ ...question, ...(this.file && { file: this.file }) });
     return null;
   }
 
-  /** Keeps a day's value, or lists it as skipped at `place`. */
-  keep({ day, metric, value: exact, source, place }) {
+  /** Whether a day's value can be saved. If not, it is listed as skipped at `place`. */
+  accepts({ day, metric, value: exact }, place) {
     const value = rounded(metric, exact);
-    const refuse = (reason) => this.skip(reason, place ?? { text: `${dayText(day)}: ${value}`, column: metric });
-    if (day > this.today) return refuse('future_date');
-    if (isNoReading(metric, value)) return refuse('no_reading');
-    if (!isEnterable(metric, value)) return refuse('out_of_range');
-    this.days.set(day, { ...this.days.get(day), [metric]: value });
-    this.sources.set(day, { ...this.sources.get(day), [metric]: shorten(source) });
+    if (day <= this.today && !isNoReading(metric, value) && isEnterable(metric, value)) return true;
+    const problem = isNoReading(metric, value) ? 'no_reading' : 'out_of_range';
+    this.skip(
+      day > this.today ? 'future_date' : problem,
+      place ?? { text: `${dayText(day)}: ${value}`, column: metric },
+    );
+    return false;
   }
 
-  result(kind, columns = []) {
-    const { skippedCount, questions } = this;
-    const skipped = this.skipped.sort((a, b) => a.line - b.line);
-    return {
-      kind,
-      days: inOrder(this.days),
-      sources: inOrder(this.sources),
-      columns,
-      skipped,
-      skippedCount,
-      questions,
-    };
+  /** Keeps a day's value unless it has one. Returns false if that one is different. */
+  keep(found) {
+    const { day, metric, source } = found;
+    if (!this.accepts(found)) return true;
+    if (!this.days.has(day)) {
+      this.days.set(day, {});
+      this.sources.set(day, {});
+    }
+    const value = rounded(metric, found.value);
+    const values = this.days.get(day);
+    if (metric in values) return values[metric] === value;
+    values[metric] = value;
+    this.sources.get(day)[metric] = shorten(source);
+    return true;
+  }
+
+  result() {
+    const { skipped, skippedCount, questions } = this;
+    const files = [...new Set(skipped.map(({ file }) => file))];
+    skipped.sort((a, b) => files.indexOf(a.file) - files.indexOf(b.file) || a.line - b.line);
+    return { days: inOrder(this.days), sources: inOrder(this.sources), skipped, skippedCount, questions };
   }
 }

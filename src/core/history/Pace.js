@@ -55,12 +55,19 @@ export class Pace {
     this.restedAt = Date.now();
   }
 
+  async each(items, work) {
+    let count = 0;
+    for (const item of items) {
+      work(item, count);
+      count += 1;
+      // Without a JIT, asking for the time costs as much as a light step.
+      if (count % 16 === 0 && this.due) await this.rest();
+    }
+  }
+
   async map(items, work) {
     const results = [];
-    for (const item of items) {
-      results.push(work(item, results.length));
-      if (this.due) await this.rest();
-    }
+    await this.each(items, (item, index) => results.push(work(item, index)));
     return results;
   }
 

@@ -1,6 +1,7 @@
 // The units that files give amounts in. `size` is in the metric's stored unit, and `words` is how files name the unit.
 // A column that names none is taken to be in the unit whose `usual` range holds its middle value; no two such ranges
 // overlap. Failing that, the user picks from those marked `offered`.
+import { describeMetric } from '../metrics.js';
 import { ML_PER_FL_OZ } from '../units.js';
 import { phrases, wordsOf } from './words.js';
 
@@ -70,12 +71,22 @@ const UNITS = {
   vo2max: only('mlKgMin', 'ml kg min, ml min kg'),
 };
 
-export const unitsOf = (metric) => UNITS[metric];
+// For other metrics and own outcomes, by the unit that they are stored in. The rest are taken as they are written.
+const BY_STORED_UNIT = {
+  min: times({ min: [1, 240] }),
+  kg: [
+    unit('kg', 1, 'kg, kgs, kilo, kilos, kilograms', { offered }),
+    unit('lb', 0.45359237, 'lb, lbs, pound, pounds', { offered }),
+  ],
+};
+const AS_WRITTEN = [{ id: 'own', size: 1, words: [], usual: ANY }];
+
+export const unitsOf = (metric) => UNITS[metric] ?? BY_STORED_UNIT[describeMetric(metric).unit] ?? AS_WRITTEN;
 
 /** The unit that the whole of `text` names, such as "mL" or "fl_oz_us". */
 export function unitNamed(metric, text) {
   const phrase = wordsOf(text).join(' ');
-  return UNITS[metric].find(({ words }) => words.includes(phrase));
+  return unitsOf(metric).find(({ words }) => words.includes(phrase));
 }
 
 /** An amount in its metric's stored unit. Blood oxygen comes both as 97 and as 0.97, whatever its unit says. */

@@ -4,6 +4,7 @@ import { HOUR } from './clock.js';
 import { fold } from './words.js';
 
 const LONGEST = 80;
+const PLAIN_DATE = /^(\d{4})-(\d\d)-(\d\d)$/;
 const HALF_DAY = '[ap]\\.? ?m\\b\\.?|午前|午後';
 const TIME = new RegExp(
   `(?:(?:^|[ ,]+)(?:at|um|a las|a|om|alle(?: ore)?|as) +|t|^|[ ,]+)(午前|午後)? ?(\\d{1,2}):([0-5]\\d)(?::([0-5]\\d)(?:[.,]\\d+)?)? ?(${HALF_DAY}|uhr)?` +
@@ -19,6 +20,7 @@ function readTime([, halfBefore, hours, minutes, seconds = 0, halfAfter, utc, si
   return hour > 24 ? null : { seconds: hour * HOUR + minutes * 60 + Number(seconds), offset };
 }
 
+// Only for a year of two digits: 0001 is what programs write for "no date".
 export const fullYear = (year) => (year < 100 ? year + (year < 70 ? 2000 : 1900) : year);
 
 function withMonthName(month, digits, monthAt) {
@@ -27,17 +29,19 @@ function withMonthName(month, digits, monthAt) {
   if (shape === 'n') return { year: null, month, day: first };
   if (shape === 'Yn') return { year: first, month, day: second };
   const endsInYear = shape === 'nY' || (shape === 'nn' && digits[1].length === 2 && monthAt < 2);
-  return endsInYear ? { year: fullYear(second), month, day: first } : null;
+  return endsInYear ? { year: shape === 'nY' ? second : fullYear(second), month, day: first } : null;
 }
 
 function inNumbers(text, digits, trusted) {
   const numbers = digits.map(Number);
   const [first, second, third] = numbers;
   if (/^(?:\d{4}|\d\d(?=年)) ?[-/.年 ] ?\d{1,2} ?[-/.月 ] ?\d{1,2}(?!\d)/.test(text) && numbers.length === 3) {
-    return { year: fullYear(first), month: second, day: third };
+    return { year: digits[0].length === 2 ? fullYear(first) : first, month: second, day: third };
   }
   if (/^\d{1,2}月 ?\d{1,2}日$/.test(text)) return { year: null, month: first, day: second };
-  if (/^\d{1,2}([-/. ]) ?\d{1,2}\1 ?(?:\d\d|\d{4})\.?$/.test(text)) return { numbers };
+  if (/^\d{1,2}([-/. ]) ?\d{1,2}\1 ?(?:\d\d|\d{4})\.?$/.test(text)) {
+    return digits[2].length === 4 && third < 100 ? { year: third, month: second, day: first } : { numbers };
+  }
   if (/^\d{1,2}(?:\/\d{1,2}|\.\d{1,2}\.)$/.test(text)) return { numbers };
   if (trusted && /^\d{1,2}[-.]\d{1,2}$/.test(text)) return { numbers };
   const compact = /^(20\d\d)([01]\d)([0-3]\d)$/.exec(text);
@@ -77,6 +81,8 @@ function readCount(text) {
  */
 export function readDateText(written, trusted = false) {
   if (written.length > LONGEST) return null;
+  const plain = PLAIN_DATE.exec(written);
+  if (plain) return { year: Number(plain[1]), month: Number(plain[2]), day: Number(plain[3]), time: null };
   const text = fold(written).replace(JAPANESE_WEEKDAY, '').replace(/\s+/g, ' ').trim();
   const counted = trusted && readCount(text);
   if (counted) return counted;

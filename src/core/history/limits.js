@@ -5,7 +5,9 @@ export const MB = 1024 * KB;
 export const HISTORY_LIMITS = {
   exportBytes: 16 * 1024 * MB,
   zipDirectoryBytes: 16 * MB,
+  filesPicked: 10_000,
   zipXmlFiles: 100,
+  zipUnknownTables: 200,
   // Real exports shrink about 20 times. Small files may shrink more, since they are read in moments anyway.
   zipRatio: 200,
   zipRatioFromBytes: 128 * MB,
@@ -17,9 +19,11 @@ export const HISTORY_LIMITS = {
   samples: 20_000_000,
   samplesInDay: 100_000,
   sleepSamples: 1_000_000,
+  makerFileBytes: 128 * MB,
   csvBytes: 16 * MB,
   csvLineLength: 64 * KB,
-  csvRows: 100_000,
+  // The rows of values, and room for titles and headers.
+  csvRows: 101_000,
   csvColumns: 500,
   csvCells: 2_000_000,
   csvColumnsInAll: 5000,

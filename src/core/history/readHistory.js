@@ -1,82 +1,93 @@
-// The way in for a history file of any kind. Its content decides the kind, never its name.
-import { isHealthXml, readAppleExport } from './apple/readAppleExport.js';
-import { readHead, readTail, streamBytes } from './files/bytes.js';
-import { clockIn, dayNumberOf } from './clock.js';
-import { readCsv } from './csv/readCsv.js';
+// The way in for history files of any kind, as docs/importing.md describes it.
+import { clockIn, dayText, todayOn } from './clock.js';
 import { Findings } from './Findings.js';
-import { HistoryError, enforceLimit, enforceSize } from './HistoryError.js';
-import { HISTORY_LIMITS, KB } from './limits.js';
+import { findJobs } from './findJobs.js';
+import { HistoryError, enforceLimit } from './HistoryError.js';
 import { Pace } from './Pace.js';
-import { finishedValues } from './unfinishedDay.js';
-import { listZip, peekEntry, streamEntry } from './files/zip.js';
+import { Readers } from './Readers.js';
 
-const GLANCE = 16 * KB;
-const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
-const REFUSED_STARTS = [
-  { start: [0xd0, 0xcf, 0x11, 0xe0], code: 'workbook' },
-  { start: [0xff, 0xfe], code: 'not_utf8' },
-  { start: [0xfe, 0xff], code: 'not_utf8' },
+// A file of a kind that is not read is named and passed over, if another is read. A broken one stops everything.
+// The more telling reasons come first.
+const PASSED_OVER = [
+  'own_export',
+  'locked_zip',
+  'database',
+  'workbook',
+  'unused_table',
+  'no_values',
+  'no_dates',
+  'no_export_in_zip',
+  'foreign',
+  'empty',
 ];
-const ZIP_STARTS = [
-  [0x50, 0x4b, 3, 4],
-  [0x50, 0x4b, 5, 6],
-];
+const SHARE_OF_READING = 0.98;
 
-const textOf = (bytes) => new TextDecoder().decode(bytes);
-
-async function readApple(file, reading) {
-  const { findings } = reading;
-  for (const found of finishedValues(await readAppleExport(file, reading), findings)) findings.keep(found);
-  return findings.result('apple');
+// A maker's zone has to be known before its times are read, and unknown tables are judged by their company.
+function turnOf({ form, layout }) {
+  if (layout?.table.zoneIn) return 0;
+  return form === 'csv' && !layout ? 2 : 1;
 }
 
-async function readZip(blob, reading) {
-  const entries = await listZip(blob, reading.pace);
-  if (entries.some(({ name }) => WORKBOOK_PART.test(name))) throw new HistoryError('workbook');
-  const candidates = entries.filter(({ name, size }) => /\.xml$/i.test(name) && size > 0);
-  enforceLimit('zipXmlFiles', candidates.length);
-  for (const entry of candidates) {
-    if (!isHealthXml(textOf(await peekEntry(blob, entry, GLANCE)))) continue;
-    enforceSize('exportBytes', entry.size);
-    if (entry.size > HISTORY_LIMITS.zipRatioFromBytes) enforceLimit('zipRatio', entry.size / entry.packedSize);
-    return readApple({ size: entry.size, stream: (take) => streamEntry(blob, entry, take) }, reading);
+async function runJobs(jobs, readers, { pace, findings }) {
+  const total = jobs.reduce((sum, { file }) => sum + file.size, 0);
+  const refusals = [];
+  let done = 0;
+  for (const job of jobs) {
+    const { name, size } = job.file;
+    findings.file = jobs.length > 1 ? name.slice(name.lastIndexOf('/') + 1) : undefined;
+    pace.startStage((SHARE_OF_READING * done) / (total || 1), (SHARE_OF_READING * size) / (total || 1));
+    const error = job.error ?? (await readers.read(job).catch((cause) => cause));
+    if (error instanceof HistoryError && name) error.file = name;
+    if (error instanceof HistoryError && PASSED_OVER.includes(error.code)) refusals.push(error);
+    else if (error) throw error;
+    done += size;
+    if (pace.due) await pace.rest();
   }
-  throw new HistoryError('no_export_in_zip');
+  findings.file = undefined;
+  return refusals;
 }
 
-async function readXml(blob, reading) {
-  // Looking at the end first saves a wait of minutes for the same refusal.
-  if (!textOf(await readTail(blob, GLANCE)).includes('</HealthData')) throw new HistoryError('cut_off');
-  return readApple({ size: blob.size, stream: (take) => streamBytes(blob, 0, blob.size, take) }, reading);
-}
-
-async function readByKind(blob, reading) {
-  if (blob.size === 0) throw new HistoryError('empty');
-  enforceSize('exportBytes', blob.size);
-  const head = await readHead(blob, GLANCE);
-  const startsWith = (start) => start.every((byte, index) => head[index] === byte);
-  if (ZIP_STARTS.some(startsWith)) return readZip(blob, reading);
-  const refused = REFUSED_STARTS.find(({ start }) => startsWith(start));
-  if (refused) throw new HistoryError(refused.code);
-  const opening = textOf(head);
-  if (isHealthXml(opening)) return readXml(blob, reading);
-  if (/^\s*(?:<[?!a-z]|[[{]\s*["{[]|%PDF)|\0/i.test(opening)) throw new HistoryError('foreign');
-  enforceSize('csvBytes', blob.size);
-  return readCsv(blob, reading);
+// A metric that stands in several files counts once: the most trusted table gives a day, and of equals the newest.
+async function keepOnce(parts, { findings, pace }) {
+  const lastDayOf = ({ values }) => values.reduce((last, { day }) => Math.max(last, day), -Infinity);
+  const ordered = parts.map((part) => ({ ...part, lastDay: lastDayOf(part) }));
+  ordered.sort((a, b) => a.rank - b.rank || b.lastDay - a.lastDay || 0);
+  for (const { values, maker } of ordered) {
+    await pace.each(values, (found) => {
+      const { day, metric, value } = found;
+      // A maker's own tables differ a little as a rule, which nobody needs to hear.
+      if (findings.keep(found) || findings.sources.get(day)[metric] === maker) return;
+      findings.skip('other_file', { text: `${dayText(day)}: ${Math.round(value * 10) / 10}`, column: metric });
+    });
+  }
 }
 
 /**
- * Reads an Apple Health export (zip or XML) or a daily CSV into
- * `{ kind, days, sources, columns, skipped, skippedCount, questions }`, as docs/importing.md describes.
- * Rejects with a HistoryError, or with the signal's reason.
+ * Reads a file, or a list of files, into `{ kind, makers, days, sources, columns, skipped, skippedCount, unread,
+ * questions }`. Rejects with a HistoryError, or with the signal's reason.
  */
-export async function readHistory(blob, { timeZone, answers, signal, onProgress, today } = {}) {
+export async function readHistory(picked, { timeZone, answers, outcomes = [], signal, onProgress, today } = {}) {
+  const blobs = Array.isArray(picked) ? picked : [picked];
   const pace = new Pace(signal, onProgress);
   pace.stopIfCancelled();
+  enforceLimit('filesPicked', blobs.length);
   const clock = clockIn(timeZone);
-  const now = today ? Date.parse(today) / 1000 : clock(Math.floor(Date.now() / 1000));
-  const result = await readByKind(blob, { pace, clock, findings: new Findings(dayNumberOf(now), answers ?? {}) });
+  const findings = new Findings(todayOn(clock, today), answers ?? {});
+  const reading = { pace, clock, findings, outcomes };
+
+  const found = [];
+  for (const blob of blobs) found.push(await findJobs(blob, pace));
+  const jobs = found.flat().sort((a, b) => turnOf(a) - turnOf(b));
+  const readers = new Readers(reading);
+  const refusals = await runJobs(jobs, readers, reading);
+  const parts = await readers.finish();
+  if (parts.length === 0) {
+    const [first] = refusals.sort((a, b) => PASSED_OVER.indexOf(a.code) - PASSED_OVER.indexOf(b.code));
+    throw first ?? new HistoryError(blobs.length === 0 ? 'empty' : 'unused_table');
+  }
+  await keepOnce(parts, reading);
   pace.stopIfCancelled();
   onProgress?.(1);
-  return result;
+  const unread = refusals.map(({ file = '', code, params }) => ({ file, code, params }));
+  return { ...readers.summary(), ...findings.result(), unread };
 }

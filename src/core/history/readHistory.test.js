@@ -13,8 +13,9 @@ import {
 } from '../../../test/support/healthExport.js';
 import { readText } from '../../../test/support/readText.js';
 import { isDay } from '../days.js';
-import { METRIC_NAMES, isEnterable } from '../metrics.js';
+import { METRIC_NAMES, PRESETS, isEnterable } from '../metrics.js';
 import { unitsOf } from './amountUnits.js';
+import { WAYS_TO_COMBINE } from './csv/combineRows.js';
 import { ERROR_CODES, HistoryError } from './HistoryError.js';
 import { KB, MB } from './limits.js';
 import { readHistory } from './readHistory.js';
@@ -31,9 +32,11 @@ const REFUSALS = [
   ['JSON', '[{"date":"2026-06-01","steps":1}]', 'foreign'],
   ['other XML', '<?xml version="1.0"?><ClinicalDocument/>', 'foreign'],
   ['a workbook', zipOf({ 'xl/workbook.xml': '<workbook/>' }), 'workbook'],
-  ['another zip', zipOf({ 'steps.csv': CSV }), 'no_export_in_zip'],
-  ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le'), 'not_utf8'],
-  ['a Latin-1 header', Buffer.from('Fecha,Sueño\n2026-06-01,7', 'latin1'), 'not_utf8'],
+  ['another zip', zipOf({ 'run.gpx': '<gpx/>' }), 'no_export_in_zip'],
+  ['a database', zipOf({ 'export.db': 'SQLite format 3\0' }), 'database'],
+  ["the app's own export", '{"format": "health-score-coach-export"}', 'own_export'],
+  ['JSON without its end', '{"data": {"metrics": [{"name": "step', 'cut_off'],
+  ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le'), 'foreign'],
   ['prose', 'Dear diary, it rained.\nThen, it stopped.', 'no_dates'],
   ['a table without dates', 'Steps,Sleep\n8000,7\n', 'no_dates'],
   ['a table without numbers', 'Date,Mood\n2026-06-01,fine\n', 'no_values'],
@@ -137,7 +140,10 @@ test('a mangled file gives a HistoryError or values that can be saved', async ()
 
 test('every error and every unit that can be offered has its English words', () => {
   const words = JSON.parse(readFileSync(new URL('../../shared/locales/en/history.json', import.meta.url)));
-  const offered = METRIC_NAMES.flatMap(unitsOf).flatMap(({ id, offered }) => (offered ? id : []));
+  const offered = [...METRIC_NAMES, ...Object.values(PRESETS)]
+    .flatMap(unitsOf)
+    .flatMap(({ id, offered }) => (offered ? id : []));
   assert.deepEqual(new Set(Object.keys(words.errors)), new Set(ERROR_CODES));
   assert.deepEqual(new Set(Object.keys(words.units)), new Set(offered));
+  assert.deepEqual(new Set(Object.keys(words.ways)), new Set(WAYS_TO_COMBINE));
 });

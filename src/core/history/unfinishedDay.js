@@ -22,3 +22,11 @@ export function finishedValues({ values, madeOn }, findings) {
     return false;
   });
 }
+
+/**
+ * The day on which an export was made, if its values reach that far. `packedOn` is the date of its files, which may be
+ * of another zone. Today is not named: its totals are kept, and marked as growing when they are saved.
+ */
+export function dayOfMaking(lastDay, packedOn, today) {
+  return lastDay < today && (lastDay === packedOn || lastDay === packedOn + 1) ? lastDay : undefined;
+}

@@ -8,6 +8,8 @@ export async function shareFile({ name, type, text }) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
 }
 
+export function erasePickedFiles() {}
+
 export function eraseSharedFiles() {}
 
 export async function shareText(text) {
@@ -19,12 +21,12 @@ export async function shareText(text) {
   return 'shared';
 }
 
-export const pickFile = () =>
+export const pickFiles = () =>
   new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+    const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true, hidden: true });
     input.onchange = input.oncancel = () => {
       input.remove();
-      resolve(input.files[0] ?? null);
+      resolve([...input.files]);
     };
     document.body.append(input);
     input.click();

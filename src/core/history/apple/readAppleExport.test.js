@@ -181,6 +181,19 @@ test("the export day's totals are left out, since the day was not over", async (
   assert.deepEqual(reasonsOf(result), ['unfinished_day']);
 });
 
+test('a stray record after the export does not make its day whole, and days that go on do', async () => {
+  const morning = [steps(9000, at('10:00')), steps(300, next('07:00'))];
+  for (const stray of ['2030-01-01 10:00', '2026-08-01 10:00']) {
+    assert.deepEqual(await daysIn(exportXml([...morning, steps(12, stray)], next('09:00'))), {
+      [DAY]: { steps: 9000 },
+    });
+  }
+  assert.equal(
+    Object.keys(await daysIn(exportXml([...morning, steps(8000, '2026-06-03 10:00')], next('09:00')))).length,
+    3,
+  );
+});
+
 test('the faults of iOS 16, and any layout, read the same', async () => {
   const xml = exportXml(everydayRecords('2026-06-10', 3));
   const expected = await daysIn(xml);
@@ -188,6 +201,9 @@ test('the faults of iOS 16, and any layout, read the same', async () => {
     xml.replace('<!ELEMENT', '<!ATTLIST Record\n type CDATA #REQUIRED\n<!ELEMENT'),
     xml.replaceAll('endDate', 'startDate'),
     xml.replaceAll('\n', ''),
+    xml.replaceAll('&gt;', '>'),
+    xml.replaceAll('&lt;', '<').replaceAll('&gt;', '>'),
+    xml.replace('<Me ', `<!-- > ${steps(500, at('10:00'))} --><Me `),
     `\ufeff${xml.replaceAll('" ', '"\r\n  ').replaceAll('"', "'")}`,
   ];
   for (const variant of variants) assert.deepEqual(await daysIn(variant), expected);

@@ -4,14 +4,17 @@ import { readDateText } from '../dateText.js';
 
 const LONGEST_AMOUNT = 40;
 const PLACEHOLDER = /^(?:[-–—_.?/x]*|#?n\/?a|n\.a\.|nan|null|none|nil|no data|k\.a\.|n\/d)$/i;
+const CLEAN = /^[\w.:-]*$/;
 const AMOUNT = /^([+\-−]?[.,]?\d(?:[\d.,'’\s]*\d)?(?:e[+-]?\d+)?)\.?\s*(\D*)$/i;
 
 /** A cell without its padding, invisible marks, and the wrapping that keeps spreadsheets from reformatting it. */
 export const cleanCell = (text) =>
-  text
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .trim()
-    .replace(/^="(.*)"$|^'(?=\d)/, '$1');
+  CLEAN.test(text)
+    ? text
+    : text
+        .replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+        .trim()
+        .replace(/^="(.*)"$|^'(?=\d)/, '$1');
 
 export const isFilled = (text) => text !== undefined && !PLACEHOLDER.test(text);
 

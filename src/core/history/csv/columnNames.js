@@ -2,7 +2,7 @@
 import { METRIC_NAMES } from '../../metrics.js';
 import { unitsOf } from '../amountUnits.js';
 import { phrases, wordsOf } from '../words.js';
-import { BARE_CALORIES, FILLERS, METRIC_COLUMNS, ROLE_COLUMNS, SUMMARY_WORDS, VENDOR_COLUMNS } from './vocabulary.js';
+import { BARE_CALORIES, FILLERS, METRIC_COLUMNS, ROLE_COLUMNS, SUMMARY_WORDS } from './vocabulary.js';
 
 const LONGEST_NAME = 100;
 const fillers = new Set(phrases(FILLERS));
@@ -16,25 +16,31 @@ const phraseOf = (name) => (name.length > LONGEST_NAME ? '' : wordsOf(name).join
 const indexOf = (lists, keyOf) =>
   new Map(Object.entries(lists).flatMap(([id, list]) => phrases(list).map((phrase) => [keyOf(phrase), id])));
 
-const metricByWhole = indexOf(METRIC_COLUMNS, whole);
-const metricByGist = indexOf(METRIC_COLUMNS, gist);
+// A metric that has no words yet goes by its key.
+const metricNames = Object.fromEntries(METRIC_NAMES.map((metric) => [metric, METRIC_COLUMNS[metric] ?? metric]));
+const metricByWhole = indexOf(metricNames, whole);
+const metricByGist = indexOf(metricNames, gist);
 const roles = indexOf(ROLE_COLUMNS, whole);
-const vendors = indexOf(VENDOR_COLUMNS, whole);
 const bareCalories = new Set(phrases(BARE_CALORIES));
 
+const unitPhrases = new Map();
+
 // Longest first, so that "fl oz" is found before "oz", and "hours" before the "l" of "l'eau".
-const unitPhrases = Object.fromEntries(
-  METRIC_NAMES.map((metric) => [
-    metric,
-    unitsOf(metric)
-      .flatMap((unit) => unit.words.map((words) => ({ unit, spaced: ` ${words} ` })))
-      .sort((a, b) => b.spaced.length - a.spaced.length),
-  ]),
-);
+function phrasesOfUnits(metric) {
+  const units = unitsOf(metric);
+  if (!unitPhrases.has(units)) {
+    const all = units.flatMap((unit) => unit.words.map((words) => ({ unit, spaced: ` ${words} ` })));
+    unitPhrases.set(
+      units,
+      all.sort((a, b) => b.spaced.length - a.spaced.length),
+    );
+  }
+  return unitPhrases.get(units);
+}
 
 function splitUnit(metric, phrase) {
   const spaced = ` ${phrase} `;
-  const found = unitPhrases[metric].find((candidate) => spaced.includes(candidate.spaced));
+  const found = phrasesOfUnits(metric).find((candidate) => spaced.includes(candidate.spaced));
   if (!found) return { rest: phrase };
   // "Minutes asleep (min)" names its unit twice.
   const rest = found.unit.words.reduce(
@@ -70,7 +76,8 @@ export function metricInTitle(title) {
 export const roleInName = (name) =>
   roles.get(whole(phraseOf(name))) ?? roles.get(whole(phraseOf(name.split(/[([（]/, 1)[0])));
 
-export const vendorInName = (name) => vendors.get(whole(phraseOf(name)));
+/** A name as layouts and outcomes are matched: without its case, punctuation, note in round brackets or dotted prefix. */
+export const nameKey = (name) => whole(phraseOf(name.replace(/^(?:\w+\.){3,}|[(（].*/g, ''))).replace('%', '');
 
 export const isKnownName = (name) => Boolean(roleInName(name) ?? metricInName(name));
 

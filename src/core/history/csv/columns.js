@@ -1,14 +1,14 @@
 // Decides what each column of a table is: its dates, one of the metrics, or nothing that we read.
-import { METRIC_NAMES } from '../../metrics.js';
+import { METRIC_NAMES, isKnownMetric } from '../../metrics.js';
 import { readDateText } from '../dateText.js';
 import { shorten } from '../Findings.js';
 import { isAmount, isFilled } from './cells.js';
-import { metricInName, metricInTitle, roleInName, vendorInName } from './columnNames.js';
+import { metricInName, metricInTitle, nameKey, roleInName } from './columnNames.js';
 
-const CHOICES = [...METRIC_NAMES, 'ignore'];
 const CELLS_SAMPLED = 50;
 const LATE_TIME = /^2[0-3]:\d\d/;
 const MOST_ASKED = 8;
+const MOST_DATE_COLUMNS = 5;
 const WHEN_ROLES = ['date', 'night', 'wake', 'end', 'bed', 'start', 'time'];
 
 function sampleCells(rows, index) {
@@ -37,66 +37,79 @@ function describe(name, index, rows) {
   return { index, name: shorten(name), role, named, trusted, dateCount, holdsDates, holdsValues, sample, metric: null };
 }
 
-/** Each column of a table. `takenKeys` keeps their keys apart from those of the file's other tables. */
-export function describeColumns({ names, rows }, takenKeys, pace) {
+/** Each column of a table. */
+export function describeColumns({ title, names, rows }, naming, pace) {
   const heads = names ?? Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill('');
-  return pace.map(heads, (name, index) => {
-    const column = describe(name || `#${index + 1}`, index, rows);
-    const repeats = takenKeys.get(column.name) ?? 0;
-    takenKeys.set(column.name, repeats + 1);
-    return { ...column, key: repeats === 0 ? column.name : `${column.name}\t${repeats + 1}` };
-  });
+  const shown = heads.map((name, index) => name || `#${index + 1}`);
+  const keys = naming.columnKeys(title, shown);
+  return pace.map(shown, (name, index) => ({ ...describe(name, index, rows), key: keys[index] }));
 }
-
-export const findVendor = (tables) => tables.flatMap(({ names }) => (names ?? []).map(vendorInName)).find(Boolean);
 
 const askAbout = ({ key, name, sample }, options, findings, more) =>
   findings.ask({ about: 'column', key: `column:${key}`, options, column: name, example: sample, ...more });
 
-function claimOf(column, { title, columns }, vendor) {
+function claimOf(column, { title, columns }, sheet, outcomes) {
   const hasRole = (role) => columns.some((other) => other.role === role);
+  const key = nameKey(column.name);
+  const known = outcomes.find(({ name }) => key !== '' && nameKey(name) === key)?.key ?? sheet.metrics?.[key];
+  if (isKnownMetric(known) && !column.named?.sure) return { metric: known, sure: true };
   // The steps of a workout are not those of its day.
   if (hasRole('workout')) return null;
   if (column.named?.sure === false) {
-    if (vendor) return null;
-    return { metric: 'calories', sure: hasRole('nutrient') || hasRole('entry') };
+    if (sheet.calories === 'burned') return null;
+    return { metric: 'calories', sure: sheet.calories === 'eaten' || hasRole('nutrient') || hasRole('entry') };
   }
+  // Nor are those between a start and an end, if that is a walk or a night.
+  if (column.named?.metric === 'steps' && hasRole('start') && hasRole('end')) return { metric: 'steps', sure: false };
   if (column.named || column.role !== 'vague') return column.named;
   const metric = metricInTitle(title) ?? metricInTitle(columns[0].name);
-  return metric && !columns.some(({ named }) => named?.metric === metric) ? { metric, sure: true } : null;
+  const isTaken = (candidate) => columns.some(({ named }) => named?.metric === candidate);
+  if (metric) return isTaken(metric) ? null : { metric, sure: true };
+  // It may as well be the time in bed.
+  return hasRole('bed') && hasRole('wake') && !isTaken('sleep') ? { metric: 'sleep', sure: false } : null;
 }
 
 /** Sets `metric` on a table's columns: by the user's choice, else by name, asking where names are not enough. */
-export function assignMetrics(table, vendor, findings) {
+export function assignMetrics(table, sheet, { findings, outcomes }) {
   const claims = [];
   for (const column of table.columns.filter(({ holdsValues }) => holdsValues)) {
     const choice = findings.answers[`column:${column.key}`];
-    column.chosen = CHOICES.includes(choice);
+    column.chosen = choice === 'ignore' || isKnownMetric(choice);
     if (column.chosen) column.metric = choice === 'ignore' ? null : choice;
-    else if (column.sample !== '') claims.push({ column, ...claimOf(column, table, vendor) });
+    else if (column.sample !== '') claims.push({ column, ...claimOf(column, table, sheet, outcomes) });
   }
   const chosenMetrics = table.columns.map(({ metric }) => metric);
   for (const { column, metric, sure } of claims) {
     if (!metric || chosenMetrics.includes(metric)) continue;
     const rivals = claims.filter((other) => other.column !== column && other.metric === metric && other.sure);
     if (sure && rivals.length === 0) column.metric = metric;
-    else if (sure || rivals.length === 0) askAbout(column, [metric, 'ignore'], findings, { metric });
+    else if (sure || rivals.length === 0) {
+      column.isAsked = true;
+      askAbout(column, [metric, 'ignore'], findings, { metric });
+    }
   }
 }
 
 /** Where no name was understood, only the user can say what the columns hold. */
-export function askAboutUnknown(columns, findings) {
-  if (columns.some(({ metric }) => metric) || findings.questions.some(({ about }) => about === 'column')) return;
+export function askAboutUnknown(columns, { findings, outcomes }) {
+  const options = [...METRIC_NAMES, ...outcomes.map(({ key }) => key), 'ignore'];
   const unknown = columns.filter(({ chosen, sample }) => !chosen && sample !== '');
-  for (const column of unknown.slice(0, MOST_ASKED)) askAbout(column, CHOICES, findings);
+  for (const column of unknown.slice(0, MOST_ASKED)) askAbout(column, options, findings);
 }
 
-/** The columns that give a row's `day`, and where there are any, when its sleep began (`bed`) and ended (`wake`). */
-export function findDateColumns(columns) {
-  const dated = columns.filter(({ holdsDates }) => holdsDates).sort((a, b) => b.dateCount - a.dateCount);
+/** The columns that may give a row's day (`days`), and those that say when its sleep began (`bed`) and ended (`wake`). */
+export function findDateColumns(columns, sheet) {
+  const dated = columns.filter(({ holdsDates }) => holdsDates);
   const withRole = (...roles) => roles.map((role) => dated.find((column) => column.role === role)).find(Boolean);
   const hasSleep = columns.some(({ metric }) => metric === 'sleep');
   const wake = hasSleep ? withRole('wake', 'end') : withRole('wake');
-  const bed = hasSleep ? withRole('bed', 'start') : undefined;
-  return { day: withRole('date', 'night') ?? wake ?? withRole('start') ?? dated[0], wake, bed };
+  const bed = hasSleep ? withRole('bed', 'start') : withRole('bed');
+  const given = sheet.dayRole && withRole(sheet.dayRole);
+  // A date in a remark or two does not make a column of dates.
+  const most = Math.max(...dated.map(({ dateCount }) => dateCount));
+  const others = dated.filter((column) => column !== wake && column !== bed && column.dateCount * 2 >= most);
+  const isOnlySleep = columns.every(({ metric }) => !metric || metric === 'sleep');
+  const ofSleep = [wake, bed].filter(Boolean).slice(0, isOnlySleep ? 1 : 2);
+  const days = given ? [given] : others.length > 0 ? others.slice(0, MOST_DATE_COLUMNS) : ofSleep;
+  return { days, wake, bed };
 }

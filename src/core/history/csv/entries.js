@@ -1,23 +1,59 @@
 // Reads a table's rows into entries: one for each filled cell of a column that holds a metric.
+import { describeMetric } from '../../metrics.js';
+import { dayText } from '../clock.js';
 import { readDateText } from '../dateText.js';
+import { eveningOf } from '../samples/nights.js';
 import { readAmounts } from './amounts.js';
-import { isFilled } from './cells.js';
+import { isAmount, isFilled } from './cells.js';
 import { isOnlySummary, isSummaryLabel } from './columnNames.js';
 
-/** Gives each row its `dates`, one for each of the table's date columns, and returns them column by column. */
-export async function readDates({ rows, dateColumns }, pace) {
+/** Gives each of a table's date columns its `dates`, one or null for each row, and returns those that are there. */
+export async function readDates({ rows, dateColumns: { days, wake, bed } }, pace) {
   const byColumn = [];
-  for (const row of rows) row.dates = new Map();
-  for (const column of new Set(Object.values(dateColumns).filter(Boolean))) {
-    const dates = await pace.map(rows, (row) => {
-      const text = row.cells[column.index] ?? '';
+  for (const column of new Set([...days, wake, bed].filter(Boolean))) {
+    column.dates = await pace.map(rows, ({ cells }) => {
+      const text = cells[column.index] ?? '';
       const date = readDateText(text, column.trusted);
-      if (date) row.dates.set(column, Object.assign(date, { text }));
-      return date;
+      return date && Object.assign(date, { text });
     });
-    byColumn.push(dates.filter(Boolean));
+    byColumn.push(column.dates.filter(Boolean));
   }
   return byColumn;
+}
+
+const textsIn = (column, rows) => rows.map(({ cells }) => cells[column.index]).filter(isFilled);
+// Sleep on a row ended that morning, unless the dates are those of the evening.
+const daysBack = (metric, { role }) => (describeMetric(metric).night && role !== 'night' && role !== 'bed' ? 1 : 0);
+
+/** The column that gives a row's day, or null while that is an open question. */
+export async function chooseDayColumn({ rows, columns, dateColumns: { days } }, reading) {
+  const read = columns.filter(({ metric }) => metric);
+  if (days.length < 2 || read.length === 0) return days[0];
+  const column = read.find(({ metric }) => metric !== 'sleep') ?? read[0];
+  const daysAt = (at) => days.map(({ dates }) => dates[at]?.dayNumber ?? null);
+  const differing = [...rows.keys()].filter((at) => new Set(daysAt(at).filter((day) => day !== null)).size > 1);
+  const dateCount = ({ dates }) => dates.filter(Boolean).length;
+  if (differing.length === 0) return days.reduce((best, other) => (dateCount(other) > dateCount(best) ? other : best));
+
+  const isTelling = (at) => !daysAt(at).includes(null) && isAmount(rows[at].cells[column.index] ?? '');
+  const at = differing.find(isTelling) ?? differing[0];
+  const { metric } = column;
+  const amounts = await readAmounts(column, [rows[at].cells[column.index] ?? '', ...textsIn(column, rows)], reading);
+  const previews = days.map((dayColumn, index) => {
+    const day = daysAt(at)[index];
+    const date = day === null ? undefined : dayText(day - daysBack(metric, dayColumn));
+    return [dayColumn.key, { date, metric, value: amounts[0].value }];
+  });
+  const answer = reading.findings.ask({
+    about: 'date_column',
+    key: `date_column:${days[0].key}`,
+    options: days.map(({ key }) => key),
+    example: rows[at].cells[column.index] ?? '',
+    column: column.name,
+    metric,
+    previews: Object.fromEntries(previews),
+  });
+  return days.find(({ key }) => key === answer) ?? null;
 }
 
 // An unquoted "8,412" in a file of commas shifts every cell after it.
@@ -34,58 +70,81 @@ function hasExtraCells({ cells }, columns, separator, narrowest) {
   });
 }
 
-async function datedRows({ rows, columns, dateColumns }, labels, separator, { findings, pace }) {
-  const isDated = (row) => row.dates.has(dateColumns.day);
-  const narrowest = rows.filter(isDated).reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
-  return pace.filter(rows, (row) => {
-    const skip = (reason) => findings.skip(reason, { line: row.line, text: row.cells.join(`${separator} `) });
-    const date = row.dates.get(dateColumns.day);
-    if (date?.open) return false;
-    if (date?.dayNumber == null) skip(isSummaryLabel(row.cells.find(Boolean)) ? 'summary_row' : 'no_date');
-    else if (labels.some(({ index }) => isOnlySummary(row.cells[index] ?? ''))) skip('summary_row');
-    else if (hasExtraCells(row, columns, separator, narrowest)) skip('extra_cells');
-    else if (date.dayNumber > findings.today) skip('future_date');
-    else return true;
+// A row can be a second helping of food, drink or daylight, but nobody sleeps or walks the very same twice.
+const mayRepeat = ({ metric }) =>
+  metric === 'daylight' || describeMetric(metric).logged || describeMetric(metric).kind === 'number';
+
+/** The positions of the rows that count. The others are listed as skipped, and as `lost` if they held values. */
+export async function usableRows({ rows, columns, dayColumn }, separator, lost, { findings, pace }) {
+  const read = columns.filter(({ metric }) => metric);
+  if (!dayColumn || read.length === 0) return [];
+  const { dates } = dayColumn;
+  const labels = columns.filter(({ holdsDates, holdsValues }) => !holdsDates && !holdsValues);
+  const entryLabels = labels.filter(({ role }) => ['time', 'entry', 'start'].includes(role));
+  const narrowest = rows.reduce(
+    (least, { cells }, at) => (dates[at] ? Math.min(least, cells.length) : least),
+    Infinity,
+  );
+  const seen = read.every(mayRepeat) ? null : new Map();
+
+  function isRepeat({ cells }, { wallTime }) {
+    const earlier = seen.get(wallTime);
+    if (!earlier) seen.set(wallTime, cells);
+    return Boolean(earlier) && cells.every((cell, index) => cell === earlier[index]);
+  }
+  function problemWith(row, date) {
+    if (date?.dayNumber == null) return isSummaryLabel(row.cells.find(Boolean)) ? 'summary_row' : 'no_date';
+    if (entryLabels.some(({ index }) => isOnlySummary(row.cells[index] ?? ''))) return 'summary_row';
+    if (hasExtraCells(row, columns, separator, narrowest)) return 'extra_cells';
+    if (date.dayNumber > findings.today) return 'future_date';
+    return seen && isRepeat(row, date) ? 'repeated' : null;
+  }
+  return pace.filter([...rows.keys()], (at) => {
+    if (dates[at]?.open) return false;
+    const row = rows[at];
+    const problem = problemWith(row, dates[at]);
+    if (!problem) return true;
+    const place = { line: row.line, text: row.cells.join(`${separator} `) };
+    findings.skip(problem, place);
+    if (problem === 'no_date' || problem === 'extra_cells') {
+      lost.add(place, read.filter(({ index }) => isAmount(row.cells[index] ?? '')).length);
+    }
     return false;
   });
 }
 
-/** What sets a row apart from others of its date, or ''. */
-function partOf({ cells, dates }, labels) {
-  const filled = labels.filter(({ index }) => isFilled(cells[index]));
-  if (filled.some(({ role }) => role === 'entry')) return cells.join('\n');
-  const times = [...dates.values()].filter(({ time }) => time).map(({ wallTime }) => wallTime);
-  return [...times, ...filled.map(({ index }) => cells[index])].join('\n');
-}
-
-function sleepSpan({ dates }, { bed, wake }, minutes) {
-  const [start, end] = [bed, wake].map((column) => (dates.get(column)?.time ? dates.get(column).wallTime : null));
+function sleepPiece({ bed, wake }, at, minutes) {
+  const [start, end] = [bed, wake].map((column) => (column?.dates[at]?.time ? column.dates[at].wallTime : null));
   if (start === null && end === null) return undefined;
-  if (end === null) return { start, end: start + minutes * 60 };
-  return { start: start !== null && start < end ? start : end - minutes * 60, end };
+  const asleep = minutes * 60;
+  const until = end ?? start + asleep;
+  return {
+    start: start !== null && start < until ? start : until - asleep,
+    end: until,
+    wake: until,
+    asleep,
+    version: 0,
+  };
 }
 
-export async function readEntries(table, separator, reading) {
-  const { columns, dateColumns } = table;
-  const labels = columns.filter(({ role, holdsDates }) => ['time', 'entry', 'start'].includes(role) && !holdsDates);
-  const rows = await datedRows(table, labels, separator, reading);
-  const parts = await reading.pace.map(rows, (row) => partOf(row, labels));
-  // Sleep on a row ended that morning, unless the dates are headed "Night".
-  const daysBack = dateColumns.day?.role === 'night' ? 0 : 1;
+/** A column's cells as `{ day, value, row, column, piece? }`, where `piece` is for sleep that has its times. */
+export async function readEntries({ rows, usable, dateColumns, dayColumn }, column, lost, reading) {
+  const { metric, index, name } = column;
+  const filled = usable.filter((at) => isFilled(rows[at].cells[index]));
+  const texts = filled.map((at) => rows[at].cells[index]);
+  const back = dayColumn ? daysBack(metric, dayColumn) : 0;
   const entries = [];
-  for (const column of columns.filter(({ metric }) => metric)) {
-    const { metric, index, name } = column;
-    const filled = [...rows.keys()].filter((at) => isFilled(rows[at].cells[index]));
-    const texts = filled.map((at) => rows[at].cells[index]);
-    await reading.pace.map(await readAmounts(column, texts, reading), ({ value, problem }, position) => {
-      const row = rows[filled[position]];
-      const place = { line: row.line, text: texts[position], column: name };
-      if (problem) reading.findings.skip(problem, place);
-      if (value === undefined) return;
-      const { dayNumber } = row.dates.get(dateColumns.day);
-      const sleep = metric === 'sleep' && { day: dayNumber - daysBack, span: sleepSpan(row, dateColumns, value) };
-      entries.push({ day: dayNumber, metric, value, part: parts[filled[position]], place, ...sleep });
-    });
-  }
+  await reading.pace.each(await readAmounts(column, texts, reading), ({ value, problem }, position) => {
+    const at = filled[position];
+    if (problem) {
+      const place = { line: rows[at].line, text: texts[position], column: name };
+      reading.findings.skip(problem, place);
+      lost.add(place, 1);
+    }
+    if (value === undefined) return;
+    const piece = metric === 'sleep' ? sleepPiece(dateColumns, at, value) : undefined;
+    const day = piece ? eveningOf(piece.wake) : dayColumn.dates[at].dayNumber - back;
+    entries.push({ day, value, row: rows[at], column, piece });
+  });
   return entries;
 }

@@ -1,31 +1,74 @@
 // Text into rows of cells, each with the line that it starts on.
 import Papa from 'papaparse';
 import { HistoryError, enforceLimit } from '../HistoryError.js';
-import { KB } from '../limits.js';
+import { KB, MB } from '../limits.js';
 import { cleanCell, isDate } from './cells.js';
 import { isKnownName } from './columnNames.js';
 
 // On a tie the comma loses, since it also stands inside dates and numbers.
-const SEPARATORS = ['\t', ';', '|', ','];
-const ROWS_AT_ONCE = 200;
+export const SEPARATORS = ['\t', ';', '|', ','];
+const BLOCK = { usual: 32 * KB, longest: MB };
 const TRIAL = { length: 32 * KB, rows: 100, cells: 20 };
 
-// Papa sees a quote only straight after the separator.
-const tighten = (text, separator) => text.replace(new RegExp(`(^|[${separator}]) +"`, 'gm'), '$1"');
+const withPlainBreaks = (text) => text.replace(/\r\r?\n|\r/g, '\n');
 
-const parse = (text, delimiter, preview) => Papa.parse(text, { delimiter, preview, newline: '\n', fastMode: false });
+function parse(text, delimiter, options) {
+  // Papa sees a quote only straight after the separator.
+  const tight = text.includes(' "') ? text.replace(new RegExp(`(^|[${delimiter}]) +"`, 'gm'), '$1"') : text;
+  return Papa.parse(tight, { delimiter, newline: '\n', ...options });
+}
+
+/** The first `count` lines as `{ line, cells }`, without the empty ones. Makes do with text that stops anywhere. */
+export function openingRows(opening, separator, count) {
+  const { data } = parse(withPlainBreaks(opening), separator, { preview: count });
+  const rows = [];
+  let line = 1;
+  for (const raw of data) {
+    const cells = raw.map(cleanCell);
+    if (cells.some(Boolean)) rows.push({ line, cells });
+    line += raw.join('').split('\n').length;
+  }
+  return rows;
+}
 
 // Papa's own guess counts cells, which titles, sections and decimal commas mislead. The right separator is the one
 // that sets dates and column names free.
-function findSeparator(text) {
+function findSeparator(opening) {
   const isTelling = (cell) => isDate(cell) || isKnownName(cell);
   const scores = SEPARATORS.map((separator) => {
-    const { data } = parse(tighten(text.slice(0, TRIAL.length), separator), separator, TRIAL.rows);
-    return data.filter((cells) => cells.length > 1 && cells.slice(0, TRIAL.cells).map(cleanCell).some(isTelling))
-      .length;
+    const rows = openingRows(opening, separator, TRIAL.rows);
+    return rows.filter(({ cells }) => cells.length > 1 && cells.slice(0, TRIAL.cells).some(isTelling)).length;
   });
   if (Math.max(...scores) === 0) throw new HistoryError('no_dates');
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
+}
+
+// A block ends at a line break. One that ends inside quotation marks is tried again at twice the length.
+function parseBlock(text, at, separator, quotes) {
+  for (let length = BLOCK.usual; ; length *= 2) {
+    const end = text.indexOf('\n', at + length) + 1 || text.length;
+    const block = text.slice(at, end);
+    const { data, errors } = parse(block, separator, quotes ? {} : { fastMode: true });
+    if (errors.length === 0 || end === text.length || length >= BLOCK.longest) {
+      if (errors.length === 0 && block.endsWith('\n')) data.pop();
+      return { data, faultyRow: errors[0]?.row, end, hasQuotes: quotes && block.includes('"') };
+    }
+  }
+}
+
+/** Each row as `{ line, at, cells }`, with its cells as written. `at` is about where it stands in the text. */
+export function* rowsOf(written, separator, { quotes = true } = {}) {
+  const text = written.includes('\r') ? withPlainBreaks(written) : written;
+  for (let [at, line] = [0, 1]; at < text.length;) {
+    const { data, faultyRow, end, hasQuotes } = parseBlock(text, at, separator, quotes);
+    for (let index = 0; index < data.length; index++) {
+      if (index === faultyRow) throw new HistoryError('open_quote', { line });
+      const cells = data[index];
+      yield { line, at, cells };
+      line += hasQuotes ? cells.join('').split('\n').length : 1;
+    }
+    at = end;
+  }
 }
 
 function checkLines(text) {
@@ -38,24 +81,19 @@ function checkLines(text) {
 }
 
 /** `{ rows: [{ line, cells }], separator }`, without the empty rows. */
-export async function readRows(written, pace) {
-  const text = written.replace(/\r\r?\n|\r/g, '\n');
+export async function readRows(written, pace, knownSeparator) {
+  const text = withPlainBreaks(written);
   checkLines(text);
-  const separator = findSeparator(text.trimStart());
+  const separator = knownSeparator ?? findSeparator(text.trimStart().slice(0, TRIAL.length));
   const rows = [];
-  let [line, cellCount] = [1, 0];
-  for (let rest = tighten(text, separator); rest !== '';) {
-    const { data, errors, meta } = parse(rest, separator, ROWS_AT_ONCE);
-    await pace.map(data, (raw, index) => {
-      if (errors.some(({ row }) => row === index)) throw new HistoryError('open_quote', { line });
-      enforceLimit('csvColumns', raw.length);
-      enforceLimit('csvCells', (cellCount += raw.length));
-      const cells = raw.map(cleanCell);
-      if (cells.some(Boolean)) rows.push({ line, cells });
-      line += raw.join('').split('\n').length;
-    });
-    rest = data.length < ROWS_AT_ONCE ? '' : rest.slice(meta.cursor);
-    pace.fraction = 0.3 * (1 - rest.length / text.length);
-  }
+  let cellCount = 0;
+  await pace.each(rowsOf(text, separator), ({ line, at, cells }) => {
+    cellCount += cells.length;
+    enforceLimit('csvColumns', cells.length);
+    enforceLimit('csvCells', cellCount);
+    for (let index = 0; index < cells.length; index++) cells[index] = cleanCell(cells[index]);
+    if (cells.some(Boolean)) rows.push({ line, cells });
+    pace.reach((0.3 * at) / text.length);
+  });
   return { rows, separator };
 }

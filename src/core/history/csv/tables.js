@@ -1,7 +1,7 @@
 // Finds the tables among a file's rows. A file may have titles, several sections, or its header again on each page.
 import { METRIC_NAMES } from '../../metrics.js';
 import { unitNamed } from '../amountUnits.js';
-import { HistoryError, enforceLimit } from '../HistoryError.js';
+import { enforceLimit } from '../HistoryError.js';
 import { isDate, isFilled, minutesIn, splitAmount } from './cells.js';
 import { isKnownName, isSummaryLabel } from './columnNames.js';
 
@@ -29,14 +29,13 @@ function isHeader({ cells }, next, table) {
 
 /** `[{ title, names, rows }]`. What stands above the first header is a title; a file without any has null for names. */
 export async function findTables(rows, pace) {
-  const tables = [];
+  const [tables, above] = [[], []];
   let [table, titles, columnCount] = [null, [], 0];
   await pace.map(rows, (row, index) => {
     const { cells } = row;
     if (table?.rows.length === 0 && cells.some(isUnit) && cells.slice(1).filter(isFilled).every(isUnit)) {
       table.names = table.names.map((name, at) => (isUnit(cells[at] ?? '') ? `${name} (${cells[at]})` : name));
     } else if (isHeader(row, rows[index + 1], table)) {
-      if (cells.some((name) => name.includes('\ufffd'))) throw new HistoryError('not_utf8');
       const header = cells.join('\n').trimEnd();
       const title = titles.pop()?.cells.find(Boolean) ?? '';
       table = tables.find((earlier) => earlier.header === header && (title === '' || title === earlier.title));
@@ -48,10 +47,12 @@ export async function findTables(rows, pace) {
     } else if (isTitle(cells)) {
       titles.push(row);
     } else {
-      table?.rows.push(...titles.splice(0), row);
+      (table?.rows ?? above).push(...titles.splice(0), row);
     }
   });
   if (!table) return [{ title: '', names: null, rows }];
   table.rows = table.rows.concat(titles);
-  return tables;
+  // Days above the first header have lost their own, and must not pass for a title.
+  const strays = above.filter(({ cells }) => cells.some(isDate) && cells.some((cell) => isQuantity(splitAmount(cell))));
+  return strays.length > 1 ? [{ title: '', names: null, rows: strays }, ...tables] : tables;
 }

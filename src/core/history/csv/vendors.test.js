@@ -58,8 +58,18 @@ Meal,Food,Calories
 2026-04-15,78,53,61,95.20,14.1,44,Good,7h 12min,8h 0min,11:40 PM,7:05 AM`,
     { [NIGHT]: { sleep: 432 }, [DAY]: { restingHr: 53, spo2: 95.2 } },
   ],
+  [
+    'Garmin',
+    'Duration,Wake Time,Score,Date,Bedtime\n7h 12min,7:05 AM,78,2026-04-15,11:40 PM',
+    { [NIGHT]: { sleep: 432 } },
+  ],
+  [
+    'Garmin',
+    'Sleep Score 1 Day,\nDate,2026-04-15\nSleep Duration,7h 12m\n\nFactors,\nDeep Sleep Duration,1h\nResting Heart Rate,53 bpm',
+    { [NIGHT]: { sleep: 432 }, [DAY]: { restingHr: 53 } },
+  ],
   ['Garmin', 'Date,Overnight HRV,Baseline,7d Avg\nApr 15,47ms,40ms - 55ms,45ms', { [DAY]: { hrv: 47 } }],
-  ['CSV', 'Steps\n,Actual,Goal\n04/15/2026,9120,8000', { [DAY]: { steps: 9120 } }],
+  ['CSV (Actual)', 'Steps\n,Actual,Goal\n04/15/2026,9120,8000', { [DAY]: { steps: 9120 } }],
   [
     'Google Fit',
     `Date,Move Minutes count,Calories (kcal),Distance (m),Heart Points,Average heart rate (bpm),Step count,Walking duration (ms),Sleep duration (ms)

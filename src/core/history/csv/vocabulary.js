@@ -119,7 +119,7 @@ export const ROLE_COLUMNS = {
   wake: `wake onset, wake, wake time, wake up, wake up time, woke up, bedtime end, sleep end,
     inicio de la vigilia, premiers signes de réveil, heure de réveil, beginn des aufwachens, aufwachzeit,
     inizio del risveglio, início da vigília, 起床時刻, 起床時間`,
-  end: `end, end time, end date, to, to date, hora de finalización, hora de fin, fin, heure de fin, endzeit, ende,
+  end: `end, stop, finish, end time, end date, to, to date, hora de finalización, hora de fin, fin, heure de fin, endzeit, ende,
     ora di fine, fine, hora de término, hora de fim, fim, eindtijd, einde, czas zakończenia, koniec,
     bitiş zamanı, bitiş saati, bitiş, 終了時刻, 終了時間`,
   bed: `sleep onset, bedtime, bedtime start, sleep start, inicio del sueño, premiers signes de sommeil,
@@ -136,18 +136,6 @@ export const ROLE_COLUMNS = {
   nutrient: `protein, protein g, carbs, carbs g, carbohydrates, carbohydrates g, proteínas, proteínas g, protéines,
     protéines g, eiweiß, eiweiß g, proteine, proteine g, eiwit, eiwit g, białko, białko g, たんぱく質, たんぱく質 g`,
   workout: 'activity type, activity name, workout start time, workout type',
-};
-
-// Columns that only one app's export has.
-export const VENDOR_COLUMNS = {
-  Fitbit: `minutes sedentary, minutes lightly active, number of awakenings, minutes rem sleep, sleep log entry id,
-    nremhr, minutes awake, minutos de actividad ligera, minuten mit leichter aktivität`,
-  Oura: 'total sleep score, readiness score, bedtime start, total bedtime, activity burn, equivalent walking distance',
-  Whoop: `cycle start time, hora de inicio del ciclo, heure de début du cycle, startzeit des zyklus,
-    ora di inizio ciclo, hora de início do ciclo`,
-  Garmin: 'body battery, pulse ox, hrv status, overnight hrv, sleep score 7 days, sleep score 4 weeks',
-  'Google Fit': `move minutes count, heart points, heart minutes, recuento de minutos activos, puntos cardio, points cardio,
-    kardiopunkte, punti cardio, pontos cardio, hartpunten, punkty kardio, kardiyo puanı`,
 };
 
 export const SUMMARY_WORDS = `total, totals, subtotal, sum, average, avg, mean, median, min, max, suma, promedio, media, somme,

@@ -1,6 +1,8 @@
 // All that the readers ask of a file: `size` and `slice(start, end).arrayBuffer()`.
 import { HistoryError } from '../HistoryError.js';
-import { MB } from '../limits.js';
+import { KB, MB } from '../limits.js';
+
+const READ_AHEAD = 32 * KB;
 
 export async function readBytes(blob, start, end) {
   const buffer = await blob
@@ -22,4 +24,17 @@ export function* piecesOf(bytes, length) {
 /** Hands a range to `take` in order, a block at a time. */
 export async function streamBytes(blob, start, end, take) {
   for (let at = start; at < end; at += MB) await take(await readBytes(blob, at, Math.min(at + MB, end)));
+}
+
+/** The same file, with small reads served from one larger one. A zip may hold thousands of files of a few bytes. */
+export function readingAhead(blob) {
+  let held = { start: 0, bytes: new Uint8Array(0) };
+  async function read(start, end) {
+    if (end - start > READ_AHEAD) return (await readBytes(blob, start, end)).buffer;
+    if (start < held.start || end > held.start + held.bytes.length) {
+      held = { start, bytes: await readBytes(blob, start, Math.min(start + READ_AHEAD, blob.size)) };
+    }
+    return held.bytes.slice(start - held.start, end - held.start).buffer;
+  }
+  return { size: blob.size, slice: (start, end) => ({ arrayBuffer: () => read(start, end) }) };
 }

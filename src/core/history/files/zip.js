@@ -1,9 +1,11 @@
 // Finds a zip's files through its closing directory (PKWARE APPNOTE 4.3), and inflates them with fflate.
-// fflate's own streaming unzip is not used: where sizes follow the data, as in Apple's zips, it looks for the end by
-// searching for a signature that large files also hold by chance, and it checks no checksum.
+// No zip library both reads by ranges and runs on Hermes: zip.js and unzipit inflate through web streams, which Hermes
+// lacks, yauzl needs Node's zlib, and JSZip loads the whole file. fflate's own streaming unzip cannot skip a file,
+// checks no checksum, and where sizes follow the data it searches for a signature that large files hold by chance.
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 import { piecesOf, readBytes, readTail, streamBytes } from './bytes.js';
+import { dayNumberFor } from '../clock.js';
 import { HistoryError, enforceLimit } from '../HistoryError.js';
 import { KB } from '../limits.js';
 
@@ -58,6 +60,8 @@ function widen(entry, extra) {
   return entry;
 }
 
+const dayIn = (dosDate) => dayNumberFor(1980 + (dosDate >> 9), (dosDate >> 5) & 15, dosDate & 31);
+
 function* entriesIn(directory) {
   const decoder = new TextDecoder();
   for (let at = 0; at < directory.length;) {
@@ -69,6 +73,7 @@ function* entriesIn(directory) {
       name: decoder.decode(directory.subarray(at + LENGTHS.entry, nameEnd)),
       encrypted: (field(8, 2) & 1) === 1,
       method: field(10, 2),
+      packedOn: dayIn(field(14, 2)),
       checksum: field(16, 4),
       packedSize: field(20, 4),
       size: field(24, 4),
@@ -108,16 +113,18 @@ function unpackerFor({ method }) {
   };
 }
 
-/** The start of an entry: at most `length` bytes. */
-export async function peekEntry(blob, entry, length) {
+/** Hands the start of an entry to `take`: `length` bytes, if it has them. */
+export async function peekEntry(blob, entry, length, take) {
   const start = await findData(blob, entry);
   const unpack = unpackerFor(entry);
   const packed = await readBytes(blob, start, start + Math.min(entry.packedSize, LONGEST_SILENCE));
+  let wanted = length;
   for (const piece of piecesOf(packed, INFLATE_STEP)) {
-    const bytes = unpack(piece);
-    if (bytes.length > 0) return bytes.subarray(0, length);
+    const bytes = unpack(piece).subarray(0, wanted);
+    take(bytes);
+    wanted -= bytes.length;
+    if (wanted === 0) return;
   }
-  return new Uint8Array(0);
 }
 
 /** Hands an entry's bytes to `take` in order, then checks that they were the right ones. */

@@ -5,7 +5,7 @@ import { HOUR } from '../clock.js';
 // Some apps write a whole day's steps as one sample. Those were not taken evenly, so they cannot be shared out by time.
 const SUMMARY_LENGTH = 3 * HOUR;
 
-const byStart = (a, b) => a.start - b.start || b.end - a.end;
+const byStart = (a, b) => a.start - b.start || b.end - a.end || b.value - a.value;
 const sumOf = (samples) => samples.reduce((sum, { value }) => sum + value, 0);
 
 function secondsCovered(spans, first, start, end) {

@@ -1,42 +1,58 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MetricChoices, Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
+import { METRIC_NAMES, PRESETS } from '../../../core/metrics.js';
+import { Button, MetricChoices, Row, Rows, Section, Sheet, Text } from '../../../shared/components/index.js';
+import { useFormat, useOutcomes } from '../../../shared/hooks/index.js';
+import { NewOutcomeSheet } from '../../../shared/outcomes/NewOutcomeSheet.js';
 import { IGNORE } from './Questions.js';
 
-/** A CSV's columns and what each is read as, which the user can change. */
+/** A CSV's columns and what each is read as, which the user can change, also to an outcome of their own. */
 export function Columns({ columns, onAnswer }) {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState(null);
+  const format = useFormat();
+  const outcomes = useOutcomes();
+  const [{ chosen, isMaking }, setSheet] = useState({});
   if (columns.length === 0) return null;
+  const keys = [...new Set([...METRIC_NAMES, ...outcomes.map(({ key }) => key), ...Object.values(PRESETS)])];
+  const close = () => setSheet({});
 
   function assign(metric) {
     onAnswer(`column:${chosen.key}`, metric);
-    setChosen(null);
+    close();
   }
 
   return (
     <Section title={t('data.import.columns')}>
+      <Text variant="caption">{t('data.import.columnsHint')}</Text>
       <Rows>
         {columns.map((column) => (
           <Row
             key={column.key}
             title={column.name}
             detail={column.sample ? t('data.import.columnExample', { sample: column.sample }) : undefined}
-            value={column.metric ? t(`metrics.${column.metric}`) : t('data.import.ignore')}
-            onPress={() => setChosen(column)}
+            value={column.metric ? format.name(column.metric) : t('data.import.ignore')}
+            onPress={() => setSheet({ chosen: column })}
           />
         ))}
       </Rows>
-      {chosen && (
-        <Sheet title={chosen.name} onClose={() => setChosen(null)}>
+      {chosen && !isMaking && (
+        <Sheet title={chosen.name} onClose={close}>
           <MetricChoices
             label={chosen.name}
+            keys={keys}
             extra={[{ value: IGNORE, label: t('data.import.ignore') }]}
             value={chosen.metric ?? IGNORE}
             onChange={assign}
           />
+          <Button
+            kind="secondary"
+            icon="plus"
+            label={t('data.import.newOutcome')}
+            onPress={() => setSheet({ chosen, isMaking: true })}
+          />
         </Sheet>
       )}
+      {isMaking && <NewOutcomeSheet name={chosen.name} onMade={assign} onClose={close} />}
     </Section>
   );
 }

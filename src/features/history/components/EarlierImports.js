@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../core/records/limits.js';
-import { planUndo } from '../../../services/health/takeIn.js';
+import { planReturn, planUndo } from '../../../services/health/takeIn.js';
 import { Button, Confirm, Row, Rows, Section, Text, useToast } from '../../../shared/components/index.js';
 import { useAccount, useAttempt, useFormat, useRecordsOf } from '../../../shared/hooks/index.js';
 
@@ -20,11 +20,15 @@ export function EarlierImports({ onUndone }) {
 
   async function undo() {
     setStep('busy');
-    const undone = await attempt(async () => store.save(await planUndo({ store, run: runs[0] })));
+    await attempt(async () => {
+      const writes = await planUndo({ store, run: runs[0] });
+      const restoring = await planReturn({ store, run: runs[0], writes });
+      await store.save(writes);
+      const action = { label: t('data.import.bringBack'), onPress: () => attempt(() => store.save(restoring)) };
+      toast({ text: t('data.import.undone'), action });
+      onUndone();
+    });
     setStep(null);
-    if (!undone) return;
-    toast({ text: t('data.import.undone') });
-    onUndone();
   }
 
   return (

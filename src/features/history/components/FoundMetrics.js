@@ -1,28 +1,36 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { METRIC_NAMES } from '../../../core/metrics.js';
-import { Row, Rows, Section } from '../../../shared/components/index.js';
+import { Row, Rows, Section, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { accents } from '../../../shared/theme/index.js';
+import { useDayLabel } from '../hooks/useDayLabel.js';
 
 const EXAMPLES = 3;
 
-export function FoundMetrics({ days }) {
+function datesByMetric(days) {
+  const found = new Map(METRIC_NAMES.map((metric) => [metric, []]));
+  for (const date of Object.keys(days).sort()) {
+    for (const metric of Object.keys(days[date])) {
+      if (!found.has(metric)) found.set(metric, []);
+      found.get(metric).push(date);
+    }
+  }
+  return [...found].filter(([, dates]) => dates.length > 0);
+}
+
+export function FoundMetrics({ days, makers }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const allDates = Object.keys(days).sort();
-  const found = METRIC_NAMES.map((metric) => [metric, allDates.filter((date) => metric in days[date])]).filter(
-    ([, dates]) => dates.length > 0,
-  );
+  const dayLabel = useDayLabel();
+  const found = useMemo(() => datesByMetric(days), [days]);
   if (found.length === 0) return null;
 
   function describe(metric, dates) {
-    const examples = dates.slice(-EXAMPLES).map((date) => {
-      const day = format.day(date, 'short', false);
-      return t('data.import.example', {
-        date: metric === 'sleep' ? t('data.nightOf', { date: day }) : day,
-        value: format.value(metric, days[date][metric]),
-      });
-    });
+    const examples = dates
+      .slice(-EXAMPLES)
+      .map((date) =>
+        t('data.import.example', { date: dayLabel(metric, date), value: format.value(metric, days[date][metric]) }),
+      );
     return [
       t('data.import.span', { count: dates.length, range: format.dayRange(dates[0], dates.at(-1)) }),
       ...examples,
@@ -31,13 +39,14 @@ export function FoundMetrics({ days }) {
 
   return (
     <Section title={t('data.import.found')}>
+      {makers.length > 0 && <Text variant="caption">{t('data.import.readAs', { makers: format.list(makers) })}</Text>}
       <Rows>
         {found.map(([metric, dates]) => (
           <Row
             key={metric}
-            icon={metric}
-            accent={accents[metric]}
-            title={t(`metrics.${metric}`)}
+            icon={format.icon(metric)}
+            accent={format.accent(metric)}
+            title={format.name(metric)}
             detail={describe(metric, dates)}
           />
         ))}

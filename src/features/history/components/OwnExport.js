@@ -1,16 +1,8 @@
 // The step of an import for a file that this app exported: a whole account, and not only daily values.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EXPORT } from '../../../core/records/limits.js';
 import { Blank, Button, Notice, Row, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
 import { useAccount, useFormat, useSave } from '../../../shared/hooks/index.js';
-
-const GLANCE_BYTES = 64 * 1024;
-
-export async function isOwnExport(file) {
-  const opening = new TextDecoder().decode(await file.slice(0, Math.min(file.size, GLANCE_BYTES)).arrayBuffer());
-  return opening.includes(`"${EXPORT.format}"`);
-}
 
 function Comparison({ plan: { count, writes, overruling, unreadable, hadFamily }, overrule, onOverrule }) {
   const { t } = useTranslation();

@@ -1,13 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Choices, Section, Text } from '../../../shared/components/index.js';
+import { Card, Choices, RadioRow, Rows, Section, Text } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
+import { useDayLabel } from '../hooks/useDayLabel.js';
 
 export const IGNORE = 'ignore';
 
-function optionLabel(t, about, option) {
-  if (about === 'year') return String(option);
-  if (about === 'column') return option === IGNORE ? t('data.import.ignore') : t(`metrics.${option}`);
-  return t(`history.${about === 'unit' ? 'units' : 'dateOrders'}.${option}`);
+const WORDS_OF_OPTIONS = { unit: 'units', date_order: 'dateOrders', rows: 'ways', hours: 'hours', decimal: 'decimals' };
+
+function Question({ question, answer, onAnswer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dayLabel = useDayLabel();
+  const { about, options, column, example, previews, file } = question;
+  const text = t(`history.questions.${about}`, { column, example });
+
+  function labelOf(option) {
+    if (about === 'date_column') return option.split('\t')[0];
+    if (about === 'year') return String(option);
+    if (option === IGNORE) return t('data.import.ignore');
+    return about === 'column' ? format.name(option) : t(`history.${WORDS_OF_OPTIONS[about]}.${option}`);
+  }
+
+  function previewOf(option) {
+    const { date, metric, value } = previews[option] ?? {};
+    const [day, amount] = [date && dayLabel(metric, date), value !== undefined && format.value(metric, value)];
+    return day && amount ? t('data.import.example', { date: day, value: amount }) : day || amount || undefined;
+  }
+
+  return (
+    <Card accent={answer === undefined ? colors.caution : undefined}>
+      <Text variant="strong">{text}</Text>
+      {file ? <Text variant="caption">{file}</Text> : null}
+      {previews ? (
+        <Rows role="radiogroup" aria-label={text}>
+          {options.map((option) => (
+            <RadioRow
+              key={option}
+              title={labelOf(option)}
+              detail={previewOf(option)}
+              chosen={option === answer}
+              onPress={() => onAnswer(option)}
+            />
+          ))}
+        </Rows>
+      ) : (
+        <Choices
+          label={text}
+          options={options.map((value) => ({ value, label: labelOf(value) }))}
+          value={answer}
+          onChange={onAnswer}
+        />
+      )}
+    </Card>
+  );
 }
 
 export function Questions({ asked, answers, onAnswer }) {
@@ -15,20 +61,14 @@ export function Questions({ asked, answers, onAnswer }) {
   if (asked.length === 0) return null;
   return (
     <Section title={t('data.import.questions')}>
-      {asked.map(({ about, key, options, column, example }) => {
-        const question = t(`history.questions.${about}`, { column, example });
-        return (
-          <Card key={key} accent={key in answers ? undefined : colors.caution}>
-            <Text variant="strong">{question}</Text>
-            <Choices
-              label={question}
-              options={options.map((value) => ({ value, label: optionLabel(t, about, value) }))}
-              value={answers[key]}
-              onChange={(value) => onAnswer(key, value)}
-            />
-          </Card>
-        );
-      })}
+      {asked.map((question) => (
+        <Question
+          key={question.key}
+          question={question}
+          answer={answers[question.key]}
+          onAnswer={(value) => onAnswer(question.key, value)}
+        />
+      ))}
     </Section>
   );
 }

@@ -1,34 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-
-const FIRST_SHOWN = 5;
-const MORE_SHOWN = 50;
+import { isKnownMetric } from '../../../core/metrics.js';
+import { Row, Section } from '../../../shared/components/index.js';
+import { useFormat } from '../../../shared/hooks/index.js';
+import { GrowingRows } from './GrowingRows.js';
 
 export function Skipped({ skipped, skippedCount }) {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_SHOWN);
+  const format = useFormat();
   if (skippedCount === 0) return null;
-  const unlisted = skippedCount - skipped.length;
+
+  function renderRow({ file, line, reason, text, column }, index) {
+    const why = t(`history.skipped.${reason}`);
+    const what = [isKnownMetric(column) ? format.name(column) : column, text].filter(Boolean).join(': ');
+    const title = line ? t('data.import.line', { line, reason: why }) : why;
+    return <Row key={index} title={title} detail={[what, file].filter(Boolean).join('\n')} />;
+  }
+
   return (
     <Section title={t('data.import.skipped', { count: skippedCount })}>
-      <Rows>
-        {skipped.slice(0, shown).map(({ line, reason, text, column }, index) => {
-          const why = t(`history.skipped.${reason}`);
-          return (
-            <Row
-              key={index}
-              title={line ? t('data.import.line', { line, reason: why }) : why}
-              detail={[line ? column : column && t(`metrics.${column}`), text].filter(Boolean).join(': ')}
-            />
-          );
-        })}
-      </Rows>
-      {shown < skipped.length ? (
-        <Button small kind="secondary" label={t('data.import.showMore')} onPress={() => setShown(shown + MORE_SHOWN)} />
-      ) : (
-        unlisted > 0 && <Text variant="caption">{t('data.import.unlisted', { count: unlisted })}</Text>
-      )}
+      <GrowingRows items={skipped} total={skippedCount} renderRow={renderRow} />
     </Section>
   );
 }

@@ -1,64 +1,101 @@
 // The steps of an import: choose → reading → preview → done. Only `confirm` saves anything.
 import { useEffect, useRef, useState } from 'react';
 import { localDay } from '../../../core/days.js';
-import { pickFile } from '../../../services/files/files';
+import { inUseWrites } from '../../../core/outcomes.js';
+import { importEffects, withoutEffects } from '../../../core/records/importEffects.js';
+import { erasePickedFiles, pickFiles } from '../../../services/files/files';
 import { createFileHealthStore } from '../../../services/health/healthStore.js';
 import { planImport } from '../../../services/health/takeIn.js';
 import { deviceTimeZone } from '../../../services/locale/deviceLocale';
-import { isOwnExport } from '../components/OwnExport.js';
-import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { useAccount, useAttempt, useFormat, useMetricTable, useOutcomes } from '../../../shared/hooks/index.js';
+import { estimateTimeLeft } from '../timeLeft.js';
 
 const START = { step: 'choose' };
 
-async function saveImport({ store, history, name }) {
-  const dates = Object.keys(history.days).sort();
-  const [from, to] = [dates[0], dates.at(-1)];
-  const { changes, writes } = await planImport({ healthStore: createFileHealthStore(history), store, from, to, name });
-  await store.save(writes);
-  return changes.length;
+const nameOf = ([first, ...others]) => (others.length > 0 ? `${first.name} +${others.length}` : first.name);
+
+// `readOn` is the day of the read, whose totals stay unfinished even if the preview is left open past midnight.
+async function planDays(store, { name, history, readOn }, days = history.days) {
+  const dates = Object.keys(days).sort();
+  if (dates.length === 0) return { changes: [], held: [], writes: [] };
+  const healthStore = createFileHealthStore({ days, sources: history.sources });
+  return planImport({ healthStore, store, from: dates[0], to: dates.at(-1), name, readOn });
+}
+
+// An answered question stays on the screen, so that its answer can be changed.
+function withEarlier(asked, questions, answers) {
+  const current = (earlier) => questions.find(({ key }) => key === earlier.key) ?? (earlier.key in answers && earlier);
+  const fresh = questions.filter(({ key }) => !asked.some((earlier) => earlier.key === key));
+  return [...asked.map(current).filter(Boolean), ...fresh];
 }
 
 export function useImport() {
   const { store } = useAccount();
   const attempt = useAttempt();
+  const format = useFormat();
+  const table = useMetricTable();
+  const outcomes = useOutcomes().map(({ key }) => ({ key, name: format.name(key) }));
   const [state, setState] = useState(START);
+  const [device, setDevice] = useState(null);
   const reading = useRef(null);
-  useEffect(() => () => reading.current?.abort(), []);
 
-  async function read({ file, answers, asked }) {
+  function stop() {
+    reading.current?.abort();
+    erasePickedFiles();
+  }
+  useEffect(() => stop, []);
+
+  async function read({ files, name, answers, asked }) {
     reading.current?.abort();
     reading.current = new AbortController();
     const { signal } = reading.current;
-    const onProgress = (progress) => signal.aborted || setState((before) => ({ ...before, progress }));
+    const onProgress = estimateTimeLeft(
+      (progress) => signal.aborted || setState((before) => ({ ...before, progress })),
+    );
     try {
       const { readHistory } = await import('../../../services/files/formats.js');
-      const history = await readHistory(file, {
+      const readOn = localDay();
+      const history = await readHistory(files, {
         timeZone: deviceTimeZone(),
-        today: localDay(),
+        today: readOn,
         answers,
+        outcomes,
         signal,
         onProgress,
       });
-      // An answered question stays on the screen, so that its answer can be changed.
-      const fresh = history.questions.filter(({ key }) => !asked.some((question) => question.key === key));
-      const stillAsked = asked.filter(
-        ({ key }) => key in answers || history.questions.some((question) => question.key === key),
-      );
-      if (!signal.aborted) setState({ step: 'preview', file, history, answers, asked: [...stillAsked, ...fresh] });
+      const found = { files, name, history, readOn, answers, asked: withEarlier(asked, history.questions, answers) };
+      const effects = importEffects(await planDays(store, found));
+      if (!signal.aborted) setState({ step: 'preview', ...found, effects });
     } catch (failure) {
-      if (!signal.aborted) setState({ ...START, failure });
+      if (signal.aborted) return;
+      if (failure.code === 'own_export' && files.length === 1) return setState({ step: 'ownExport', file: files[0] });
+      stop();
+      setState({ ...START, failure });
     }
+  }
+
+  async function save(leftOut) {
+    const { changes, writes } = await planDays(store, state, withoutEffects(state.history.days, leftOut));
+    const metrics = new Set(changes.map(({ data }) => data.metric));
+    await store.save([...[...metrics].flatMap((metric) => inUseWrites(metric, table)), ...writes]);
+    stop();
+    setState({ step: 'done', count: changes.length });
   }
 
   return {
     ...state,
+    device,
+    setDevice(chosen) {
+      setDevice(chosen);
+      setState(START);
+    },
     choose: () =>
       attempt(async () => {
-        const file = await pickFile();
-        if (!file) return;
-        if (await isOwnExport(file)) return setState({ step: 'ownExport', file });
-        setState({ step: 'reading', file, progress: 0 });
-        await read({ file, answers: {}, asked: [] });
+        const files = await pickFiles();
+        if (files.length === 0) return;
+        const name = nameOf(files);
+        setState({ step: 'reading', name });
+        await read({ files, name, answers: {}, asked: [] });
       }),
     answer(key, value) {
       const answers = { ...state.answers, [key]: value };
@@ -66,16 +103,13 @@ export function useImport() {
       read({ ...state, answers });
     },
     cancel() {
-      reading.current?.abort();
+      stop();
       setState(START);
     },
-    async confirm() {
+    /** `leftOut` lists the `{ metric, date }` whose present value the user keeps. */
+    async confirm(leftOut) {
       setState({ ...state, busy: true });
-      const saved = await attempt(async () => {
-        const count = await saveImport({ store, history: state.history, name: state.file.name });
-        setState({ step: 'done', count });
-      });
-      if (!saved) setState(state);
+      if (!(await attempt(() => save(leftOut)))) setState(state);
     },
   };
 }

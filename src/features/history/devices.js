@@ -1,0 +1,45 @@
+// What people can bring their history from, and the steps to its export. A step is a key of history.steps.
+// Without a `name`, a device is named in the user's language under history.devices.
+export const DEVICES = [
+  { id: 'apple', icon: 'restingHr', steps: ['apple', 'save', 'zip'] },
+  { id: 'samsung', name: 'Samsung Health', icon: 'watch', steps: ['samsung', 'samsungFolder'] },
+  {
+    id: 'fitbit',
+    name: 'Fitbit, Pixel Watch',
+    icon: 'watch',
+    url: 'https://takeout.google.com',
+    product: 'Fitbit (Google Health)',
+    steps: ['takeout', 'email', 'zips'],
+  },
+  {
+    id: 'garmin',
+    name: 'Garmin',
+    icon: 'watch',
+    url: 'https://garmin.com/account/datamanagement',
+    steps: ['site', 'email', 'zip'],
+  },
+  {
+    id: 'googleFit',
+    name: 'Google Fit',
+    icon: 'steps',
+    url: 'https://takeout.google.com',
+    product: 'Fit',
+    steps: ['takeout', 'email', 'zips'],
+  },
+  { id: 'oura', name: 'Oura', icon: 'sleep', url: 'https://membership.ouraring.com', steps: ['site', 'email', 'zip'] },
+  { id: 'whoop', name: 'Whoop', icon: 'hrv', steps: ['whoop', 'email', 'zip'] },
+  { id: 'withings', name: 'Withings', icon: 'watch', steps: ['withings', 'email', 'zip'] },
+  { id: 'zepp', name: 'Zepp, Amazfit', icon: 'watch', files: 'ACTIVITY, SLEEP', steps: ['zepp', 'email', 'password'] },
+  {
+    id: 'miFitness',
+    name: 'Mi Fitness',
+    icon: 'watch',
+    url: 'https://account.xiaomi.com',
+    files: 'aggregated_fitness_data',
+    steps: ['site', 'email', 'password'],
+  },
+  { id: 'autoExport', name: 'Health Auto Export', icon: 'share', steps: ['autoExport', 'save', 'file'] },
+  { id: 'healthConnect', name: 'Health Connect', icon: 'refresh', isUnreadable: true, steps: [] },
+  { id: 'table', icon: 'file', steps: ['table', 'csv', 'file'] },
+  { id: 'own', icon: 'experiment', steps: ['own', 'save', 'file'] },
+];
