@@ -68,7 +68,8 @@ test('with no device and no file, from sign-up to a decision about sleep quality
     await expect(wanted).toBeChecked();
   }
   for (let offset = 0; offset < 11; offset += 1) {
-    if (offset !== 3) await morning(offset, 2 + (offset % 2), `Starts in ${11 - offset} day`);
+    if (offset !== 3)
+      await morning(offset, 2 + (offset % 2), offset < 10 ? `Starts in ${11 - offset} days` : 'Starts tomorrow');
     if (offset === 6) await expect(shown(page, 'Baseline: 6 of 10 days')).toBeVisible();
   }
   for (let number = 1; number <= 14; number += 1) {
@@ -291,7 +292,9 @@ test('set-up offers reminders, which name the day’s side and neither habit nor
   await button(page, 'Start tomorrow').click();
   const isHabitDay = (await shown(page, /^Tomorrow is/).innerText()).includes('habit');
 
-  await page.clock.fastForward('09:31:00');
+  await moveTo(page, instant(1, '07:00'));
+  await expect(page.getByRole('heading', { name: 'Day 1 of 28' })).toBeVisible();
+  await page.clock.fastForward('00:31:00');
   const morning = isHabitDay ? /^Today is a habit day/ : /^Today is an off day/;
   await expect.poll(notified).toEqual([expect.stringMatching(morning)]);
   await page.clock.fastForward('12:30:00');

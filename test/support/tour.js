@@ -2,7 +2,9 @@
 // button's label or a function of the page.
 import { historyUpTo } from './thoroughUser.js';
 import { mondayOf, shiftDay } from '../../src/core/days.js';
+import { planCoinFlips } from '../../src/core/experiments/coinFlips.js';
 import { PRESETS } from '../../src/core/metrics.js';
+import { presetWrite } from '../../src/core/outcomes.js';
 import { button, chooseFile, createUser, shown } from './app.js';
 import { ratedDays, session } from './history.js';
 import { experimentWrite } from './records.js';
@@ -24,6 +26,13 @@ export async function fullAccount(server, locale) {
     { type: 'setting', id: 'locale', data: { locale } },
     ...historyUpTo(TODAY, 70),
     planned('scheduled', 'water', 3, { starter: 'waterWithMeals' }),
+    presetWrite(PRESETS.mood),
+    planned('flips', PRESETS.mood, -2, {
+      starter: 'goodThings',
+      direction: 'up',
+      lag: 0,
+      habitDays: planCoinFlips({ startDate: shiftDay(TODAY, -2), seed: 1 }),
+    }),
     planned('abandoned', 'sugar', -9, { starter: 'noSweetDrinks', status: 'abandoned', abandonedOn: TODAY }),
     planned('sparse', 'restingHr', -66, { starter: 'earlyDinner' }),
     ...ratedDays(PRESETS.sleepQuality, shiftDay(TODAY, -1), 60),
@@ -75,8 +84,13 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['too-few-days', '/experiments/sparse'],
   ['all-days', `/experiments/${running}/days`],
   ['method', '/experiments/method'],
+  ['coin-flip-round', '/experiments/flips'],
+  ['next-round', `/experiments/${finished}/next?design=coin_flip`],
+  ['edit-experiment', `/experiments/${running}/edit`],
+  ['question', '/experiments/new'],
+  ['habit', '/experiments/new?metric=calories'],
   ['ideas', '/experiments/new', 'experiments.new.ideas'],
-  ['new-experiment', '/experiments/new', 'experiments.new.ideas', startingWith(t('experiments.starters.lunchWalk'))],
+  ['plan', '/experiments/new?metric=hrv', startingWith(t('experiments.starters.slowBreathing'))],
   ['reminders', '/reminders'],
   ['past-days', '/data'],
   ['metrics', '/data', startingWith(t('metrics.steps'))],

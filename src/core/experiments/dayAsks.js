@@ -18,11 +18,12 @@ const MOST_ASKS = 3;
 export const takesCheckIn = (design, date) => date >= design.startDate && date <= design.endDate;
 
 function valueAsks({ metric, design, readings, keeping }, today) {
-  const { night, daily } = describeMetric(metric);
+  const { night, daily, own } = describeMetric(metric);
   const yesterday = shiftDay(today, -1);
   let due = [];
   if (keeping.way === 'logged') due = [{ kind: 'log', date: today }];
-  if (keeping.way === 'by_hand') {
+  // Whoever imported an own outcome's past may well go on by hand.
+  if (keeping.way === 'by_hand' || own) {
     // A night and a day's total are known only on the day after.
     const isLate = night || daily === 'total';
     due = [{ kind: 'value', date: yesterday, catchUp: !isLate }, ...(isLate ? [] : [{ kind: 'value', date: today }])];
@@ -32,12 +33,13 @@ function valueAsks({ metric, design, readings, keeping }, today) {
     .map((ask) => ({ ...ask, done: hasValue(metric, readings[ask.date]) }));
 }
 
-/** @returns {Ask[]} in the order in which they are shown, and never more than three */
+/** @returns {Ask[]} never more than three open ones. Yesterday's come last, so that the daily ones keep their places */
 export function asksOn(progress, today) {
   const values = valueAsks(progress, today);
   const checkIns = [shiftDay(today, -1), today]
     .filter((date) => takesCheckIn(progress.design, date))
     .map((date) => ({ kind: 'checkIn', date, catchUp: date < today, done: Boolean(progress.notes[date]?.answer) }));
   const room = MOST_ASKS - values.filter(({ catchUp, done }) => !(catchUp && done)).length;
-  return [...values, ...checkIns.slice(-room)];
+  const asks = [...values, ...checkIns.slice(-room)];
+  return [...asks.filter(({ catchUp }) => !catchUp), ...asks.filter(({ catchUp }) => catchUp)];
 }

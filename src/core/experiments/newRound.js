@@ -78,6 +78,10 @@ export function proposeRound({ question, seed, lastHabitDay, readings, experimen
   return { chosen: isOwnDate ? startingOn(choices.startDate, false) : suggested, suggested, delayedBy };
 }
 
+/** Whether a proposal's baseline has yet to be recorded, from today on. */
+export const isBaselineUnderWay = ({ data, baseline }, today) =>
+  baseline?.have < MIN_VALID_DAYS && baseline.spare >= 0 && data.startDate > today && designOf(data).firstDate <= today;
+
 /** The designs that a metric can be tested with, the spec's first. */
 export function designsFor(metric, readings, today) {
   const suitsFlips = suitsCoinFlips({ metric, values: valuesOf(readings), today });

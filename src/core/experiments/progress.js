@@ -31,8 +31,9 @@ export function keepingOf(metric, readings, today) {
   const latest = Object.keys(readings).sort().slice(-SIDE_DAYS);
   const measured = latest.filter((date) => readings[date].measured);
   const logged = latest.filter((date) => readings[date].entries > 0);
+  const hasTurnedToTyping = latest.slice(-2).every((date) => !readings[date].measured);
 
-  if (2 * measured.length > latest.length) {
+  if (2 * measured.length > latest.length && !hasTurnedToTyping) {
     const lastWhole = measured.filter((date) => !readings[date].partial).at(-1) ?? shiftDay(measured[0], -1);
     const openFrom = [shiftDay(lastWhole, 1), today].sort()[0];
     // Yesterday alone is no gap: last night has often not reached the phone yet.

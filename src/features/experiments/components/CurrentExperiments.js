@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
+import { seriesOf } from '../../../core/experiments/assess.js';
 import { designOf, phaseOf } from '../../../core/experiments/design.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
@@ -7,12 +8,23 @@ import { LastDayAsk } from './DayAsks.js';
 import { ExperimentCard } from './ExperimentCard.js';
 import { RunningCard } from './RunningCard.js';
 
+const PHASE_ORDER = ['running', 'completed', 'scheduled'];
+
+// A finished round makes way for the next one of its habit.
+function inShownOrder(experiments, today) {
+  const all = experiments.map((experiment) => ({ experiment, phase: phaseOf(designOf(experiment.data), today) }));
+  const isFollowed = (one) => experiments.findLast((other) => seriesOf(other) === seriesOf(one)) !== one;
+  return PHASE_ORDER.flatMap((wanted) => all.filter(({ phase }) => phase === wanted)).filter(
+    ({ experiment, phase }) => phase !== 'completed' || !isFollowed(experiment),
+  );
+}
+
 export function CurrentExperiments({ experiments, ...touch }) {
   const today = useToday();
   return (
     <View style={layout.stack}>
-      {experiments.map((experiment) =>
-        phaseOf(designOf(experiment.data), today) === 'completed' ? (
+      {inShownOrder(experiments, today).map(({ experiment, phase }) =>
+        phase === 'completed' ? (
           <Fragment key={experiment.id}>
             <LastDayAsk experiment={experiment} />
             <ExperimentCard experiment={experiment} {...touch} />

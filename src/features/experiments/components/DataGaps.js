@@ -7,6 +7,7 @@ import { answeredDates, hasValue } from '../../../core/experiments/progress.js';
 import { suggestedStart } from '../../../core/experiments/startDates.js';
 import { Button, Notice } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
+import { space } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useWords } from '../hooks/useWords.js';
 
@@ -18,12 +19,8 @@ export function AddDays({ metric, date }) {
   const navigation = useNavigation();
   return (
     <>
-      <Offer icon="file" label={t('data.import.title')} onPress={() => navigation.navigate('Import')} />
-      <Offer
-        icon="edit"
-        label={t('data.entry.title')}
-        onPress={() => navigation.navigate('DataEntry', { metric, date })}
-      />
+      <Offer label={t('data.import.title')} onPress={() => navigation.navigate('Import')} />
+      <Offer label={t('data.entry.title')} onPress={() => navigation.navigate('DataEntry', { metric, date })} />
     </>
   );
 }
@@ -62,16 +59,11 @@ function OutOfReach({ experiment, progress }) {
       <AddDays metric={metric} date={lastGap?.valueDate} />
       {canMove ? (
         <Offer
-          icon="calendar"
           label={t('experiments.new.startOn', { date: format.day(later, 'weekday') })}
           onPress={() => moveStart(experiment, later, { slides: true })}
         />
       ) : (
-        <Offer
-          icon="repeat"
-          label={t('experiments.restart.action')}
-          onPress={() => startNextRound(experiment, design.kind)}
-        />
+        <Offer label={t('experiments.restart.action')} onPress={() => startNextRound(experiment, design.kind)} />
       )}
     </Notice>
   );
@@ -85,4 +77,4 @@ export function DataGaps({ experiment, progress }) {
   return keeping.endsOn && hasDueDays && <DataEnds metric={metric} endsOn={keeping.endsOn} />;
 }
 
-const styles = StyleSheet.create({ offer: { flexGrow: 1 } });
+const styles = StyleSheet.create({ offer: { flexGrow: 1, paddingHorizontal: space.sm } });

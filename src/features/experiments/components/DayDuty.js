@@ -23,7 +23,7 @@ function SideOfDay({ progress: { metric, design } }) {
   const ink = isOn ? colors.ground : colors.text;
   return (
     <View style={[surfaces.well, layout.row, styles.side, isOn && { backgroundColor: format.accent(metric) }]}>
-      <Icon name={isOn ? 'play' : 'pause'} color={ink} size={24} />
+      <Icon name={isOn ? 'experiment' : 'pause'} color={ink} size={24} />
       <View style={layout.fill}>
         <Text variant="heading" color={ink}>
           {t(`experiments.sides.${day.side}`)}

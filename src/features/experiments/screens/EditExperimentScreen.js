@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
 import { findRival } from '../../../core/experiments/holding.js';
 import { pickedStart } from '../../../core/experiments/newRound.js';
+import { answeredDates } from '../../../core/experiments/progress.js';
 import { canMoveStart, startWrite, startingOn } from '../../../core/experiments/startDates.js';
 import { editWrite } from '../../../core/records/edits.js';
 import { Button, LeaveGuard, Notice, Screen, Text } from '../../../shared/components/index.js';
@@ -68,6 +69,9 @@ function EditForm({ experiment }) {
           error={rival ? rivalText(words, rival) : undefined}
           onPick={(pick) => edit({ picked: pick })}
         />
+      )}
+      {isMoved && answeredDates(progress)[0] < startDate && (
+        <Notice tone="caution" text={t('experiments.edit.habitInBaseline')} />
       )}
       {isMoved && <ShortBaseline experiment={moved} />}
       {canMove && data.habitDays && <Text variant="soft">{t('experiments.edit.samePlan')}</Text>}

@@ -3,6 +3,7 @@ import { designOf, phaseOf } from '../../../core/experiments/design.js';
 import { roundAfter, roundId } from '../../../core/experiments/newRound.js';
 import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
 import { Missing } from '../components/Missing.js';
+import { useDecisions } from '../hooks/useDecisions.js';
 import { useExperiment } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { PlanStep } from '../setup/PlanStep.js';
@@ -11,6 +12,7 @@ function NextRound({ experiment, kind }) {
   const today = useToday();
   const experiments = useRecordsOf('experiment');
   const { start } = useExperimentActions();
+  const { decision } = useDecisions()(experiment);
   // Settled when the screen opens: the round that is about to be made must not count as an earlier one.
   const [{ lag, ...round }] = useState(() => roundAfter(experiment, experiments, today));
   const isUnfinished = experiment.data.status === 'active' && phaseOf(designOf(experiment.data), today) !== 'completed';
@@ -20,7 +22,7 @@ function NextRound({ experiment, kind }) {
       leave="close"
       {...round}
       replaced={replaced}
-      first={{ kind, lag }}
+      first={{ kind, lag, stillOnHabit: decision === 'keeping' }}
       onStart={(data) => start({ id: roundId(round.seed, data), data }, replaced)}
     />
   );

@@ -1,6 +1,7 @@
 // One way to test a habit: what it asks, its 28 days, and the change that it could show.
 import { StyleSheet, View } from 'react-native';
 import { MIN_VALID_DAYS, designOf } from '../../../core/experiments/design.js';
+import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
 import { hasValue } from '../../../core/experiments/progress.js';
 import { Card, Icon, Text } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
@@ -23,11 +24,12 @@ function DayPips({ data, readings, accent }) {
   );
 }
 
-function summaryText({ t, format }, { data, baseline }, today) {
+function summaryText({ t, format }, proposal, today) {
+  const { data } = proposal;
   if (data.habitDays) return t('experiments.plan.coinFlip.text');
-  const mustRecord = baseline.have < MIN_VALID_DAYS && baseline.spare >= 0 && data.startDate > today;
-  if (!mustRecord) return t('experiments.plan.beforeAfter.ready');
-  return t('experiments.plan.beforeAfter.recordFirst', { date: format.day(data.startDate) });
+  const isWaiting = isBaselineUnderWay(proposal, today);
+  const kind = (isWaiting && data.seriesId && 'breakFirst') || (isWaiting && 'recordFirst') || 'ready';
+  return t(`experiments.plan.beforeAfter.${kind}`, { date: format.day(data.startDate) });
 }
 
 /** `detectable` is in the metric's units. With `onChoose` it is one of a radio group. */
@@ -38,9 +40,12 @@ export function DesignCard({ proposal, readings, detectable, chosen, onChoose })
   const metric = data.targetMetric;
   const accent = format.accent(metric);
   const title = t(`experiments.plan.${data.habitDays ? 'coinFlip' : 'beforeAfter'}.title`);
-  const summary = summaryText(words, proposal, useToday());
+  const today = useToday();
+  const summary = summaryText(words, proposal, today);
   const baselineText =
+    chosen &&
     baseline &&
+    designOf(data).firstDate <= today &&
     t(`experiments.baseline.${baseline.have < MIN_VALID_DAYS ? 'progress' : 'ready'}`, {
       days: baseline.have,
       needed: MIN_VALID_DAYS,
@@ -74,7 +79,7 @@ export function DesignCard({ proposal, readings, detectable, chosen, onChoose })
       </View>
       <Text variant="soft">{summary}</Text>
       <DayPips data={data} readings={readings} accent={chosen ? accent : colors.faint} />
-      {baselineText && (
+      {Boolean(baselineText) && (
         <Text variant="caption" color={colors.soft}>
           {baselineText}
         </Text>

@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 import { shiftDay } from '../../../core/days.js';
 import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
+import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
 import { Button, Choices, Labelled, Notice, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { habitText } from '../../../shared/i18n/resultWords.js';
@@ -13,14 +14,12 @@ import { DesignCard } from './DesignCard.js';
 import { StartField, rivalText, timingOf } from './StartField.js';
 import { usePlan } from './usePlan.js';
 
-const lacksBaseline = ({ baseline }) => baseline?.have < MIN_VALID_DAYS;
-
 function startLabel({ t, format }, proposal, today) {
   const { startDate } = proposal.data;
   const timing = timingOf(startDate, today);
   if (timing !== 'future') return t(`experiments.new.submit.${timing}`);
   const date = format.day(startDate);
-  const isRecordingDue = lacksBaseline(proposal) && proposal.data.slides && !proposal.data.seriesId;
+  const isRecordingDue = isBaselineUnderWay(proposal, today) && !proposal.data.seriesId;
   if (isRecordingDue) return t('experiments.plan.recordThenStart', { date });
   return startDate === shiftDay(today, 1) ? t('experiments.plan.tomorrow') : t('experiments.new.startOn', { date });
 }
@@ -96,7 +95,9 @@ function PlanForm({ plan, choices, choose, isRepeat }) {
   const today = useToday();
   const { chosen, suggested, delayedBy, forecast, keeping, kind } = plan;
   const { targetMetric: metric, direction = format.describe(metric).better, startDate, lag } = chosen.data;
-  const isWaitingForImport = lacksBaseline(chosen) && keeping.endsOn;
+  // Past days help only where they would be part of a baseline, and so not after an earlier round.
+  const wantsPastDays = chosen.baseline?.have < MIN_VALID_DAYS && !chosen.data.seriesId && !delayedBy;
+  const isWaitingForImport = wantsPastDays && keeping.endsOn;
   return (
     <>
       {delayedBy && chosen === suggested && <Notice tone="caution" text={rivalText(words, delayedBy)} />}
@@ -128,7 +129,7 @@ function PlanForm({ plan, choices, choose, isRepeat }) {
         switches={[{ kinds: ['daily', 'verdict'], icon: 'bell', title: t('experiments.plan.remind') }]}
       />
       <StartField data={chosen.data} onPick={(picked) => choose({ picked })} />
-      {lacksBaseline(chosen) && !isWaitingForImport && (
+      {wantsPastDays && !isWaitingForImport && (
         <View style={layout.wrap}>
           <AddDays metric={metric} date={shiftDay([startDate, today].sort()[0], -1)} />
         </View>

@@ -1,4 +1,5 @@
 import { shiftDay } from '../../../core/days.js';
+import { isLookBack } from '../../../core/experiments/assess.js';
 import { designOf } from '../../../core/experiments/design.js';
 import { ClockField } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
@@ -20,12 +21,13 @@ export function StartField({ data, onPick, ...frame }) {
   const today = useToday();
   const { startDate, endDate } = designOf(data);
   const range = format.dayRange(startDate, endDate);
-  const hint = t(`experiments.new.startHint.${timingOf(startDate, today)}`, { range });
+  const isUnderWay = startDate < today && !isLookBack({ data });
+  const hint = isUnderWay ? range : t(`experiments.new.startHint.${timingOf(startDate, today)}`, { range });
   return (
     <ClockField
       mode="date"
       label={t('experiments.new.start')}
-      hint={data.slides ? t('experiments.plan.slides') : hint}
+      hint={data.slides && startDate > today ? t('experiments.plan.slides') : hint}
       min={data.habitDays ? today : EARLIEST_START}
       max={[shiftDay(today, FURTHEST_START_DAYS), startDate].sort()[1]}
       value={startDate}

@@ -25,6 +25,8 @@ export function TodayScreen({ ExperimentCards }) {
     <CardDrag order={order} onDrop={move}>
       {({ lift, isHeld }) => (
         <Screen
+          // A card that comes to lead must be seen, so the page starts from its top again.
+          key={experimentLeads}
           overline={format.day(today, 'long')}
           title={t('common.tabs.today')}
           {...refresh}
