@@ -90,6 +90,7 @@ const ROUTES = {
   'GET /api/reports': { statuses: phones(200) },
 
   'POST /api/care/invites': { body: { metrics: ['steps'] }, statuses: phones(200) },
+  'POST /api/care/check': { body: spentCode, statuses: anyone(410) },
   'POST /api/care/preview': { body: spentCode, statuses: phones(410) },
   'POST /api/care/accept': { body: spentCode, statuses: phones(410) },
   'POST /api/care/decline': { body: spentCode, statuses: phones(410) },

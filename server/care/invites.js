@@ -11,6 +11,7 @@ import { careError } from './refusal.js';
 import { REPLIES, described } from './replies.js';
 
 const CODE_GROUPS = 4;
+const CHECKS_AN_HOUR = 600;
 export const INVITES_AN_HOUR = 60;
 
 export async function inviteRoutes(app) {
@@ -23,9 +24,9 @@ export async function inviteRoutes(app) {
     return link;
   }
 
-  async function openInvite({ session: { userId }, body, ip }) {
+  async function openInvite({ session, body, ip }) {
     const lookUp = () => findLink(db, { code_hash: hashCode(body.code) });
-    return answerable(await guess({ account: userId, address: ip }, lookUp), userId);
+    return answerable(await guess({ account: session?.userId ?? ip, address: ip }, lookUp), session?.userId);
   }
 
   async function answer(request, work) {
@@ -54,6 +55,15 @@ export async function inviteRoutes(app) {
         await insertLink(trx, invite, hashCode(code));
         return links.inviteReceipt(invite, code);
       }),
+  );
+
+  app.post(
+    '/care/check',
+    {
+      config: { access: ['public'], rateLimit: limitRate(CHECKS_AN_HOUR, 60) },
+      ...described('Whether an invite still works, before signing up', REPLIES.nothing, { body: CARE_BODIES.code }),
+    },
+    (request) => openInvite(request).then(() => ({})),
   );
 
   app.post(

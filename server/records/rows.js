@@ -7,14 +7,14 @@ import { bodyBytes } from './read.js';
 export const keyOf = ({ type, id }) => `${type}/${id}`;
 
 export function toRow(record) {
-  const { type, id, data, deleted, capped, ofWatch } = record;
+  const { type, id, data, deleted, capped, ofWatch, arrivedAt } = record;
   return {
     type,
     id,
     date: data.date ?? null,
     deleted: Number(deleted),
     body: JSON.stringify(publicRecord(record)),
-    notes: capped.length > 0 || ofWatch ? JSON.stringify({ capped, ofWatch }) : null,
+    notes: JSON.stringify({ arrivedAt, ...((capped.length > 0 || ofWatch) && { capped, ofWatch }) }),
   };
 }
 

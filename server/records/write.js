@@ -56,7 +56,7 @@ async function apply(trx, account, writes, { userId, now, kind, holds, settings,
     if (refusal) return refusal;
     const settled = settleWrite({ stored, write, now, holds });
     if (!settled) return { record: publicRecord(stored) };
-    const record = { ...settled, ofWatch: belongsToWatch(settled, stored) };
+    const record = { ...settled, arrivedAt: now, ofWatch: belongsToWatch(settled, stored) };
     const row = toRow(record);
     const weight = weightOf(row);
     addedBytes += weight - (stored?.weight ?? 0);

@@ -141,9 +141,14 @@ test('acceptance 9: after the member revokes, the next refresh no longer shows t
   await expect(shown(page, 'This sharing has ended')).toBeVisible();
 });
 
-test('an invite link survives signing up first', async ({ page, server }) => {
+test('an invite link is announced, or found dead, before signing up, and survives it', async ({ page, server }) => {
   const carer = await createUser(server);
+  const withdrawn = await invite(carer);
+  await carer.call('POST', `/care/${withdrawn.id}/revoke`);
+  await page.goto(`${server.url}/invite/${withdrawn.code}`);
+  await expect(page.getByRole('alert')).toContainText('This invite was revoked');
   await page.goto(`${server.url}/invite/${(await invite(carer)).code}`);
+  await expect(shown(page, 'A relative asks to follow')).toBeVisible();
   await signUpAsNewUser(page, { email: 'mum@example.test' });
   await toggle(page, 'Life score').click();
   await button(page, 'Accept').click();

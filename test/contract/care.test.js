@@ -9,7 +9,7 @@ const HOUR_MS = 3_600_000;
 const LOW_DAY = { steps: 800, water: 200, daylight: 3 };
 const refused = (call, code, status) => assert.rejects(call, { code, status });
 
-describeBackends('family care', ({ signUp, moveClock }) => {
+describeBackends('family care', ({ connect, signUp, moveClock }) => {
   const serverNow = () => Date.now() + moveClock(0);
 
   /** Moves the server's clock on to that hour in UTC, and returns its day. */
@@ -65,11 +65,32 @@ describeBackends('family care', ({ signUp, moveClock }) => {
       today,
       days: { [today]: { steps: 4321 } },
       alert: null,
+      unscoredDays: [],
       stale: false,
     });
     assert.deepEqual(await carer.backend.careMembers(), { members: [view] });
     assert.deepEqual((await carer.backend.changesSince()).records, []);
     await refused(member.backend.careMember(id), 'not_found', 404);
+  });
+
+  it('says when an entry arrived, however long before it was made', async () => {
+    const { today, member, view } = await linked(['steps']);
+    const updatedAt = new Date(serverNow()).toISOString();
+    moveClock(3 * DAY_MS);
+    assert.equal((await view()).stale, true);
+    const data = { date: today, metric: 'steps', value: 4321 };
+    await member.backend.putRecords([{ type: 'correction', id: dayValueId('steps', today), data, updatedAt }]);
+    const { lastSyncAt, stale } = await view();
+    assert.ok(serverNow() - Date.parse(lastSyncAt) < HOUR_MS);
+    assert.equal(stale, false);
+  });
+
+  it('tells someone who is signed out whether an invite works, and nothing more', async () => {
+    const { code } = await invited();
+    assert.deepEqual(await connect().checkInvite(code), {});
+    await refused(connect().checkInvite('AAAA-AAAA'), 'invite_unknown', 404);
+    moveClock(8 * DAY_MS);
+    await refused(connect().checkInvite(code), 'invite_expired', 410);
   });
 
   it('forgives case, spaces, dashes and a pasted link', async () => {

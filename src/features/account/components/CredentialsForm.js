@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { PASTED_LENGTH, readInviteCode } from '../../../core/care/shareable.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { createBackend } from '../../../services/backend/client.js';
-import { openedLink } from '../../../services/session/openedLink';
 import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
 import { Button, Field, Notice } from '../../../shared/components/index.js';
 import { useErrorText } from '../../../shared/hooks/index.js';
+import { openedInvite } from './OpenedInvite.js';
 import { PasswordField } from './PasswordField.js';
 
 const CALLS = { signIn: 'signIn', signUp: 'signUp', reset: 'resetPassword' };
@@ -14,8 +14,6 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 // Each mode has a password of its own, so that a failed guess never becomes the new password unseen.
 const NOTHING_TYPED = { address: '', email: '', recoveryCode: '', invite: '', signIn: '', signUp: '', reset: '' };
 const INVITE_REFUSALS = ['invite_needed', 'invite_unusable'];
-
-const openedInvite = () => (/[/:]invite\//.test(openedLink() ?? '') ? openedLink() : '');
 
 function findProblems(mode, { address, email, [mode]: password, recoveryCode }) {
   const passwordProblem =

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openKeptMedia } from '../../../services/media/keptMedia';
-import { Button, Confirm, Notice } from '../../../shared/components/index.js';
+import { Button, Confirm, Notice, Text } from '../../../shared/components/index.js';
 import { useAccount, useAttempt, useSession, useStoreStatus } from '../../../shared/hooks/index.js';
 
 /** How many photos and recordings wait for analysis. Null until that is known. */
@@ -38,6 +38,7 @@ export function SignOut({ onClose }) {
       onConfirm={() => attempt(end)}
       onClose={onClose}
     >
+      {!account.sample && <Text variant="soft">{t('watchLink.staysSignedIn')}</Text>}
       {hasUnsent && (
         <>
           <Notice tone="caution" title={unsentText} text={t('settings.signOut.keepText')} />

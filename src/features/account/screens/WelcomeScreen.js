@@ -20,6 +20,7 @@ import { showLanguage } from '../../../shared/i18n/startI18n.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { CredentialsForm } from '../components/CredentialsForm.js';
 import { NewCode } from '../components/NewCode.js';
+import { OpenedInvite } from '../components/OpenedInvite.js';
 import { Orphan } from '../components/Orphan.js';
 
 const FAREWELLS = { ended: 'account.expired', exists: 'account.forgotten', deleted: 'account.deleted' };
@@ -88,6 +89,7 @@ export function WelcomeScreen() {
   );
   return (
     <Screen masthead={masthead} title={t(resetting ? 'account.resetTitle' : 'account.headline')}>
+      <OpenedInvite />
       <Text variant="soft">{t(resetting ? 'account.resetText' : 'account.pitch')}</Text>
       {FAREWELLS[farewell] && <Notice tone="caution" text={t(FAREWELLS[farewell])} />}
       {orphans.map((account) => (

@@ -76,6 +76,13 @@ export function SleepScreen({ navigation }) {
       {own.length > 0 && (
         <Button small kind="danger" icon="trash" label={t('today.sleep.delete')} onPress={() => remove(own)} />
       )}
+      <Button
+        small
+        kind="secondary"
+        icon="chart"
+        label={t('outcomes.trend.title')}
+        onPress={() => navigation.navigate('Outcome', { metric: 'sleep' })}
+      />
       {wantedDate && (
         <Confirm
           title={t('common.leave.title')}

@@ -2,6 +2,7 @@ const linkPath = (id, action) => `/care/${encodeURIComponent(id)}/${action}`;
 
 export const careCalls = (request) => ({
   createInvite: (data) => request('post', '/care/invites', { data }),
+  checkInvite: (code) => request('post', '/care/check', { data: { code } }),
   previewInvite: (code) => request('post', '/care/preview', { data: { code } }),
   acceptInvite: (data) => request('post', '/care/accept', { data }),
   declineInvite: (code) => request('post', '/care/decline', { data: { code } }),
