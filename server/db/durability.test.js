@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { idsOf, manyWrites } from '../../test/support/records.js';
 import { spawnServer, startTestServer } from '../../test/support/server.js';
 import { createStorage, onPostgres } from '../../test/support/storage.js';
+import { sqliteFile } from './sqlite.js';
 
 const BATCH = 20;
 
@@ -96,4 +98,12 @@ test('the server outlives the loss of its PostgreSQL connections', { skip: !onPo
     where datname = current_database() and pid <> pg_backend_pid()`.execute(operator.db);
   await user.call('GET', '/sync');
   assert.equal((await user.call('GET', '/sync')).status, 200);
+});
+
+test("SQLite's log stays small", { skip: onPostgres }, async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const user = await server.signUp();
+  for (let batch = 0; batch < 20; batch++) await user.putMany(manyWrites(1000, `b${batch}_`));
+  assert.ok(statSync(`${sqliteFile(server.env.DATA_DIR)}-wal`).size < 5e6);
 });

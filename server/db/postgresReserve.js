@@ -3,9 +3,8 @@
 import { sql } from 'kysely';
 import { isDiskFull } from './diskFull.js';
 
-// In rows too short for PostgreSQL to compress.
 const fill = (megabytes) =>
-  sql`insert into disk_reserve select repeat('-', 1000) from generate_series(1, ${1000 * megabytes})`;
+  sql`insert into disk_reserve select repeat('-', 400) from generate_series(1, ${2500 * megabytes})`;
 const EMPTY = sql`truncate disk_reserve`;
 const LOCK_NOT_AVAILABLE = '55P03';
 const RETRY_MS = 5000;

@@ -1,7 +1,7 @@
 // SQLite, set up so that a commit is on disk, deleted data is overwritten, and several servers can share the file.
-import { closeSync, existsSync, mkdirSync, openSync, readdirSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTick, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
 import { flagSqliteBackup } from '../restore/origin.js';
@@ -9,6 +9,8 @@ import { adjustReserve } from './sqliteReserve.js';
 
 const LOCK_WAIT_MS = 10_000;
 const RETRY_MS = 25;
+const LOG_BYTES = 2 * 1024 * 1024;
+const REST_BEFORE_CHECKPOINT_MS = 5;
 
 export const sqliteFile = (folder) => join(folder, 'health-score-coach.db');
 
@@ -39,11 +41,30 @@ async function switchToWal(database) {
   }
 }
 
-// The reserve is given up before a write can fail for want of it.
-const mindingReserve = (database, folder) => ({
+// SQLite would copy its log into the database as part of a commit, which doubles the time that others wait for it.
+function checkpointingApart(database, file) {
+  database.pragma('wal_autocheckpoint = 0');
+  database.pragma(`journal_size_limit = ${LOG_BYTES}`);
+  let isDue = false;
+  return async function checkpointSoon() {
+    if (isDue) return;
+    isDue = true;
+    await nextTick();
+    await sleep(REST_BEFORE_CHECKPOINT_MS);
+    isDue = false;
+    try {
+      if (statSync(`${file}-wal`).size > LOG_BYTES) database.pragma('wal_checkpoint(passive)');
+    } catch {
+      // The database is closed, busy or out of room. The log keeps everything, and the next write tries again.
+    }
+  };
+}
+
+/** The database as Kysely uses it, with `beforeWrite()` called ahead of each transaction or lone write. */
+const watchingWrites = (database, beforeWrite) => ({
   prepare(text) {
     const statement = database.prepare(text);
-    if (!statement.readonly && !database.inTransaction) adjustReserve(folder);
+    if (!statement.readonly && !database.inTransaction) beforeWrite();
     return statement;
   },
   close: () => database.close(),
@@ -59,7 +80,11 @@ async function connect(folder) {
   flagSqliteBackup(database);
   await switchToWal(database);
   for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) database.pragma(pragma);
-  return mindingReserve(database, folder);
+  const checkpointSoon = checkpointingApart(database, file);
+  return watchingWrites(database, () => {
+    adjustReserve(folder);
+    checkpointSoon();
+  });
 }
 
 // A transaction that reads first fails at its first write if another server wrote meanwhile, so each locks at once.

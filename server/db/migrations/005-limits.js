@@ -17,5 +17,6 @@ export async function up(db) {
     .execute();
 
   // Only PostgreSQL fills it. SQLite's reserve is a file.
-  await db.schema.createTable('disk_reserve').addColumn('filler', 'text', required).execute();
+  // Unbounded text would bring an index for long values, and emptying the table would then itself need room.
+  await db.schema.createTable('disk_reserve').addColumn('filler', 'varchar(400)', required).execute();
 }
