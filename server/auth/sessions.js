@@ -3,6 +3,7 @@ import { isDiskFull } from '../db/diskFull.js';
 import { hashSecret, newToken } from './secrets.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
+export const MOST_SIGN_INS = 200;
 
 /** Ended sessions are remembered, so that their devices can be told. */
 async function endMatching(db, condition) {
@@ -19,6 +20,16 @@ async function endMatching(db, condition) {
 export async function issueSession(db, { userId, kind, now }) {
   const token = newToken();
   await endMatching(db, (row) => row('user_id', '=', userId).and('expires_at', '<=', now));
+  const phones = db
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('user_id', '=', userId)
+    .where('kind', '=', 'phone');
+  const leastUsed = phones
+    .orderBy('expires_at', 'desc')
+    .limit(MOST_SIGN_INS)
+    .offset(MOST_SIGN_INS - 1);
+  if (kind === 'phone') await endMatching(db, (row) => row('token_hash', 'in', leastUsed));
   await db
     .insertInto('sessions')
     .values({ token_hash: hashSecret(token), user_id: userId, kind, expires_at: now + LIFETIME_MS })

@@ -13,6 +13,7 @@ import { REPLIES, described } from './replies.js';
 const CODE_GROUPS = 4;
 const CHECKS_AN_HOUR = 600;
 export const INVITES_AN_HOUR = 60;
+export const ENDED_LINKS_KEPT = 200;
 
 export async function inviteRoutes(app) {
   const { db } = app;
@@ -49,7 +50,10 @@ export async function inviteRoutes(app) {
         const now = app.now();
         const earlier = await findLinks(trx, { carer_id: userId });
         if (!links.hasRoom(earlier, now)) throw careError('too_many_links');
-        for (const link of earlier) if (links.isForgettable(link, now)) await deleteLink(trx, link);
+        const ended = earlier.filter((link) => !links.isStanding(link) && links.statusOf(link, now) !== 'invited');
+        for (const [index, link] of ended.entries()) {
+          if (links.isForgettable(link, now) || index < ended.length - ENDED_LINKS_KEPT) await deleteLink(trx, link);
+        }
         const invite = links.newInvite({ ...body, id: randomUUID(), carerId: userId }, now);
         const code = newCode(CODE_GROUPS);
         await insertLink(trx, invite, hashCode(code));

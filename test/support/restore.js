@@ -18,7 +18,7 @@ export async function backUpServer({ env }) {
   else await run(process.execPath, [SERVER_MAIN, 'backup', backup], { env });
 
   return async function restoreInto({ DATABASE_URL, DATA_DIR }) {
-    if (onPostgres) await run('pg_restore', [`--dbname=${DATABASE_URL}`, backup]);
+    if (onPostgres) await run('pg_restore', ['--single-transaction', `--dbname=${DATABASE_URL}`, backup]);
     else await rm(DATA_DIR, { recursive: true }).then(() => cp(backup, DATA_DIR, { recursive: true }));
     await rm(folder, { recursive: true });
   };
