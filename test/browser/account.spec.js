@@ -167,7 +167,9 @@ test('the export holds unsent writes and no secret, and signing out can keep the
   await signIn(page, server, user, '/settings/goals');
   await keptOffline(page);
   await server.kill();
+  await field(page, 'Water').fill('2500');
   await choice(page, 'Imperial (fl oz)').click();
+  await expect(field(page, 'Water')).toHaveValue('84.5');
   await field(page, 'Water').fill('80');
   await field(page, 'Sleep').fill('7,5');
   await button(page, 'Save').click();
@@ -182,6 +184,7 @@ test('the export holds unsent writes and no secret, and signing out can keep the
   await button(page, /^Account/).click();
   await button(page, 'Sign out').click();
   await expect(shown(page, '3 changes haven’t reached the server')).toBeVisible();
+  await expect(shown(page, 'A paired watch stays signed in')).toBeVisible();
   await button(page, 'Sign out and keep them').click();
   await server.restart();
   await signIn(page, server, user);

@@ -49,7 +49,7 @@ test('the built-in coach answers from the user’s numbers, and says when it can
   await expectAccessible(page);
 });
 
-test('the thread follows a change of units, and a deleted exchange is gone from the server', async ({
+test('the thread follows a change of units, and a deleted exchange is gone from the server until undone', async ({
   page,
   server,
 }) => {
@@ -66,6 +66,8 @@ test('the thread follows a change of units, and a deleted exchange is gone from 
   const kept = async () =>
     (await user.syncAll()).records.filter(({ type, deleted }) => type === 'coachMessage' && !deleted);
   await expect.poll(kept).toEqual([]);
+  await button(page, 'Undo').click();
+  await expect(answers(page)).toHaveCount(1);
 });
 
 test('a failed send keeps the question, and offline nothing can be sent', async ({ page, server }) => {

@@ -187,8 +187,10 @@ test('cards flag low and stale members, show nothing offline, and go on unfollow
   const [low, quiet] = [await createUser(server), await createUser(server)];
   server.moveClock(-6 * DAY_MS);
   await link(carer, low, ['score', 'alert'], 'Mum');
-  await link(carer, quiet, ['score', 'alert'], 'Dad');
+  const dad = await link(carer, quiet, ['score', 'alert'], 'Dad');
+  const newcomer = await createUser(server);
   server.moveClock(6 * DAY_MS);
+  const aunt = await link(carer, newcomer, ['sleep'], 'Aunt');
   await low.putMany(everyDay({ steps: 800, water: 200, daylight: 3 }, -5));
 
   await signIn(page, server, carer, '/family');
@@ -205,6 +207,12 @@ test('cards flag low and stale members, show nothing offline, and go on unfollow
   await page.getByRole('dialog').getByRole('button', { name: 'Stop following' }).click();
   await expect(card(page, 'Dad')).toBeVisible();
   await expect(card(page, 'Mum')).toBeHidden();
+
+  await expect(card(page, 'Dad')).toContainText('No score on');
+  await page.goto(`${server.url}/family/members/${dad}`);
+  await expect(shown(page, 'the alert can’t tell')).toBeVisible();
+  await page.goto(`${server.url}/family/members/${aunt}`);
+  await expect(shown(page, 'Starts with the coming night')).toBeVisible();
 });
 
 test('the sample account says that it cannot share', async ({ page, server }) => {

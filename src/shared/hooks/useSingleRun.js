@@ -1,11 +1,11 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
-/** `run(work)` drops a call while an earlier one is at work, and for `restMs` after, so a double tap acts once. */
-export function useSingleRun(restMs = 0) {
-  const freeFrom = useRef(0);
-  return async (work) => {
-    if (performance.now() < freeFrom.current) return;
-    freeFrom.current = Infinity;
-    await work().finally(() => (freeFrom.current = performance.now() + restMs));
-  };
+/** `run(work)` drops a call while an earlier one is at work, so a slow save happens once. */
+export function useSingleRun() {
+  const underWay = useRef(false);
+  return useCallback(async (work) => {
+    if (underWay.current) return;
+    underWay.current = true;
+    await work().finally(() => (underWay.current = false));
+  }, []);
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Confirm, MedicalNotice, Text } from '../../../shared/components/index.js';
-import { useSave } from '../../../shared/hooks/index.js';
+import { useUndoable } from '../../../shared/hooks/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { Exchange, Question } from './Exchange.js';
 
@@ -30,7 +30,7 @@ function Pending({ question, topic }) {
 /** The list is inverted, so it opens at the newest answer and stays there when the keyboard rises. */
 export function Thread({ exchanges, pending, earlier }) {
   const { t } = useTranslation();
-  const save = useSave();
+  const undoable = useUndoable();
   const list = useRef(null);
   const [toDelete, setToDelete] = useState(null);
   const room = useRef(0);
@@ -43,7 +43,7 @@ export function Thread({ exchanges, pending, earlier }) {
   }, [pending, footHeight, newestHeight]);
 
   function remove() {
-    save(toDelete.map((message) => ({ ...message, deleted: true })));
+    undoable.remove(toDelete);
     setToDelete(null);
   }
 
