@@ -2,7 +2,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AboveToasts, Button, Icon, Text, Touch } from '../shared/components/index.js';
-import { useAccount, usePending, useSession, useStoreStatus, useSyncProblem } from '../shared/hooks/index.js';
+import {
+  useAccount,
+  useIsOffline,
+  usePending,
+  useSession,
+  useStoreStatus,
+  useSyncProblem,
+} from '../shared/hooks/index.js';
 import { colors, layout, space, tint } from '../shared/theme/index.js';
 import { navigationRef } from './Navigation.js';
 
@@ -54,6 +61,8 @@ function PendingStrip() {
   const { t } = useTranslation();
   const sharing = usePending('sharing');
   const recoveryCode = usePending('recoveryCode');
+  // Both need the server.
+  if (useIsOffline()) return null;
   if (sharing) return <Line icon="family" label={t('account.strip.sharing')} to={TO_SHARING} />;
   return recoveryCode && <Line icon="lock" label={t('account.strip.recoveryCode')} to={['RecoveryCode']} />;
 }

@@ -12,10 +12,11 @@ const MONTHS_KEPT = 3;
 // Under a name of its own, which the phone app in the same browser neither opens nor erases.
 const STORE_PREFIX = 'watch-';
 
-// The server takes no deletion from a watch.
-const withoutDeleted = (store) => ({
+// A restored server refuses the watch's deletion of an entry that it never had, which is no news for the user.
+const ignoringSpentDeletions = (store) => ({
   ...store,
-  confirmedOn: async (name) => (await store.confirmedOn(name)).filter(({ deleted }) => !deleted),
+  settleCopy: ({ refused, receipt }) =>
+    store.settleCopy({ refused: refused.filter(({ deleted }) => !deleted), receipt }),
 });
 
 /**
@@ -79,7 +80,7 @@ export function createLinkKeeper({ vault, lock, connect, openStore, storeNames, 
 
   async function exchange() {
     const backend = connect({ token: link.token });
-    ({ problem } = await createSync({ store: withoutDeleted(store), backend, receive }).run());
+    ({ problem } = await createSync({ store: ignoringSpentDeletions(store), backend, receive }).run());
     if (problem !== 'unauthorized') return;
     await ((await askStanding(backend, link)) === 'ended' ? store.eraseCopy() : store.oweCopy());
     await change({ ...SIGNED_OUT, status: 'disconnected' });

@@ -126,6 +126,8 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['settings', '/settings'],
   ['account', '/settings/account'],
   ['delete-account', '/settings/account', 'settings.delete.action'],
+  ['password', '/settings/account/password'],
+  ['recovery-code', '/recovery-code'],
   ['goals', '/settings/goals'],
   ['language', '/settings/language'],
   ['privacy', '/settings/privacy'],

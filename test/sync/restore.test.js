@@ -172,14 +172,21 @@ test('a watch sends again what no phone had fetched, once it is paired again', a
     await keeper.refresh();
   }
   await pair();
+  const log = (id, deleted) =>
+    keeper
+      .state()
+      .store.save([{ ...waterWrite(id, { source: 'watch' }), deleted }])
+      .then(keeper.refresh);
+  await log('undone-later');
   const backup = await backUpServer(server);
-  await keeper.state().store.save([waterWrite('glass', { source: 'watch' })]);
-  await keeper.refresh();
+  for (const id of ['glass', 'undone']) await log(id);
+  for (const id of ['undone', 'undone-later']) await log(id, true);
 
   server = await startRestored(t, backup);
   user = await signInAgain(server, user);
   await pair();
-  assert.deepEqual(await storedIds(user), ['glass', 'old']);
+  const live = (await user.syncAll()).records.filter(({ deleted }) => !deleted);
+  assert.deepEqual([idsOf(live), keeper.state().store.status().parked], [['old', 'glass'], 0]);
 });
 
 test('a batch that is too large goes in halves, and only a record that is so alone is refused', async () => {

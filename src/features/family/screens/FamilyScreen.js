@@ -24,6 +24,7 @@ function Family({ navigation }) {
   const [typing, setTyping] = useState(false);
   const [typed, setTyped] = useState('');
   const { members, invites } = fetched.data ?? {};
+  const followsNobody = members?.length === 0 && !invites.some(({ status }) => status === 'paused');
 
   function openInvite(code) {
     setTyping(false);
@@ -38,7 +39,7 @@ function Family({ navigation }) {
       offlineText={t('family.offline')}
       footer={<Button icon="plus" label={t('family.invite.title')} onPress={() => navigation.navigate('Invite')} />}
     >
-      {members?.length === 0 && <Blank icon="family" title={t('family.empty.title')} text={t('family.empty.text')} />}
+      {followsNobody && <Blank icon="family" title={t('family.empty.title')} text={t('family.empty.text')} />}
       {members?.map((member) => (
         <MemberCard key={member.id} member={member} onPress={() => navigation.navigate('Member', { id: member.id })} />
       ))}
