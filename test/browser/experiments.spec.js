@@ -292,9 +292,9 @@ test('set-up offers reminders, which name the day’s side and neither habit nor
   await button(page, 'Start tomorrow').click();
   const isHabitDay = (await shown(page, /^Tomorrow is/).innerText()).includes('habit');
 
-  await moveTo(page, instant(1, '07:00'));
+  await page.clock.fastForward('02:05:00');
   await expect(page.getByRole('heading', { name: 'Day 1 of 28' })).toBeVisible();
-  await page.clock.fastForward('00:31:00');
+  await page.clock.fastForward('07:26:00');
   const morning = isHabitDay ? /^Today is a habit day/ : /^Today is an off day/;
   await expect.poll(notified).toEqual([expect.stringMatching(morning)]);
   await page.clock.fastForward('12:30:00');

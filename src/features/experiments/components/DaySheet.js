@@ -76,7 +76,8 @@ function OpenDay({ experiment, progress: { metric, design, readings, notes }, da
   const first = format.day(date, 'weekday');
   const title =
     design.kind === 'coin_flip' ? t('experiments.pair', { first, second: t(`experiments.sides.${side}`) }) : first;
-  const options = [COUNTED, ...SET_ASIDE_REASONS].map((value) => ({ value, label: t(`experiments.reasons.${value}`) }));
+  const reasons = SET_ASIDE_REASONS.filter((reason) => reason !== 'not_worn' || !format.describe(metric).own);
+  const options = [COUNTED, ...reasons].map((value) => ({ value, label: t(`experiments.reasons.${value}`) }));
   return (
     <Sheet title={title} onClose={failure ? onClose : () => leave()}>
       {valueDate <= readingDate(metric, today) && (

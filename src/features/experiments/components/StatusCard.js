@@ -1,5 +1,6 @@
 // The head of an experiment's own screen until its verdict.
 import { View } from 'react-native';
+import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
 import { Card, Text } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
@@ -8,10 +9,12 @@ import { useWords } from '../hooks/useWords.js';
 import { DayDuty } from './DayDuty.js';
 import { DayRing, counterText } from './DayRing.js';
 
-// The days to spare on the side that is being filled, or on the tighter one where both are.
+// The days to spare on the side that is being filled, or on the tighter one where both are. Null once they have enough.
 function spareDays({ design, phase, sides }) {
-  if (design.kind === 'coin_flip') return Math.min(sides.baseline.spare, sides.habit.spare);
-  return sides[phase === 'scheduled' ? 'baseline' : 'habit'].spare;
+  const filling =
+    design.kind === 'coin_flip' ? Object.values(sides) : [sides[phase === 'scheduled' ? 'baseline' : 'habit']];
+  const unfilled = filling.filter(({ have }) => have < MIN_VALID_DAYS);
+  return unfilled.length > 0 ? Math.min(...unfilled.map(({ spare }) => spare)) : null;
 }
 
 export function StatusCard({ experiment }) {
@@ -33,7 +36,7 @@ export function StatusCard({ experiment }) {
         </View>
       </View>
       <DayDuty experiment={experiment} progress={progress} />
-      {!shortSide && !keeping.endsOn && today >= design.firstDate && (
+      {count !== null && !shortSide && !keeping.endsOn && today >= design.firstDate && (
         <Text variant="caption">
           {count === 0 ? t('experiments.noSpareDays') : t('experiments.spareDays', { count })}
         </Text>
