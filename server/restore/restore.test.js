@@ -8,6 +8,7 @@ import { idsOf, manyWrites, refusalOf, waterWrite } from '../../test/support/rec
 import { backUpServer, pairNewWatch, signInAgain, startRestored } from '../../test/support/restore.js';
 import { startTestServer } from '../../test/support/server.js';
 import { createStorage, onPostgres } from '../../test/support/storage.js';
+import { issueSignUpCode } from '../account/invitations.js';
 import { openDatabase } from '../db/open.js';
 import { sqliteFile } from '../db/sqlite.js';
 
@@ -79,12 +80,14 @@ test('a restore brings back no invite, sign-in or watch, and does not say that i
   const { server: original, member, carer } = await startFamily(t);
   const { code } = await invite(carer);
   const watch = await pairNewWatch(original, member);
+  await issueSignUpCode(original.db, Date.now());
   const backup = await backUpServer(original);
   const newcomer = await original.signUp();
   const server = await startRestored(t, backup);
 
   const answer = await (await signInAgain(server, member)).call('POST', '/care/accept', { code, metrics: [] });
   assert.deepEqual(refusalOf(answer), [410, 'invite_expired']);
+  assert.deepEqual(await server.db.selectFrom('sign_up_codes').selectAll().execute(), []);
   for (const { token } of [member, watch]) {
     assert.equal((await server.withToken(token).call('POST', '/records/batch', { records: [] })).status, 401);
   }

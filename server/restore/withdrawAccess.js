@@ -7,7 +7,7 @@ async function withdrawAccess(trx, now) {
   await moveLinks('invited', { status: 'expired', expires_at: now });
   // Forgotten rather than ended, so that devices keep their copy and upload it. Paired watches go with these rows.
   await trx.deleteFrom('sessions').execute();
-  await trx.deleteFrom('watch_codes').execute();
+  for (const codes of ['watch_codes', 'sign_up_codes']) await trx.deleteFrom(codes).execute();
   // The code that a user has saved may be newer than the backup.
   await trx.updateTable('users').set({ recovery_confirmed: 0 }).execute();
 }
