@@ -90,8 +90,9 @@ test('a maybe has no colour, says how often chance gives it, and follows its dat
   await expect(verdict(page)).toContainText('No clear change');
   await expect(shown(page, 'the first verdict, which was “Improved”')).toBeVisible();
 
-  await button(page, 'Start a coin-flip round').click();
-  await expect(shown(page, /Feb 16/)).toBeVisible();
+  await expect(card(page, 'advice')).toContainText('More testing won’t settle a change this small');
+  await button(page, 'Try a coin-flip round anyway').click();
+  await expect(button(page, 'Start tomorrow')).toBeVisible();
 });
 
 test('neither late days nor a device that was away makes a verdict revised', async ({
@@ -122,13 +123,33 @@ test('neither late days nor a device that was away makes a verdict revised', asy
   await away.clock.setSystemTime(new Date('2026-02-16T09:00:00+01:00'));
   await away.clock.fastForward(61_000);
   await expect(verdict(away)).toContainText('No clear change');
-  await expect(shown(away, /1 change/)).toBeVisible();
+  await button(away, /^Offline/).click();
+  await expect(shown(away, '1 change is waiting')).toBeVisible();
+  await away.goBack();
   await away.context().setOffline(false);
   await expect(verdict(away)).toContainText('Improved');
   await expect.poll(() => recordsOf(user, 'firstVerdict')).toHaveLength(2);
   await page.reload();
   await expect(verdict(page)).toContainText('Improved');
   for (const device of [page, away]) await expect(device.getByText('Revised')).toHaveCount(0);
+});
+
+test('a verdict that shows only until the sync arrives is not the first verdict', async ({ page, server }) => {
+  const steps = measured('steps', BASELINE, [...around(6000, 24), ...around(9000, 4)]);
+  const user = await createUser(server, [...steps.slice(0, 24), experiment('walk', START)]);
+  await openAt(page, server, user, '2026-02-12T09:00', '/experiments/walk');
+  await expect(shown(page, '10 days with data')).toBeVisible();
+
+  let letThrough;
+  const slowReply = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/api/sync*', (route) => slowReply.then(() => route.continue()));
+  await user.putMany(steps.slice(24));
+  await page.clock.setSystemTime(new Date('2026-02-16T09:00:00+01:00'));
+  await page.reload();
+  await expect(verdict(page)).toContainText('No clear change');
+  letThrough();
+  await expect(verdict(page)).toContainText('Improved');
+  await expect.poll(() => recordsOf(user, 'firstVerdict')).toMatchObject([{ verdict: 'improved' }]);
 });
 
 test('a coin-flip round settles a rating, and the decision goes on paper', async ({ page, server }) => {

@@ -22,6 +22,7 @@ const startingWith = (text) => (page) => page.locator(`button[aria-label^="${tex
 export async function fullAccount(server, locale) {
   const planned = (id, targetMetric, days, more) =>
     experimentWrite(id, { targetMetric, startDate: shiftDay(TODAY, days), createdOn: shiftDay(TODAY, -20), ...more });
+  const rated = { starter: 'noScreensInBed', direction: 'up' };
   const records = [
     { type: 'setting', id: 'locale', data: { locale } },
     ...historyUpTo(TODAY, 70),
@@ -33,6 +34,15 @@ export async function fullAccount(server, locale) {
       lag: 0,
       habitDays: planCoinFlips({ startDate: shiftDay(TODAY, -2), seed: 1 }),
     }),
+    planned('first-round', PRESETS.sleepQuality, -46, rated),
+    planned('second-round', PRESETS.sleepQuality, -31, {
+      ...rated,
+      seriesId: 'first-round',
+      lag: 0,
+      habitDays: planCoinFlips({ startDate: shiftDay(TODAY, -31), seed: 2 }),
+    }),
+    { type: 'decision', id: 'first-round', data: { decision: 'unsure' } },
+    { type: 'decisionNote', id: 'first-round', data: { note: 'Easier with the charger in the kitchen.' } },
     planned('abandoned', 'sugar', -9, { starter: 'noSweetDrinks', status: 'abandoned', abandonedOn: TODAY }),
     planned('sparse', 'restingHr', -66, { starter: 'earlyDinner' }),
     ...ratedDays(PRESETS.sleepQuality, shiftDay(TODAY, -1), 60),
@@ -82,6 +92,9 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['scheduled', '/experiments/scheduled'],
   ['abandoned', '/experiments/abandoned'],
   ['too-few-days', '/experiments/sparse'],
+  ['pooled', '/experiments/second-round'],
+  ['what-works', '/experiments/what-works'],
+  ['decision', '/experiments/what-works', startingWith(t('results.decision.change'))],
   ['all-days', `/experiments/${running}/days`],
   ['method', '/experiments/method'],
   ['coin-flip-round', '/experiments/flips'],
@@ -144,6 +157,7 @@ export const emptyStops = (t) => [
   ['empty-sugar', '/log/sugar'],
   ['sleep', '/sleep'],
   ['empty-experiments', '/experiments'],
+  ['empty-what-works', '/experiments/what-works'],
   ['no-baseline', '/experiments/new', 'experiments.new.ideas', startingWith(t('experiments.starters.lunchWalk'))],
   ['empty-outcomes', '/outcomes'],
   ['empty-meals', '/meals'],

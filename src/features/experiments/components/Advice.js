@@ -25,7 +25,7 @@ function NextRound({ habit, advice }) {
       {canFlip && isOpen && <Text variant="soft">{t('results.next.offer')}</Text>}
       <Button
         {...(!isAdvised && { small: true, kind: 'secondary' })}
-        label={t(isOpen ? `results.next.${kind}` : 'results.next.anyway')}
+        label={t(`results.next.${canFlip && !isOpen ? 'anyway' : kind}`)}
         onPress={() => startNextRound(experiment, kind)}
       />
     </>
