@@ -108,6 +108,11 @@ const ROUTES = {
   'POST /api/auth/watch/disconnect': { statuses: phones(200) },
   'POST /api/auth/watch/reconnect': { statuses: [401, 404, 404, 403, 404, 200] },
   'DELETE /api/auth/watch': { statuses: phones(200) },
+  'POST /api/feed/key': { body: { timeZone: 'UTC' }, statuses: phones(200) },
+  'GET /api/feed/key': { statuses: phones(200) },
+  'DELETE /api/feed/key': { statuses: phones(200) },
+  'PUT /api/feed/zone': { body: { timeZone: 'UTC' }, statuses: phones(200) },
+  'POST /api/feed': { body: { date: TODAY, water: 1 }, statuses: [401, 403, 403, 403, 403, 403] },
   'GET /api/watch/score': { path: `/api/watch/score?date=${TODAY}`, statuses: [401, 403, 403, 200, 403, 403] },
 };
 

@@ -49,14 +49,14 @@ function createScanner() {
 const tooLarge = (what) => apiError(413, 'too_large', `The request has ${what}.`);
 
 /** Refuses JSON that would take long to parse or check. A route raises `mostValues` in its `config`. */
-export async function checkShape(bytes, mostValues = MOST_VALUES) {
+export async function checkShape(bytes, mostValues = MOST_VALUES, mostLayouts = MOST_LAYOUTS) {
   const scan = createScanner();
   const pause = createPace();
   for (let from = 0; from < bytes.length; from += BYTES_AT_A_TIME) {
     const { values, levels, layouts } = scan(bytes.subarray(from, from + BYTES_AT_A_TIME));
     if (levels > MOST_LEVELS) throw apiError(400, 'invalid_input', `The request is nested over ${MOST_LEVELS} deep.`);
     if (values > mostValues) throw tooLarge(`more than ${mostValues} values`);
-    if (layouts > MOST_LAYOUTS) throw tooLarge(`more than ${MOST_LAYOUTS} different fields`);
+    if (layouts > mostLayouts) throw tooLarge(`more than ${mostLayouts} different fields`);
     await pause();
   }
 }

@@ -2,7 +2,7 @@
 import { findSession } from '../auth/sessions.js';
 import { apiError, signedOutError } from './errors.js';
 
-const CALLERS = ['public', 'phone', 'watch'];
+const CALLERS = ['public', 'phone', 'watch', 'feed'];
 
 export const accessOf = (route) => route.config?.access ?? ['phone'];
 

@@ -19,7 +19,7 @@ export async function describeApi(app) {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Health Score Coach', version },
-      components: { securitySchemes: { phone: bearer, watch: bearer } },
+      components: { securitySchemes: { phone: bearer, watch: bearer, feed: bearer } },
     },
     transform,
   });

@@ -187,6 +187,10 @@ export const RECORD_SCHEMAS = {
     cardOrder: z.array(z.enum(TODAY_CARDS)).max(TODAY_CARDS.length).optional(),
     onboarded: z.boolean().optional(),
     manualNoticeHidden: z.boolean().optional(),
+    // Written by the server, while health data is posted to it.
+    feed: z
+      .looseObject({ since: instant, lastPostAt: instant.optional(), keyEnded: z.boolean().optional() })
+      .optional(),
   }),
 };
 
