@@ -1,12 +1,13 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { dailyReadings } from '../../core/dailyValues.js';
 import { daysFrom, shiftDay } from '../../core/days.js';
 import { lastDayOf } from '../../core/experiments/assess.js';
 import { trendOf } from '../../core/trend.js';
 import { DayChart } from '../charts/DayChart.js';
 import { Card, Choices, Figure, Row, Rows, Section, Text, Waiting } from '../components/index.js';
-import { useFormat, useOpenInTab, useReadings, useRecordsOf, useToday } from '../hooks/index.js';
+import { useFormat, useOpenInTab, useRecordsBetween, useRecordsOf, useToday } from '../hooks/index.js';
 import { habitText } from '../i18n/resultWords.js';
 import { colors, layout, tint } from '../theme/index.js';
 
@@ -71,18 +72,14 @@ function Chart({ metric, from, until, span, trend, target, runs }) {
   );
 }
 
-function Stretch({ metric, until, span, target }) {
+const Stretch = memo(function Stretch({ metric, from, until, span, target, records }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const openInTab = useOpenInTab();
-  const from = shiftDay(until, 1 - span.length);
-  const days = useReadings(from, until)?.[metric];
   const runs = useRuns(metric, from, until);
-  const trend = useMemo(
-    () => days && trendOf({ metric, days, from, to: until, today }),
-    [metric, days, from, until, today],
-  );
+  const days = useMemo(() => records && dailyReadings(records, [metric])[metric], [records, metric]);
+  const trend = days && trendOf({ metric, days, from, to: until, today });
   if (!trend)
     return (
       <Card style={styles.card}>
@@ -124,25 +121,30 @@ function Stretch({ metric, until, span, target }) {
       )}
     </>
   );
-}
+});
 
-export function TrendSection({ firstSpan = 'fortnight', ...stretch }) {
+export function TrendSection({ metric, until, target, firstSpan = 'fortnight' }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosen, setChosen] = useState(firstSpan);
-  // A year takes a moment to read, so the tap is answered first.
-  const shown = useDeferredValue(chosen);
+  // A year takes a moment to read and to draw, so a tap is answered before each.
+  const span = SPANS[useDeferredValue(chosen)];
+  const from = shiftDay(until, 1 - span.length);
+  const records = useRecordsBetween(from, until);
+  const stretch = useDeferredValue(
+    useMemo(() => ({ metric, from, until, span, target, records }), [metric, from, until, span, target, records]),
+  );
   return (
     <Section title={t('outcomes.trend.title')}>
       <Choices
         even
         label={t('outcomes.trend.title')}
         options={Object.keys(SPANS).map((value) => ({ value, label: t(`outcomes.trend.${value}`) }))}
-        accent={format.accent(stretch.metric)}
+        accent={format.accent(metric)}
         value={chosen}
         onChange={setChosen}
       />
-      <Stretch span={SPANS[shown]} {...stretch} />
+      <Stretch {...stretch} />
     </Section>
   );
 }
