@@ -8,7 +8,8 @@ import { shownUnit } from './units.js';
  */
 export function metricAsCsv({ metric, name, unitName, units, days }) {
   const size = metric.typedAs === 'hours' ? 60 : shownUnit(metric, units).size;
-  const heading = unitName && metric.typedAs !== 'rating' ? `${name} (${unitName})` : name;
+  const needsUnit = unitName && metric.typedAs !== 'rating' && metric.unit !== metric.key;
+  const heading = needsUnit ? `${name} (${unitName})` : name;
   const data = Object.entries(wholeDays(days))
     .sort(([one], [other]) => one.localeCompare(other))
     .map(([date, { value }]) => [date, Number((value / size).toFixed(3))]);

@@ -26,7 +26,7 @@ export function AddOutcome({ onClose }) {
             icon={format.icon(key)}
             accent={format.accent(key)}
             title={format.name(key)}
-            value={t(`outcomes.form.kind.${format.describe(key).kind}`)}
+            detail={t(`outcomes.form.kind.${format.describe(key).kind}`)}
             trailing={null}
             onPress={async () => (await save(inUseWrites(key, table))) && onClose()}
           />
