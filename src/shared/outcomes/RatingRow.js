@@ -33,6 +33,8 @@ export function RatingRow({ metric, label, value, onChange, bare }) {
           );
         })}
       </View>
+      {/* An imported rating can lie between two buttons. */}
+      {value % 1 > 0 && <Text variant="caption">{format.value(metric, value)}</Text>}
       {!bare && (
         <View style={layout.between}>
           <Text variant="caption">{t('outcomes.low')}</Text>
