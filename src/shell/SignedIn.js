@@ -4,6 +4,7 @@ import { showLanguage } from '../shared/i18n/startI18n.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
 import { CatchUp, Onboarding } from './entrance.js';
+import { FeedSetup } from './features/feed.js';
 import { FEATURES } from './features/index.js';
 import { useSettled } from './warmUp.js';
 
@@ -43,7 +44,7 @@ export function SignedIn() {
   useAccountLanguage();
 
   if (!caughtUp) return <CatchUp />;
-  if (!onboarded) return <Onboarding />;
+  if (!onboarded) return <Onboarding FeedSetup={FeedSetup} />;
   return (
     <>
       <StatusStrip />

@@ -113,6 +113,9 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['new-outcome', '/outcomes', 'outcomes.add.title', 'outcomes.add.other'],
   ['outcome', `/outcomes/${PRESETS.sleepQuality}`],
   ['edit-outcome', '/outcomes/number-day-waist', 'outcomes.edit'],
+  ['connect', '/connect'],
+  ['connect-steps', '/connect', 'feed.makeKey', (page) => page.getByTestId('feed-key').waitFor()],
+  ['connected', '/connect', (page) => button(page, t('feed.again')).waitFor()],
   ['import', '/import'],
   [
     'import-preview',

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import * as posts from '../../../test/support/feedPosts.js';
 import { dailyReadings } from '../dailyValues.js';
+import { addressProblem } from './address.js';
 import { readPost } from './readPost.js';
 import { rebuildDays } from './rebuild.js';
 
@@ -245,4 +246,15 @@ test('any JSON is read or refused, and never throws', async () => {
     assert.ok(Array.isArray((await openFeed().post(json)).writes));
   });
   await fc.assert(property, { seed: 15, numRuns: 500 });
+});
+
+test('an address is doubted where a phone cannot reach it, or anyone on the way can read it', () => {
+  const problems = {
+    unreachable: ['http://127.0.0.1:8080', 'https://localhost', 'http://[::1]:8080'],
+    unencrypted: ['http://coach.example.org', 'http://172.32.0.1', 'http://10.example.org', 'http://[2001:db8::1]'],
+    null: ['https://coach.example.org', 'http://192.168.1.20:8080', 'http://nas.local', 'http://nas:8080'],
+  };
+  for (const [problem, addresses] of Object.entries(problems)) {
+    for (const address of addresses) assert.equal(String(addressProblem(address)), problem, address);
+  }
 });

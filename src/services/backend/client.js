@@ -3,6 +3,7 @@ import { BackendError } from './BackendError.js';
 import { accountCalls } from './calls/account.js';
 import { careCalls } from './calls/care.js';
 import { coachCalls } from './calls/coach.js';
+import { feedCalls } from './calls/feed.js';
 import { mealCalls } from './calls/meals.js';
 import { recordCalls } from './calls/records.js';
 import { watchCalls } from './calls/watch.js';
@@ -37,6 +38,6 @@ export function createBackend({ address, token, onUnauthorized }) {
     return response.data;
   }
 
-  const groups = [accountCalls, recordCalls, mealCalls, coachCalls, careCalls, watchCalls];
+  const groups = [accountCalls, recordCalls, mealCalls, coachCalls, careCalls, watchCalls, feedCalls];
   return Object.assign({}, ...groups.map((calls) => calls(request)));
 }

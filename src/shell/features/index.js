@@ -7,6 +7,7 @@ import { account } from './account.js';
 import { coach } from './coach.js';
 import { experiments } from './experiments.js';
 import { family } from './family.js';
+import { feed } from './feed.js';
 import { history } from './history.js';
 import { meals } from './meals.js';
 import { outcomes } from './outcomes.js';
@@ -14,4 +15,16 @@ import { settings } from './settings.js';
 import { today } from './today.js';
 import { watchLink } from './watchLink.js';
 
-export const FEATURES = [today, experiments, history, outcomes, meals, coach, settings, account, family, watchLink];
+export const FEATURES = [
+  today,
+  experiments,
+  history,
+  feed,
+  outcomes,
+  meals,
+  coach,
+  settings,
+  account,
+  family,
+  watchLink,
+];

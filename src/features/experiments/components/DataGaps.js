@@ -5,6 +5,7 @@ import { shiftDay } from '../../../core/days.js';
 import { MIN_VALID_DAYS, daysOnSide } from '../../../core/experiments/design.js';
 import { answeredDates, hasValue } from '../../../core/experiments/progress.js';
 import { suggestedStart } from '../../../core/experiments/startDates.js';
+import { FeedSilence, useSilentFeed } from '../../../shared/components/FeedSilence.js';
 import { Button, Notice } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { space } from '../../../shared/theme/index.js';
@@ -73,6 +74,9 @@ function OutOfReach({ experiment, progress }) {
 export function DataGaps({ experiment, progress }) {
   const { metric, design, keeping, shortSide } = progress;
   const hasDueDays = design.firstDate < useToday();
+  const silentFeed = useSilentFeed();
+  // The missing days are on the phone, and come with its next post.
+  if (silentFeed) return <FeedSilence feed={silentFeed} />;
   if (shortSide) return <OutOfReach experiment={experiment} progress={progress} />;
   return keeping.endsOn && hasDueDays && <DataEnds metric={metric} endsOn={keeping.endsOn} />;
 }

@@ -10,15 +10,26 @@ import { accents, colors } from '../../../shared/theme/index.js';
 
 const STEPS = ['health', 'goals', 'notice'];
 
-function HealthAccess() {
+function HealthAccess({ FeedSetup }) {
   const { t } = useTranslation();
   const { healthStore } = useAccount();
   const [permission, setPermission] = useState(null);
+  const [isConnecting, setConnecting] = useState(false);
   useEffect(() => {
     healthStore.requestPermission().then(setPermission);
   }, [healthStore]);
+  if (isConnecting) return <FeedSetup />;
   return (
     <>
+      <Rows>
+        <Row
+          icon="watch"
+          accent={colors.brand}
+          title={t('feed.title')}
+          detail={t('feed.summary')}
+          onPress={() => setConnecting(true)}
+        />
+      </Rows>
       {permission && (
         <Notice tone={permission === 'granted' ? 'good' : 'info'} text={t(`onboarding.health.${permission}`)} />
       )}
@@ -50,7 +61,8 @@ function Promises() {
   );
 }
 
-export function OnboardingScreen() {
+/** `FeedSetup` connects the phone's health data. The shell brings it from its own feature. */
+export function OnboardingScreen({ FeedSetup }) {
   const { t, i18n } = useTranslation();
   const save = useSave();
   const form = useGoalsForm(STARTING_GOALS);
@@ -77,7 +89,7 @@ export function OnboardingScreen() {
       action={index > 0 && <Button small kind="quiet" label={t('common.back')} onPress={() => setIndex(index - 1)} />}
       footer={<Button label={t(step === 'notice' ? 'onboarding.notice.accept' : 'common.continue')} onPress={next} />}
     >
-      {step === 'health' && <HealthAccess />}
+      {step === 'health' && <HealthAccess FeedSetup={FeedSetup} />}
       {step === 'goals' && (
         <>
           <Text variant="soft">{t('onboarding.goals.text')}</Text>

@@ -38,6 +38,7 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('settings.data')}>
         <Rows>
           <Row icon="star" title={t('outcomes.title')} detail={t('outcomes.subtitle')} {...to('Outcomes')} />
+          <Row icon="watch" title={t('feed.title')} {...to('Feed')} />
           <Row icon="edit" title={t('data.entry.title')} {...to('DataEntry')} />
           <Row icon="file" title={t('data.import.title')} {...to('Import')} />
           <ExportRow />

@@ -5,13 +5,14 @@ import { Button, Card, Icon, Text, Touch } from '../../../shared/components/inde
 import { settingWrite, useAccount, useSave, useSetting } from '../../../shared/hooks/index.js';
 import { layout, space } from '../../../shared/theme/index.js';
 
-/** Says that nothing is measured for the user, and leads to typing and import. */
+/** Says that nothing is measured for the user, and leads to the ways in for data. */
 export function ManualNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { healthStore } = useAccount();
   const save = useSave();
-  if (useSetting('manualNoticeHidden') || healthStore.permission() === 'granted') return null;
+  const [isHidden, feed] = [useSetting('manualNoticeHidden'), useSetting('feed')];
+  if (isHidden || feed || healthStore.permission() === 'granted') return null;
 
   const hide = () => save(settingWrite('manualNoticeHidden', true));
   const way = (screen, label) => (
@@ -29,6 +30,7 @@ export function ManualNotice() {
         </Touch>
       </View>
       <View style={layout.wrap}>
+        {way('Feed', t('feed.title'))}
         {way('DataEntry', t('data.entry.title'))}
         {way('Import', t('data.import.title'))}
       </View>

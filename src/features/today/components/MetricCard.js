@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sumItems } from '../../../core/dailyValues.js';
 import { INTAKE_RANGES } from '../../../core/records/limits.js';
 import { Figure, Icon, Meter, Text, Touch } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat, useSetting } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
 import { figureText, sessionLength, targetText } from '../words.js';
@@ -37,9 +37,10 @@ export function MetricCard({ metric, facts, style, ...touch }) {
   const format = useFormat();
   const accent = accents[metric];
   const name = t(`metrics.${metric}`);
-  const value = facts.readingOf(metric)?.value;
+  const { value, measured, source } = facts.readingOf(metric) ?? {};
   const amount = value === undefined ? undefined : format.value(metric, value);
-  const captions = captionsOf(t, format, metric, facts).filter(Boolean);
+  const origin = useSetting('feed') && measured && sourceText(t, source);
+  const captions = [...new Set([...captionsOf(t, format, metric, facts), origin])].filter(Boolean);
   return (
     <View style={[surfaces.card, tinted(accent), style]}>
       <Touch label={format.list([name, amount ?? t('common.noData'), ...captions])} style={styles.body} {...touch}>

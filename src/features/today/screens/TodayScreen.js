@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { FeedSilence, useSilentFeed } from '../../../shared/components/FeedSilence.js';
 import { Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
 import { withCardAt } from '../cardOrder.js';
@@ -20,6 +21,7 @@ export function TodayScreen({ ExperimentCards }) {
   const facts = useDay(today);
   const refresh = refreshControl({ ...useRefresh(), label: t('today.refresh') });
   const { order, experimentLeads, saveOrder } = useCardOrder();
+  const silentFeed = useSilentFeed();
   const move = (card, place) => saveOrder(withCardAt(order, card, place));
   return (
     <CardDrag order={order} onDrop={move}>
@@ -35,6 +37,7 @@ export function TodayScreen({ ExperimentCards }) {
           {facts ? (
             <>
               {experimentLeads && <ExperimentCards onLongPress={(event) => lift('experiment', event)} />}
+              {silentFeed && !experimentLeads && <FeedSilence feed={silentFeed} />}
               <ScoreCard score={facts.score} onPress={() => navigation.navigate('Score')} />
               <ManualNotice />
               <CardGrid

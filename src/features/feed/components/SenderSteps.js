@@ -1,0 +1,54 @@
+// What to type into the app on the phone that sends the data.
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Section, Text, useToast } from '../../../shared/components/index.js';
+import { useAttempt } from '../../../shared/hooks/index.js';
+import { layout } from '../../../shared/theme/index.js';
+
+const EXAMPLE = '{ "date": "2027-01-09", "steps": 8412, "sleep": 452 }';
+
+function Copyable({ label, text, testID }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const copy = () =>
+    attempt(async () => {
+      if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
+      toast({ text: t('common.copied') });
+    });
+  return (
+    <View style={layout.row}>
+      <View style={[layout.fill, layout.tight]}>
+        <Text variant="overline">{label}</Text>
+        <Text variant="label" selectable testID={testID}>
+          {text}
+        </Text>
+      </View>
+      <Button small kind="secondary" label={t('common.copy')} spoken={`${t('common.copy')}, ${label}`} onPress={copy} />
+    </View>
+  );
+}
+
+export function SenderSteps({ sender, address, feedKey }) {
+  const { t } = useTranslation();
+  const steps = t(`feed.steps.${sender}`, { example: EXAMPLE }).split('\n');
+  return (
+    <>
+      <Card>
+        <Copyable label={t('feed.address')} text={`${address}/api/feed`} testID="feed-address" />
+        <Copyable label={t('feed.headerName')} text="Authorization" />
+        <Copyable label={t('feed.headerValue')} text={`Bearer ${feedKey}`} testID="feed-key" />
+        <Text variant="caption">{t('feed.shownOnce')}</Text>
+      </Card>
+      <Section title={t('feed.stepsTitle')}>
+        {steps.map((step, index) => (
+          <View key={step} style={[layout.row, { alignItems: 'flex-start' }]}>
+            <Text variant="strong">{index + 1}</Text>
+            <Text style={layout.fill}>{step}</Text>
+          </View>
+        ))}
+      </Section>
+    </>
+  );
+}

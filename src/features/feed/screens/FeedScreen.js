@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../shared/components/index.js';
+import { FeedSetup } from '../components/FeedSetup.js';
+
+export { FeedSetup };
+
+export function FeedScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen leave="close" title={t('feed.title')}>
+      <FeedSetup />
+    </Screen>
+  );
+}
