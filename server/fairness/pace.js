@@ -32,10 +32,11 @@ export function createLanes() {
     lastInLane.set(name, left);
     await ahead;
     const enteredAt = performance.now();
-    return async function leave() {
-      await restAfter(performance.now() - enteredAt);
-      if (lastInLane.get(name) === left) lastInLane.delete(name);
-      letNextIn();
+    return function leave() {
+      restAfter(performance.now() - enteredAt).then(() => {
+        if (lastInLane.get(name) === left) lastInLane.delete(name);
+        letNextIn();
+      });
     };
   };
 }

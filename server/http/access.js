@@ -1,5 +1,6 @@
 // Deny by default: a route is for signed-in phones unless its `config.access` says otherwise.
 import { findSession } from '../auth/sessions.js';
+import { createLanes } from '../fairness/pace.js';
 import { apiError, signedOutError } from './errors.js';
 
 const CALLERS = ['public', 'phone', 'watch', 'feed'];
@@ -8,10 +9,18 @@ export const accessOf = (route) => route.config?.access ?? ['phone'];
 
 export const bearerToken = (request) => /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
 
+// The account is not known yet, so a token's look-ups take turns, or a burst would use every database connection.
+const enterLookUp = createLanes();
+
+async function sessionOf({ db, now }, token) {
+  const leave = await enterLookUp(token);
+  return findSession(db, token, now()).finally(leave);
+}
+
 const admit = (access) =>
   async function (request) {
     const token = bearerToken(request);
-    request.session = token ? await findSession(this.db, token, this.now()) : null;
+    request.session = token ? await sessionOf(this, token) : null;
     if (!request.session) throw signedOutError();
     if (!access.includes(request.session.kind)) throw apiError(403, 'forbidden', 'This device may not do that.');
   };
