@@ -8,6 +8,8 @@ const MOST_VALUES = 2000;
 const MOST_LEVELS = 64;
 // A layout is a field's name together with those before it in its object.
 const MOST_LAYOUTS = 2000;
+// V8 is several times slower at the fields of a very wide object, so these count for more.
+const WIDE = { fields: 100, values: 10 };
 const BYTES_AT_A_TIME = 256 * 1024;
 
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,:[]{}');
@@ -17,7 +19,7 @@ function createScanner() {
   const multiplier = randomInt(2 ** 30) * 2 + 1;
   const mix = (hash, number) => Math.imul(hash ^ (hash >>> 15) ^ number, multiplier);
   const layouts = new Set();
-  const layoutByLevel = [];
+  const open = [];
   let [values, levels, textHash, inText, isEscaped] = [0, 0, 0, false, false];
 
   return function scan(bytes) {
@@ -30,14 +32,17 @@ function createScanner() {
       } else if (byte === QUOTE) {
         inText = true;
         textHash = 0;
-      } else if (byte === COLON) {
-        layoutByLevel.push(mix(layoutByLevel.pop(), textHash));
-        layouts.add(layoutByLevel.at(-1));
+      } else if (byte === COLON && open.length > 0) {
+        const object = open.at(-1);
+        object.layout = mix(object.layout, textHash);
+        object.fields += 1;
+        layouts.add(object.layout);
+        if (object.fields > WIDE.fields) values += WIDE.values;
       } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
-        levels = Math.max(levels, layoutByLevel.push(0));
+        levels = Math.max(levels, open.push({ layout: 0, fields: 0 }));
         values += 1;
       } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
-        layoutByLevel.pop();
+        open.pop();
       } else if (byte === COMMA) {
         values += 1;
       }

@@ -26,3 +26,9 @@ test('the same fields in ever new orders count as different', async () => {
   await checkShape(bytesOf(names.map(() => startingAt(0))), Infinity);
   await assert.rejects(checkShape(bytesOf(names.map((_, first) => startingAt(first))), Infinity), /different fields/);
 });
+
+test('the fields of a very wide object count for more', async () => {
+  const withFields = (count) => Object.fromEntries(Array.from({ length: count }, (_, index) => [`f${index}`, 0]));
+  await checkShape(bytesOf(Array(3).fill(withFields(100))), 1000);
+  await assert.rejects(checkShape(bytesOf(withFields(300)), 1000), /values/);
+});
