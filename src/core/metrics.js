@@ -89,7 +89,7 @@ export const METRICS = {
     logged: true,
     pattern: CAUTIOUS,
     icon: 'calories',
-    accent: '#FF8A80',
+    accent: '#E6C79C',
   },
   hrv: {
     unit: 'ms',

@@ -16,17 +16,18 @@ function NextRound({ habit, advice }) {
     return <Button small kind="secondary" label={t('results.next.underWay')} onPress={() => open(experiment.id)} />;
   }
   const isAdvised = advice.kind === 'test_more' || advice.kind === 'try_again';
-  // Whether another round has something to add: an answer, or the cause of a change.
-  const isOpen = advice.kind !== 'too_small' && !showsCause(habit.result);
   const canFlip = suitsCoinFlips({ metric: experiment.data.targetMetric, values, today: design.verdictDate });
-  const kind = canFlip ? 'coin_flip' : 'before_after';
+  // Once coin flips have shown the cause there is nothing left to offer them for.
+  const isOffered = canFlip && !showsCause(habit.result);
+  const offer = advice.kind === 'too_small' ? 'anyway' : 'coin_flip';
+  const step = isOffered ? offer : 'another';
   return (
     <>
-      {canFlip && isOpen && <Text variant="soft">{t('results.next.offer')}</Text>}
+      {step === 'coin_flip' && <Text variant="soft">{t('results.next.offer')}</Text>}
       <Button
         {...(!isAdvised && { small: true, kind: 'secondary' })}
-        label={t(`results.next.${canFlip && !isOpen ? 'anyway' : kind}`)}
-        onPress={() => startNextRound(experiment, kind)}
+        label={t(`results.next.${step}`)}
+        onPress={() => startNextRound(experiment, canFlip ? 'coin_flip' : 'before_after')}
       />
     </>
   );

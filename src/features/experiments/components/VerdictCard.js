@@ -14,6 +14,7 @@ export function VerdictCard({ metric, habit }) {
   const { result } = habit;
   const said = resultWords(words, metric, result);
   const { icon, accent } = verdictLook(result);
+  const smallFigures = [!accent && said.effect, said.otherFigure].filter(Boolean).join(' · ');
   const basis = basisText(words.t, habit);
   const offPlan = offPlanText(words.t, habit);
   return (
@@ -23,11 +24,11 @@ export function VerdictCard({ metric, habit }) {
         <View style={[layout.row, styles.verdict]}>
           <Icon name={icon} color={accent} size={24} weight={2.6} />
           <Text variant="heading" level={2} color={accent} style={layout.fill}>
-            {accent ? said.verdict : said.headline}
+            {said.verdict}
           </Text>
         </View>
         {accent ? <Figure variant="display" text={said.effect} /> : null}
-        {said.otherFigure ? <Text variant="soft">{said.otherFigure}</Text> : null}
+        {smallFigures ? <Text variant="soft">{smallFigures}</Text> : null}
       </View>
       <View style={layout.tight}>
         <Text variant={result.evidence === 'within_usual' ? 'heading' : 'strong'}>{said.sureness}</Text>

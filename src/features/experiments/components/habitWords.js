@@ -7,7 +7,10 @@ export const pair = (t, first, second) => t('experiments.pair', { first, second 
 /** "Steps · 1 Feb – 28 Mar", from day 1 of the first of `experiments` to the end of the last. */
 export function subjectLine({ t, format }, experiments) {
   const [{ data: first }, { data: last }] = [experiments[0], experiments.at(-1)];
-  return pair(t, format.name(first.targetMetric), format.dayRange(first.startDate, designOf(last).endDate));
+  const { endDate } = designOf(last);
+  const stoppedEarly = last.status === 'abandoned' && last.abandonedOn > first.startDate && last.abandonedOn < endDate;
+  const dates = format.dayRange(first.startDate, stoppedEarly ? last.abandonedOn : endDate);
+  return pair(t, format.name(first.targetMetric), dates);
 }
 
 export const experimentsOf = (rounds) => rounds.map(({ experiment }) => experiment);

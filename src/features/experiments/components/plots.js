@@ -7,9 +7,9 @@ export function rangePlot({ range, difference, direction }) {
   return { low, middle, high, scale: direction === 'up' ? ['worse', 'same', 'better'] : ['better', 'same', 'worse'] };
 }
 
-function stretchesOn(design, side) {
+function stretchesOn(days, side) {
   const stretches = [];
-  design.days.forEach((day, x) => {
+  days.forEach((day, x) => {
     if (day.side !== side) return;
     if (stretches.at(-1)?.to === x - 1) stretches.at(-1).to = x;
     else stretches.push({ from: x, to: x });
@@ -23,22 +23,21 @@ function stretchesOn(design, side) {
  */
 export function daysPlot({ design, days, result }) {
   const byDate = new Map(days.map((day) => [day.date, day]));
+  const lived = days.filter(({ state }) => state !== 'stopped');
   const pointsWhere = (isShown) =>
     design.days.map(({ date }, x) => {
       const day = byDate.get(date);
       return { x, y: day && isShown(day) ? (day.value ?? null) : null };
     });
   function sideOf(side, mean) {
-    const stretches = stretchesOn(design, side);
-    const span = stretches.length === 1 ? stretches[0] : { from: 0, to: design.days.length - 1 };
+    const stretches = stretchesOn(lived, side);
+    const span = stretches.length === 1 ? stretches[0] : { from: 0, to: lived.length - 1 };
     const points = pointsWhere((day) => day.state === 'valid' && day.side === side);
     return { side, points, level: mean === null ? null : { ...span, value: mean } };
   }
-  const lastDay = days.at(-1)?.date;
-  const reached = { ...design, days: design.days.filter(({ date }) => date <= lastDay) };
   return {
     sides: [sideOf('baseline', result.baselineMean), sideOf('habit', result.testMean)],
     setAside: pointsWhere(({ state }) => state === 'set_aside'),
-    shaded: stretchesOn(reached, 'habit'),
+    shaded: stretchesOn(lived, 'habit'),
   };
 }

@@ -47,6 +47,10 @@ function Findings({ habit, round, navigation }) {
   const { experiment, design, result, days } = round;
   const [isJudged, isAbandoned] = [Boolean(result.verdict), experiment.data.status === 'abandoned'];
   const hasRounds = habit.rounds.length > 1;
+  const isOver = isJudged || isAbandoned || round.awaitsLastNight;
+  // Before its start only a coin-flip round has days to show: its plan.
+  const hasBegun = result.phase !== 'scheduled' || design.kind === 'coin_flip';
+  const hasStrip = isOver ? days.some(({ answer, note }) => answer || note) : hasBegun;
   const belowTheFold = useDeferredValue(true, false);
   const rounds = hasRounds && <Rounds habit={habit} current={round} onOpen={open} />;
   const figures = (
@@ -73,12 +77,12 @@ function Findings({ habit, round, navigation }) {
       {belowTheFold && (
         <>
           {!isAbandoned && <Cautions habit={habit} round={round} />}
-          {(result.phase !== 'scheduled' || design.kind === 'coin_flip') && <HabitStrip experiment={experiment} />}
+          {hasStrip && <HabitStrip experiment={experiment} />}
           <SideEffects assessment={round} />
           {!isJudged && rounds}
           {isJudged && <Advice habit={habit} />}
           {isJudged && <Decision experiment={experiment} />}
-          <MoreActions assessment={round} isOver={isJudged || isAbandoned || round.awaitsLastNight} />
+          <MoreActions assessment={round} isOver={isOver} />
           <MedicalNotice />
         </>
       )}
