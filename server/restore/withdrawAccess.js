@@ -8,6 +8,8 @@ async function withdrawAccess(trx, now) {
   // Forgotten rather than ended, so that devices keep their copy and upload it. Paired watches go with these rows.
   await trx.deleteFrom('sessions').execute();
   for (const codes of ['watch_codes', 'sign_up_codes']) await trx.deleteFrom(codes).execute();
+  // The feed's samples are now behind the days that devices will upload, so they are marked to be dropped.
+  await trx.updateTable('feed_days').set({ touched_at: 0 }).execute();
   // The code that a user has saved may be newer than the backup.
   await trx.updateTable('users').set({ recovery_confirmed: 0 }).execute();
 }

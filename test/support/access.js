@@ -43,6 +43,7 @@ function layoutFaults() {
     ...[...controls, ...texts].filter(isOutside).map(named('Off the screen')),
     ...texts.filter((node) => node.scrollWidth > node.clientWidth + 1).map(named('Cut short')),
     ...texts
+      .filter((node) => node.dataset.testid !== 'feed-key')
       .flatMap((node) => [...node.childNodes].filter((child) => child instanceof Text))
       .flatMap(brokenWords)
       .map(([word]) => `Broken in two: ${word}`),

@@ -94,7 +94,8 @@ function Connection() {
   const changeKey = (call) => submit(async () => setState({ feedKey: (await call()).key, version: version + 1 }));
   const makeKey = () => changeKey(() => backend.makeFeedKey(deviceTimeZone()));
   const failure = (error ?? unheard) && <Notice tone="bad" text={errorText(error ?? unheard)} />;
-  const warning = problem && <Notice tone="caution" text={t(`feed.${problem}`, { address })} />;
+  const isDisproved = problem === 'unreachable' && lastPost;
+  const warning = problem && !isDisproved && <Notice tone="caution" text={t(`feed.${problem}`, { address })} />;
   const disconnect = (
     <>
       <Button kind="danger" label={t('feed.disconnect.action')} onPress={() => goTo('leaving')} />
