@@ -71,6 +71,9 @@ test('large records are written, and written over, in several transactions', asy
   assert.equal(await commits(), 8);
   await user.putMany(times(50, (index) => ({ type: 'intakeLog', id: `large${index}`, deleted: true })));
   assert.equal(await commits(), 15);
+  await server.db.updateTable('users').set({ stored_bytes: 1e7 }).where('id', '=', user.id).execute();
+  await user.putMany(manyWrites(1000, 'later'));
+  assert.equal(await commits(), 18);
 });
 
 test('a body whose shape would take long is refused before it is parsed', async () => {

@@ -11,6 +11,8 @@ import { belongsToWatch, watchMayWrite } from './watchEntries.js';
 
 // Of new and replaced records together. A full batch of everyday ones fits in one transaction.
 const SLICE_BYTES = 512 * 1024;
+// In a large account each record lands on index pages of its own, and takes two or three times as long.
+const LARGE_ACCOUNT = { storedBytes: 5e6, sliceBytes: 96 * 1024 };
 const SLICE_EXPERIMENTS = 250;
 const LONGEST_PROBLEM = 1000;
 
@@ -18,13 +20,19 @@ const STATUSES = { invalid_input: 400, forbidden: 403, too_large: 413, quota_exc
 const NOT_THE_WATCHS = { error: 'forbidden', message: 'A watch may write only its own water, workouts and breathing.' };
 const NO_HOLDS = { meetsRival: () => false, take: () => {}, refusalOf: () => null, catchUp: async () => {} };
 
-async function inSlices(writes, sizes, pause) {
+async function sliceBytesOf(db, userId) {
+  const user = await db.selectFrom('users').select('stored_bytes').where('id', '=', userId).executeTakeFirst();
+  return user?.stored_bytes > LARGE_ACCOUNT.storedBytes ? LARGE_ACCOUNT.sliceBytes : SLICE_BYTES;
+}
+
+async function inSlices(db, userId, writes, pause) {
+  const [sizes, sliceBytes] = [await storedSizes(db, userId, writes), await sliceBytesOf(db, userId)];
   const slices = [];
   let filled = Infinity;
   for (const write of writes) {
-    const least = bearsOnHolds(write) ? SLICE_BYTES / SLICE_EXPERIMENTS : 0;
+    const least = bearsOnHolds(write) ? sliceBytes / SLICE_EXPERIMENTS : 0;
     const bytes = Math.max(JSON.stringify(write).length + (sizes.get(write.id) ?? 0), least);
-    if (filled + bytes > SLICE_BYTES) {
+    if (filled + bytes > sliceBytes) {
       slices.push([]);
       filled = 0;
     }
@@ -86,7 +94,7 @@ export async function writeRecords(app, userId, writes, { kind = 'phone', trx } 
   const holds = valid.some(bearsOnHolds) ? await loadHolds(db, userId, pause) : NO_HOLDS;
 
   const applied = [];
-  for (const slice of await inSlices(valid, await storedSizes(db, userId, valid), pause)) {
+  for (const slice of await inSlices(db, userId, valid, pause)) {
     const diskIsFull = !trx && (await app.disk.isFull());
     const context = { userId, now: app.now(), kind, holds, settings: app.settings, diskIsFull };
     applied.push(...(await withAccountLocked(db, userId, (locked, account) => apply(locked, account, slice, context))));
