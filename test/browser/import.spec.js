@@ -35,11 +35,10 @@ test('a new user imports a zip and starts an experiment with a full baseline', a
   await expect(shown(page, /^90 days/)).toBeVisible();
   await button(page, /^Import \d+ days/).click();
   await button(page, 'Set up an experiment').click();
+  await button(page, 'Steps').click();
   await field(page, 'Habit').fill('Walk to work');
-  await choice(page, 'Steps').click();
-  await expect(shown(page, 'Days with data: 14 of 14')).toBeVisible();
-  await button(page, 'Start today').click();
-  await expect(shown(page, '14 valid days')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'Baseline ready: 14 days with data')).toBeVisible();
 });
 
 test('the preview asks, explains skipped rows and takes a new column; undo takes it all back', async ({

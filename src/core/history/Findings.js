@@ -11,9 +11,6 @@ export const isNoReading = (metric, value) => value === 0 && describeMetric(metr
 
 const rounded = (metric, value) => (metric === 'steps' ? Math.round(value) : Math.round(value * 1000) / 1000);
 
-const inOrder = (byDay) =>
-  Object.fromEntries([...byDay].sort(([a], [b]) => a - b).map(([day, values]) => [dayText(day), values]));
-
 export class Findings {
   days = new Map();
   sources = new Map();
@@ -82,6 +79,12 @@ export class Findings {
     const { skipped, skippedCount, questions } = this;
     const files = [...new Set(skipped.map(({ file }) => file))];
     skipped.sort((a, b) => files.indexOf(a.file) - files.indexOf(b.file) || a.line - b.line);
-    return { days: inOrder(this.days), sources: inOrder(this.sources), skipped, skippedCount, questions };
+    const [days, sources] = [{}, {}];
+    for (const day of Int32Array.from(this.days.keys()).sort()) {
+      const date = dayText(day);
+      days[date] = this.days.get(day);
+      sources[date] = this.sources.get(day);
+    }
+    return { days, sources, skipped, skippedCount, questions };
   }
 }

@@ -72,7 +72,8 @@ export class Pace {
   }
 
   async filter(items, test) {
-    const passed = await this.map(items, test);
-    return items.filter((_, index) => passed[index]);
+    const passed = [];
+    await this.each(items, (item) => test(item) && passed.push(item));
+    return passed;
   }
 }

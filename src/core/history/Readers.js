@@ -49,7 +49,7 @@ export class Readers {
       this.makers.add('Apple Health');
     } else {
       enforceSize('makerFileBytes', file.size);
-      const text = await textOf(file.stream, this.reading.pace);
+      const text = await textOf(file, this.reading.pace);
       await (form === 'json' ? this.readJson(parseJson(text), job) : this.readTable(text, job));
     }
     this.forms.add(job.inExport || form === 'json' ? 'export' : form);
@@ -92,7 +92,7 @@ export class Readers {
     const maker = found.layout?.maker.name;
     if (maker) this.makers.add(maker);
     if (!inExport || !maker) for (const column of found.columns) this.columns.set(column.key, column);
-    const values = inExport ? this.tables.withoutUnfinished(found.values, file.packedOn) : found.values;
+    const values = inExport ? this.tables.withoutUnfinished([...found.values], file.packedOn) : found.values;
     this.parts.push({ rank: found.layout?.rank ?? RANKS.unknown, values, maker });
   }
 

@@ -47,10 +47,15 @@ async function runJobs(jobs, readers, { pace, findings }) {
   return refusals;
 }
 
+function lastDayOf({ values }) {
+  let last = -Infinity;
+  for (const { day } of values) last = Math.max(last, day);
+  return last;
+}
+
 // A metric that stands in several files counts once: the most trusted table gives a day, and of equals the newest.
 async function keepOnce(parts, { findings, pace }) {
-  const lastDayOf = ({ values }) => values.reduce((last, { day }) => Math.max(last, day), -Infinity);
-  const ordered = parts.map((part) => ({ ...part, lastDay: lastDayOf(part) }));
+  const ordered = parts.map((part) => ({ ...part, lastDay: parts.length > 1 ? lastDayOf(part) : 0 }));
   ordered.sort((a, b) => a.rank - b.rank || b.lastDay - a.lastDay || 0);
   for (const { values, maker } of ordered) {
     await pace.each(values, (found) => {

@@ -1,54 +1,56 @@
 // Reads a column's cells as amounts of its metric. The column as a whole settles the decimal mark and the unit.
 import { describeMetric, isEnterable } from '../../metrics.js';
-import { readNumber } from '../../numberText.js';
-import { inStoredUnit, unitNamed, unitsOf } from '../amountUnits.js';
-import { minutesIn, splitAmount } from './cells.js';
-import { metricInName, unitInName } from './columnNames.js';
+import { inStoredUnit, unitsOf } from '../amountUnits.js';
+import { surveyCells, takeApart } from './amountCells.js';
+import { unitInName } from './columnNames.js';
 
 // "1,950" has two readings, a thousand times apart. With no other clue it is the larger, unless that is above this.
 const BELIEVABLE = { steps: 99_999, water: 15_000, calories: 12_000, sleep: 960 };
 const BELIEVABLE_OTHERWISE = 999;
-const WHOLE_NUMBER = /^\d{1,15}$/;
 // Hours and minutes with a point between them: 7.30 for half past seven.
 const HOURS_DOT_MINUTES = 'hMin';
 const ENOUGH_FRACTIONS = 10;
+const SLIPS_IN_A_SCALE = 0.05;
 
-/** `{ point, comma, unit? }` with the number under each decimal mark, `{ value }`, or `{ problem }`. */
-function takeApart(metric, text) {
-  if (WHOLE_NUMBER.test(text)) return { point: Number(text), comma: Number(text), unit: undefined, suffix: '' };
-  const { digits, suffix } = splitAmount(text) ?? {};
-  const unit = suffix ? unitNamed(metric, suffix) : undefined;
-  if (digits && (unit || !suffix || metricInName(suffix)?.metric === metric || describeMetric(metric).unit === 'own')) {
-    const [point, comma] = [readNumber(digits, '.'), readNumber(digits, ',')];
-    return point === null && comma === null ? { problem: 'not_a_number' } : { point, comma, unit, suffix };
-  }
-  const minutes = describeMetric(metric).unit === 'min' ? minutesIn(text) : null;
-  return minutes === null ? { problem: digits ? 'unknown_unit' : 'not_a_number' } : { value: minutes };
-}
-
-const hasFraction = ({ point, comma }) => (point === null || comma === null) && !Number.isInteger(point ?? comma);
-
-function findDecimalMark(cells) {
-  const proven = [
-    cells.some(({ comma }) => comma === null) && 'point',
-    cells.some(({ point }) => point === null) && 'comma',
-  ].filter(Boolean);
-  return proven.length === 1 ? proven[0] : null;
-}
-
-function numberIn(cell, metric, mark, { size }) {
-  const { point, comma } = cell;
-  if (point === null || comma === null || point === comma) return point ?? comma;
-  if (mark) return cell[mark];
+function numberIn(point, comma, { metric, mark }, { size }) {
+  if (Number.isNaN(point)) return comma;
+  if (Number.isNaN(comma) || point === comma) return point;
+  if (mark) return mark === 'point' ? point : comma;
   const larger = Math.max(point, comma);
   return larger * size <= (BELIEVABLE[metric] ?? BELIEVABLE_OTHERWISE) ? larger : Math.min(point, comma);
 }
 
-function findUnit(column, bareCells, mark, findings) {
-  const { metric, key, name, sample } = column;
+const numbersIn = ({ points, commas }, spelling, unit) =>
+  points.map((point, at) => numberIn(point, commas[at], spelling, unit));
+
+function askWithPreviews(about, { key, name, metric }, example, values, findings) {
+  const previews = Object.fromEntries(Object.entries(values).map(([option, value]) => [option, { metric, value }]));
+  return findings.ask({
+    about,
+    key: `${about}:${key}`,
+    options: Object.keys(values),
+    column: name,
+    metric,
+    example,
+    previews,
+  });
+}
+
+/** 'point', 'comma', undefined where the size of each number decides, or null while it is an open question. */
+function findDecimalMark(column, { marks, hasFraction, ambiguous }, findings) {
+  // Nobody counts thousandths of a step, whatever a stray "950.0" suggests.
+  if (marks.size === 1 && (column.metric !== 'steps' || hasFraction)) return [...marks][0];
+  if (!ambiguous || describeMetric(column.metric).unit !== 'own') return undefined;
+  // Nothing is known of the size of a user's own number.
+  const { point, comma } = takeApart(column.metric, ambiguous);
+  return askWithPreviews('decimal', column, ambiguous, { point, comma }, findings);
+}
+
+function findUnit({ metric, key, name, sample }, bare, spelling, findings) {
   const units = unitsOf(metric);
-  const middleIn = (unit) =>
-    Float64Array.from(bareCells, (cell) => numberIn(cell, metric, mark, unit)).sort()[bareCells.length >> 1];
+  const named = unitInName(metric, name);
+  if (named || bare.points.length === 0 || units.length === 1) return named ?? units[0];
+  const middleIn = (unit) => numbersIn(bare, spelling, unit).sort()[bare.points.length >> 1];
   const usual = units.filter((unit) => {
     const middle = unit.usual && middleIn(unit);
     return middle >= unit.usual?.[0] && middle <= unit.usual[1];
@@ -63,82 +65,54 @@ function findUnit(column, bareCells, mark, findings) {
   return units.find(({ id }) => id === answer);
 }
 
-// Decimal hours soon have a fraction of .6 or more. Quarters of an hour are decimal too.
-function mayBeMinutes(numbers) {
-  const hundredths = numbers.map((number) => (number % 1) * 100);
-  if (hundredths.some((part) => part > 59.5 || Math.abs(part - Math.round(part)) > 1e-6)) return false;
-  return hundredths.some((part) => Math.round(part) % 25 !== 0);
-}
-
-const fromHoursDotMinutes = (number) => Math.floor(number) * 60 + Math.round((number * 100) % 100);
+const hundredthsOf = (number) => (number % 1) * 100;
+const fromHoursDotMinutes = (number) => Math.floor(number) * 60 + Math.round(hundredthsOf(number));
 
 /** 'h', HOURS_DOT_MINUTES, or null while that is an open question. */
-function findHourSpelling({ key, name, metric }, texts, numbers, findings) {
-  const hasTwoDigits = (text) => /[.,]\d\d$/.test(text);
-  const fractionCount = numbers.filter((number) => !Number.isInteger(number)).length;
-  if (!mayBeMinutes(numbers) || !(texts.some(hasTwoDigits) || fractionCount >= ENOUGH_FRACTIONS)) return 'h';
-  const number = numbers.find((candidate) => Math.round(candidate * 100) % 25 !== 0);
-  const example = texts[numbers.indexOf(number)];
-  const previews = {
-    h: { metric, value: number * 60 },
-    [HOURS_DOT_MINUTES]: { metric, value: fromHoursDotMinutes(number) },
-  };
-  const options = Object.keys(previews);
-  return findings.ask({ about: 'hours', key: `hours:${key}`, options, column: name, metric, example, previews });
-}
-
-// Nothing is known of the size of a user's own number, so it cannot settle "1,950".
-function askDecimalMark({ key, name, metric }, cells, texts, findings) {
-  const at = cells.findIndex(({ point, comma }) => point != null && comma != null && point !== comma);
-  if (at === -1) return 'point';
-  const previews = { point: { metric, value: cells[at].point }, comma: { metric, value: cells[at].comma } };
-  const options = Object.keys(previews);
-  return findings.ask({
-    about: 'decimal',
-    key: `decimal:${key}`,
-    options,
-    column: name,
-    metric,
-    example: texts[at],
-    previews,
-  });
+function findHourSpelling(column, { textAt }, numbers, findings) {
+  // Decimal hours soon have a fraction of .6 or more. Quarters of an hour are decimal too.
+  const parts = numbers.map(hundredthsOf);
+  if (parts.some((part) => part > 59.5 || Math.abs(part - Math.round(part)) > 1e-6)) return 'h';
+  const at = parts.findIndex((part) => Math.round(part) % 25 !== 0);
+  const isTelling =
+    parts.some((_, position) => /[.,]\d\d$/.test(textAt(position))) || parts.filter(Boolean).length >= ENOUGH_FRACTIONS;
+  if (at === -1 || !isTelling) return 'h';
+  const values = { h: numbers[at] * 60, [HOURS_DOT_MINUTES]: fromHoursDotMinutes(numbers[at]) };
+  return askWithPreviews('hours', column, textAt(at), values, findings);
 }
 
 // Half of a scale of ten would fit a scale of five, and mean the opposite. Two units cannot both be the user's.
-function problemWithOwn(metric, cells) {
+function problemWithOwn(metric, { bare, zeroCount, suffixes }) {
   const { kind, unit } = describeMetric(metric);
-  const numbers = cells.map(({ point, comma }) => point ?? comma).filter((number) => number != null);
-  const offScale = numbers.filter((number) => !isEnterable(metric, number)).length;
-  if (kind === 'rating' && offScale * 20 > numbers.length) return 'other_scale';
-  return unit === 'own' && new Set(cells.map(({ suffix }) => suffix).filter(Boolean)).size > 1 ? 'unknown_unit' : null;
+  if (unit === 'own' && suffixes.size > 1) return 'unknown_unit';
+  if (kind !== 'rating') return null;
+  const offScale = bare.points.filter((point, at) => !isEnterable(metric, point || bare.commas[at])).length + zeroCount;
+  return offScale > SLIPS_IN_A_SCALE * (bare.points.length + zeroCount) ? 'other_scale' : null;
 }
 
-/** For each text `{ value }` in the stored unit, `{ problem }`, or `{}` while its reading is an open question. */
-export async function readAmounts(column, texts, { findings, pace }) {
+/**
+ * Studies a column in `rows`, and returns a function from a cell's text to `{ value }` in the stored unit, `{ problem }`,
+ * or `{}` while its reading is an open question.
+ */
+export async function amountReader(column, rows, { findings, pace }) {
   const { metric } = column;
-  const { own, unit: storedUnit } = describeMetric(metric);
-  const cells = await pace.map(texts, (text) => takeApart(metric, text));
-  const problem = own && problemWithOwn(metric, cells);
-  if (problem) return cells.map(() => ({ problem }));
-  // Nobody counts thousandths of a step, whatever a stray "950.0" suggests.
-  let mark = metric === 'steps' && !cells.some(hasFraction) ? null : findDecimalMark(cells);
-  if (storedUnit === 'own') mark ??= askDecimalMark(column, cells, texts, findings);
-  if (storedUnit === 'own' && !mark) return cells.map(() => ({}));
+  const survey = await surveyCells(column, rows, pace);
+  const { bare } = survey;
+  const problem = problemWithOwn(metric, survey);
+  if (problem) return () => ({ problem });
+  const spelling = { metric, mark: findDecimalMark(column, survey, findings) };
+  if (spelling.mark === null) return () => ({});
+  const bareUnit = findUnit(column, bare, spelling, findings);
+  const hours =
+    bareUnit?.id === 'h' ? findHourSpelling(column, bare, numbersIn(bare, spelling, bareUnit), findings) : 'h';
 
-  const isBare = ({ point, comma, unit }) => !unit && (point ?? comma) > 0;
-  const bareCells = cells.filter(isBare);
-  const columnUnit =
-    unitInName(metric, column.name) ??
-    (bareCells.length > 0 ? findUnit(column, bareCells, mark, findings) : unitsOf(metric)[0]);
-  const inHours = columnUnit?.id === 'h' ? bareCells.map((cell) => numberIn(cell, metric, mark, columnUnit)) : [];
-  const bareTexts = inHours.length > 0 ? texts.filter((_, at) => isBare(cells[at])) : [];
-  const spelling = findHourSpelling(column, bareTexts, inHours, findings);
-  return pace.map(cells, (cell) => {
+  return (text) => {
+    const cell = takeApart(metric, text);
     if (cell.point === undefined) return cell;
-    const unit = cell.unit ?? (spelling && columnUnit);
+    const unit = cell.unit ?? (hours && bareUnit);
     if (!unit) return {};
-    const number = numberIn(cell, metric, mark, unit);
-    const isClock = spelling === HOURS_DOT_MINUTES && !cell.unit;
+    const number = numberIn(cell.point ?? NaN, cell.comma ?? NaN, spelling, unit);
+    const isClock = hours === HOURS_DOT_MINUTES && !cell.unit;
     return { value: isClock ? fromHoursDotMinutes(number) : inStoredUnit(metric, number, unit.size) };
-  });
+  };
 }

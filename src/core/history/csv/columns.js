@@ -14,7 +14,8 @@ const WHEN_ROLES = ['date', 'night', 'wake', 'end', 'bed', 'start', 'time'];
 function sampleCells(rows, index) {
   const texts = [];
   for (let at = 0; at < rows.length && texts.length < CELLS_SAMPLED; at++) {
-    if (isFilled(rows[at].cells[index])) texts.push(rows[at].cells[index]);
+    const text = rows[at].cell(index);
+    if (isFilled(text)) texts.push(text);
   }
   return texts;
 }
@@ -39,7 +40,7 @@ function describe(name, index, rows) {
 
 /** Each column of a table. */
 export function describeColumns({ title, names, rows }, naming, pace) {
-  const heads = names ?? Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill('');
+  const heads = names ?? Array(rows.reduce((most, { width }) => Math.max(most, width), 0)).fill('');
   const shown = heads.map((name, index) => name || `#${index + 1}`);
   const keys = naming.columnKeys(title, shown);
   return pace.map(shown, (name, index) => ({ ...describe(name, index, rows), key: keys[index] }));

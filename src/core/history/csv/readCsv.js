@@ -6,11 +6,14 @@ import { sheetWith } from '../layouts/recognise.js';
 import { askAboutUnknown, assignMetrics, describeColumns, findDateColumns } from './columns.js';
 import { combineRows } from './combineRows.js';
 import { settleDates } from './dates.js';
-import { chooseDayColumn, readDates, readEntries, usableRows } from './entries.js';
+import { chooseDayColumn, readDates } from './dayColumn.js';
+import { readEntries, usableRows } from './entries.js';
+import { EntryList } from './EntryList.js';
 import { sourceOf } from './Naming.js';
 import { reshapedTables } from './reshape.js';
 import { readRows } from './rows.js';
 import { findTables } from './tables.js';
+import { ValueList } from './ValueList.js';
 
 // The preview lists a few skipped cells where they cannot be missed.
 const FEW_LOST = 10;
@@ -26,11 +29,13 @@ class Lost {
   }
 }
 
+const columnsOf = (table, metric) => table.columns.filter((column) => column.metric === metric);
+
 // A file that stops in the middle of a row would turn 7300 steps into 73.
 function endsMidRow(text, { names, rows }) {
   if (/[\r\n]$/.test(text) || !names || rows.length < 2) return false;
-  const shortRows = rows.filter(({ cells }) => cells.length < names.length);
-  return shortRows.length === 1 && shortRows[0] === rows[rows.length - 1] && /^\W*\d/.test(shortRows[0].cells[0]);
+  const shortRows = rows.filter(({ width }) => width < names.length);
+  return shortRows.length === 1 && shortRows[0] === rows[rows.length - 1] && /^\W*\d/.test(shortRows[0].cell(0));
 }
 
 async function readTables(text, layout, pace) {
@@ -51,7 +56,7 @@ async function understand(tables, { sheet, naming, isCompanion }, reading) {
       columns.push(...table.columns.filter(({ holdsValues }) => holdsValues));
     }
     table.dateColumns = findDateColumns(table.columns, sheet);
-    dates.push(...(await readDates(table, reading.pace)));
+    dates.push(...(await readDates(table, reading)));
   }
   if (dates.length === 0) throw new HistoryError('no_dates');
   if (columns.length === 0) throw new HistoryError('no_values');
@@ -76,21 +81,26 @@ export async function readCsv(text, { name, naming, isCompanion, ...known }, rea
   const lost = new Lost();
   for (const table of tables) {
     table.dayColumn = await chooseDayColumn(table, reading);
-    table.usable = await usableRows(table, separator, lost, reading);
+    const positions = await usableRows(table, separator, lost, reading);
+    table.usable = { positions, rows: positions.map((at) => table.rows[at]) };
   }
   // One metric at a time, so that a large table's entries are never all in memory.
   const metrics = [...new Set(columns.map(({ metric }) => metric).filter(Boolean))];
-  let [values, readCount] = [[], 0];
+  const cellsOf = (metric) =>
+    tables.reduce((sum, table) => sum + table.rows.length * columnsOf(table, metric).length, 0);
+  const entries = new EntryList(Math.max(0, ...metrics.map(cellsOf)));
+  const values = new ValueList();
+  let readCount = 0;
   for (const [index, metric] of metrics.entries()) {
     pace.reach(0.5 + (0.5 * index) / metrics.length);
-    let entries = [];
+    entries.clear();
     for (const table of tables) {
-      for (const column of table.columns.filter((candidate) => candidate.metric === metric)) {
-        entries = entries.concat(await readEntries(table, column, lost, reading));
+      for (const column of columnsOf(table, metric)) {
+        await readEntries(table, column, { entries, lost }, reading);
       }
     }
     readCount += entries.length;
-    values = values.concat(await combineRows(metric, entries, sheet, reading));
+    await combineRows(metric, { entries, values }, sheet, reading);
   }
   const isSettled = reading.findings.questions.length === 0 && !columns.some(({ chosen }) => chosen);
   if (isSettled && readCount > 0 && lost.count >= FEW_LOST && lost.count > readCount) {

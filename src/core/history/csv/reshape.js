@@ -1,12 +1,14 @@
 // Turns the sheets that are not laid out with a row for each day into ones that are.
 import { enforceLimit } from '../HistoryError.js';
 import { nameKey } from './columnNames.js';
+import { Row } from './Row.js';
 
 /** One day, with names down the first column. A name that comes again is a detail of the first. */
 function turnUpright(rows) {
   const values = new Map();
-  for (const { cells } of rows) if (cells[1] && !values.has(cells[0])) values.set(cells[0], cells[1]);
-  return [{ title: '', names: [...values.keys()], rows: [{ line: null, cells: [...values.values()] }] }];
+  for (const cells of rows.map((row) => row.cells()))
+    if (cells[1] && !values.has(cells[0])) values.set(cells[0], cells[1]);
+  return [{ title: '', names: [...values.keys()], rows: [new Row(null, [...values.values()])] }];
 }
 
 /** A row for each value: each name becomes a table of its own. */
@@ -16,11 +18,11 @@ function splitByName(rows, columns, header) {
     keys.indexOf(nameKey(name)),
   );
   const tables = new Map();
-  for (const { line, cells } of rows) {
-    const name = cells[nameAt];
-    if (line <= header.line || !name || !cells[valueAt]) continue;
+  for (const row of rows) {
+    const [name, value] = [row.cell(nameAt), row.cell(valueAt)];
+    if (row.line <= header.line || !name || !value) continue;
     if (!tables.has(name)) tables.set(name, { title: '', names: [header.names[dayAt], name], rows: [] });
-    tables.get(name).rows.push({ line, cells: [cells[dayAt] ?? '', cells[valueAt]] });
+    tables.get(name).rows.push(new Row(row.line, [row.cell(dayAt), value]));
     enforceLimit('csvColumns', tables.size);
   }
   return [...tables.values()];

@@ -4,6 +4,7 @@ import { HistoryError, enforceLimit } from '../HistoryError.js';
 import { KB, MB } from '../limits.js';
 import { cleanCell, isDate } from './cells.js';
 import { isKnownName } from './columnNames.js';
+import { Row } from './Row.js';
 
 // On a tie the comma loses, since it also stands inside dates and numbers.
 export const SEPARATORS = ['\t', ';', '|', ','];
@@ -80,7 +81,7 @@ function checkLines(text) {
   }
 }
 
-/** `{ rows: [{ line, cells }], separator }`, without the empty rows. */
+/** `{ rows, separator }`, with a Row for each that is not empty. */
 export async function readRows(written, pace, knownSeparator) {
   const text = withPlainBreaks(written);
   checkLines(text);
@@ -91,8 +92,8 @@ export async function readRows(written, pace, knownSeparator) {
     cellCount += cells.length;
     enforceLimit('csvColumns', cells.length);
     enforceLimit('csvCells', cellCount);
-    for (let index = 0; index < cells.length; index++) cells[index] = cleanCell(cells[index]);
-    if (cells.some(Boolean)) rows.push({ line, cells });
+    const clean = cells.map(cleanCell);
+    if (clean.some(Boolean)) rows.push(new Row(line, clean));
     pace.reach((0.3 * at) / text.length);
   });
   return { rows, separator };

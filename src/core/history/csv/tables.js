@@ -13,31 +13,32 @@ const isQuantity = (amount) => amount !== null && (amount.suffix === '' || isUni
 const isUnit = (cell) => METRIC_NAMES.some((metric) => unitNamed(metric, cell));
 const isTitle = (cells) => cells.filter(Boolean).length === 1 && !cells.some(isValue);
 
-function isHeader({ cells }, next, table) {
+function isHeader(cells, nextRow, table) {
   if (cells.length < 2 || cells.some(isDate)) return false;
+  const next = nextRow?.cells() ?? [];
   const names = cells.filter(isFilled);
   const known = names
     .slice(0, NAMES_TRIED)
     .filter((name) => isKnownName(name) && !(name === names[0] && isSummaryLabel(name))).length;
   if (known >= 2) return true;
-  if (cells.some(isValue) || !next?.cells.some(isValue)) return false;
+  if (cells.some(isValue) || !next.some(isValue)) return false;
   // Garmin leaves the dates unnamed.
   if (!table) return names.length > 1 || cells[0] === '';
   // Further down, names must stand over every value, which a remark between two days does not.
-  return next.cells.every((cell, index) => !isFilled(cell) || isFilled(cells[index]));
+  return next.every((cell, index) => !isFilled(cell) || isFilled(cells[index]));
 }
 
 /** `[{ title, names, rows }]`. What stands above the first header is a title; a file without any has null for names. */
 export async function findTables(rows, pace) {
   const [tables, above] = [[], []];
   let [table, titles, columnCount] = [null, [], 0];
-  await pace.map(rows, (row, index) => {
-    const { cells } = row;
+  await pace.each(rows, (row, index) => {
+    const cells = row.cells();
     if (table?.rows.length === 0 && cells.some(isUnit) && cells.slice(1).filter(isFilled).every(isUnit)) {
       table.names = table.names.map((name, at) => (isUnit(cells[at] ?? '') ? `${name} (${cells[at]})` : name));
-    } else if (isHeader(row, rows[index + 1], table)) {
+    } else if (isHeader(cells, rows[index + 1], table)) {
       const header = cells.join('\n').trimEnd();
-      const title = titles.pop()?.cells.find(Boolean) ?? '';
+      const title = titles.pop()?.cells().find(Boolean) ?? '';
       table = tables.find((earlier) => earlier.header === header && (title === '' || title === earlier.title));
       if (!table) {
         enforceLimit('csvColumnsInAll', (columnCount += cells.length));
@@ -53,6 +54,8 @@ export async function findTables(rows, pace) {
   if (!table) return [{ title: '', names: null, rows }];
   table.rows = table.rows.concat(titles);
   // Days above the first header have lost their own, and must not pass for a title.
-  const strays = above.filter(({ cells }) => cells.some(isDate) && cells.some((cell) => isQuantity(splitAmount(cell))));
+  const strays = above.filter(
+    (row) => row.cells().some(isDate) && row.cells().some((cell) => isQuantity(splitAmount(cell))),
+  );
   return strays.length > 1 ? [{ title: '', names: null, rows: strays }, ...tables] : tables;
 }

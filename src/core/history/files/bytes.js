@@ -2,7 +2,7 @@
 import { HistoryError } from '../HistoryError.js';
 import { KB, MB } from '../limits.js';
 
-const READ_AHEAD = 32 * KB;
+const READ_AHEAD = 4 * KB;
 
 export async function readBytes(blob, start, end) {
   const buffer = await blob

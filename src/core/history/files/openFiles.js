@@ -26,15 +26,18 @@ const STARTS = [
  * @property {(take: (bytes: Uint8Array) => unknown) => Promise<void>} stream Hands over all its bytes in order.
  */
 
-/** The text of the bytes that `stream(take)` hands over. */
-export async function textOf(stream, pace) {
-  const decoder = new TextDecoder();
-  const pieces = [];
-  await stream((bytes) => {
-    pieces.push(decoder.decode(bytes, { stream: true }));
+const decode = (bytes) => new TextDecoder().decode(bytes);
+
+/** The text of the bytes, `size` at most, that `stream(take)` hands over. */
+export async function textOf({ size, stream }, pace) {
+  const bytes = new Uint8Array(size);
+  let length = 0;
+  await stream((piece) => {
+    bytes.set(piece, length);
+    length += piece.length;
     return pace?.due ? pace.rest() : undefined;
   });
-  return pieces.join('');
+  return decode(bytes.subarray(0, length));
 }
 
 function fileInZip(blob, entry) {
@@ -44,7 +47,7 @@ function fileInZip(blob, entry) {
     size,
     packedSize,
     packedOn,
-    opening: () => textOf((take) => peekEntry(blob, entry, GLANCE, take)),
+    opening: () => textOf({ size: GLANCE, stream: (take) => peekEntry(blob, entry, GLANCE, take) }),
     stream: (take) => streamEntry(blob, entry, take),
   };
 }
@@ -67,8 +70,8 @@ export async function openPicked(blob, pace) {
     const file = {
       name: blob.name ?? '',
       size: blob.size,
-      opening: () => textOf((take) => take(head)),
-      ending: () => textOf(async (take) => take(await readTail(blob, GLANCE))),
+      opening: async () => decode(head),
+      ending: async () => decode(await readTail(blob, GLANCE)),
       stream: (take) => streamBytes(blob, 0, blob.size, take),
     };
     return { file };

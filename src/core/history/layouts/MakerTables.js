@@ -3,6 +3,7 @@ import { METRICS } from '../../metrics.js';
 import { DAY, HOUR, clockInOr, dayNumberOf, dayText } from '../clock.js';
 import { shorten } from '../Findings.js';
 import { HistoryError } from '../HistoryError.js';
+import { MinuteTally } from '../samples/MinuteTally.js';
 import { Tally } from '../samples/Tally.js';
 import { readStamp } from '../stamps.js';
 import { dayOfMaking, finishedValues } from '../unfinishedDay.js';
@@ -25,7 +26,7 @@ function asDaysIfDaily(samples) {
 }
 
 export class MakerTables {
-  // By table: `{ layout, tally, clock, utcDays, packedOn, fileCount }`.
+  // By table: `{ layout, tally, clock, packedOn, fileCount }`.
   collected = new Map();
   clocks = new Map();
 
@@ -36,7 +37,8 @@ export class MakerTables {
   collectionOf(layout) {
     if (!this.collected.has(layout.table)) {
       const clock = this.clocks.get(layout.maker) ?? this.reading.clock;
-      this.collected.set(layout.table, { layout, clock, tally: new Tally(clock), utcDays: new Set(), fileCount: 0 });
+      const tally = layout.table.byMinute ? new MinuteTally(clock) : new Tally(clock);
+      this.collected.set(layout.table, { layout, clock, tally, fileCount: 0 });
     }
     return this.collected.get(layout.table);
   }
@@ -56,7 +58,7 @@ export class MakerTables {
     await this.readRows(collection, records);
   }
 
-  async readRows({ layout, tally, clock, utcDays, fileCount }, records) {
+  async readRows({ layout, tally, clock, fileCount }, records) {
     const { findings, pace } = this.reading;
     const { maker, table } = layout;
     const read = rowReader(layout, records, clock);
@@ -71,7 +73,6 @@ export class MakerTables {
     function add(sample) {
       // An entry that two files repeat counts once, but one that a file repeats is a second helping.
       if (METRICS[sample.metric].logged) sample.origin = String(fileCount);
-      if (table.cutAtUtcMonths) utcDays.add(dayNumberOf(sample.start));
       const problem = sample.isSplit ? 'conflict' : tally.add(sample);
       if (problem) findings.skip(problem, { line, text: String(sample.value), column: sample.metric });
       readCount += 1;
@@ -89,8 +90,8 @@ export class MakerTables {
   }
 
   // A local day may lie in two monthly files, and only one of them may have been picked.
-  wholeDaysOnly(values, { clock, utcDays }) {
-    const months = new Set([...utcDays].map(monthOf));
+  wholeDaysOnly(values, { clock, tally }) {
+    const months = new Set([...tally.utcDays.keys()].map(monthOf));
     return values.filter(({ day, metric }) => {
       const noon = day * DAY + 12 * HOUR;
       const start = day * DAY - (clock(noon) - noon);

@@ -15,7 +15,7 @@ const COUNTED = ['steps', 's', 'ms'];
 function numberIn(cell, unit) {
   if (typeof cell !== 'string') return typeof cell === 'number' ? cell : NaN;
   if (cell === '0') return 0;
-  if (COUNTED.includes(unit.id) && GROUPED.test(cell)) return Number(cell.replace(/[.,]/, ''));
+  if (cell.length > 4 && COUNTED.includes(unit.id) && GROUPED.test(cell)) return Number(cell.replace(/[.,]/, ''));
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
   if (!isFilled(cell)) return undefined;
   const readings = numberReadings(cell);
@@ -75,7 +75,7 @@ function timeReader(table, records, clock) {
     }
     if (table.at) {
       const at = atIn(row);
-      return at && { start: at.instant, end: at.instant + (table.lasts ?? 0), offset: at.offset };
+      return at && { start: at.instant, offset: at.offset };
     }
     const stamp = dayIn(row);
     // Midnight UTC stands for a date. Any other time in UTC is an instant.
@@ -92,6 +92,7 @@ export function rowReader({ maker, table }, records, clock) {
   const amounts = Object.entries(table.values).map(([metric, amount]) => ({
     metric,
     amountIn: amountReader(metric, amount, records),
+    zeroIsMissing: isNoReading(metric, 0),
     mayBeSpan: metric === 'sleep' && amount.orSpan,
   }));
   const timeIn = timeReader(table, records, clock);
@@ -102,24 +103,29 @@ export function rowReader({ maker, table }, records, clock) {
   };
   const whenOf = (row, metric) => cellsOf(row)((metric === 'sleep' && table.to) || table.at || table.day);
 
-  function sampleOf(row, metric, value, time) {
-    const sample = { metric, value, source: maker.name, ...time };
+  const deviceIn = records.column(table.device ?? '');
+  const ranks = new Map();
+
+  function rankOf(device) {
+    if (!ranks.has(device)) ranks.set(device, table.lesserDevices.test(device) ? OTHER : WATCH);
+    return ranks.get(device);
+  }
+
+  function sampleOf(row, metric, value, { day, start, end, offset }) {
+    const sample = { metric, value, source: maker.name, day, start, end, offset };
     if (table.prefer) sample.version = Number(table.prefer(cellsOf(row))) || 0;
     if (table.minor) sample.minor = table.minor(cellsOf(row));
     if (table.nightId) sample.nightId = cellsOf(row)(table.nightId);
-    if (table.device) {
-      sample.origin = cellsOf(row)(table.device);
-      sample.rank = table.lesserDevices.test(sample.origin) ? OTHER : WATCH;
-    }
+    if (table.device) sample.rank = rankOf(deviceIn(row));
     return sample;
   }
 
   return (row, take, refuse) => {
     if (table.where && !table.where(cellsOf(row))) return;
     for (let index = 0; index < amounts.length; index++) {
-      const { metric, amountIn, mayBeSpan } = amounts[index];
+      const { metric, amountIn, zeroIsMissing, mayBeSpan } = amounts[index];
       const amount = amountIn(row);
-      const isMissing = amount === undefined || isNoReading(metric, amount);
+      const isMissing = amount === undefined || (amount === 0 && zeroIsMissing);
       if (isMissing && !mayBeSpan) continue;
       const time = timeIn(row, metric);
       if (row.isShifted) refuse('extra_cells', whenOf(row, metric), metric);

@@ -41,13 +41,14 @@ import { zepp } from './zepp.js';
  *
  * When its `values` were:
  * @property {string} [day] The column of the day that a row sums up. Sleep ended on that morning.
- * @property {string} [at] The column of the moment of an entry, which `lasts` so many seconds.
+ * @property {string} [at] The column of the moment of an entry.
+ * @property {boolean} [byMinute] Its rows are counts for the minute `at`.
  * @property {string} [from] The column of a sleep's start, and `to` that of its end.
  * @property {'utc' | 'local'} [zone] What its times are, where they do not say so or say it wrongly.
  * @property {string} [offset] The column of the local offset of times in UTC.
  * @property {'dmy' | 'mdy'} [order]
  * @property {boolean} [mayBeDaily] Rows that are all `at` midnight are days.
- * @property {boolean} [cutAtUtcMonths] It comes as a file for each month in UTC.
+ * @property {boolean} [cutAtUtcMonths] Such counts come as a file for each month in UTC.
  *
  * Which rows count:
  * @property {(cell) => boolean} [where]
