@@ -50,8 +50,11 @@ function splitUnit(metric, phrase) {
   return { unit: found.unit, rest: rest.trim() };
 }
 
-/** The unit of `metric` that a column's name mentions, if any. */
-export const unitInName = (metric, name) => splitUnit(metric, phraseOf(name)).unit;
+/** The unit of `metric` that a column's name mentions, if any. One in brackets goes first. */
+export function unitInName(metric, name) {
+  const note = /[([（].*/.exec(name)?.[0] ?? '';
+  return splitUnit(metric, phraseOf(note)).unit ?? splitUnit(metric, phraseOf(name)).unit;
+}
 
 /** `{ metric, sure }`, or null. It is not sure where calories could as well be burned ones. */
 export function metricInName(name) {

@@ -140,8 +140,8 @@ test('a column becomes an own outcome by its name or by an answer, and otherwise
     point: 1250,
     comma: 1.25,
   });
-  const pounds = await daysIn(lines('Date,Weight (lb)', `${JUNE_1},100`), {
-    outcomes: [{ key: PRESETS.weight, name: 'Weight' }],
+  const pounds = await daysIn(lines('Date,Kilo (lb)', `${JUNE_1},100`), {
+    outcomes: [{ key: PRESETS.weight, name: 'Kilo' }],
   });
   assert.deepEqual(pounds, { [JUNE_1]: { [PRESETS.weight]: 45.359 } });
 });
