@@ -14,7 +14,7 @@ export const TODAY = '2026-09-24';
 
 const SHARED = ['score', 'alert', 'steps', 'sleep', 'restingHr'];
 const UNCLEAR_CSV =
-  'Date,Steps,Sleep,Mood\n01/02/2024,8100,7:30,fine\n02/03/2024,many,6:45,good\n03/04/2024,9300,8:05,\n';
+  'Date,Steps,Sleep,Mood\n01/02/2024,8100,7:30,fine\n02/03/2024,many,6:45,good\n03/04/2024,9300,8:05,\n2024-05-06,400,,\n2024-05-06,700,,\n';
 
 const startingWith = (text) => (page) => page.locator(`button[aria-label^="${text}"]:visible`).last().click();
 
@@ -117,6 +117,7 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['connect-steps', '/connect', 'feed.makeKey', (page) => page.getByTestId('feed-key').waitFor()],
   ['connected', '/connect', (page) => button(page, t('feed.again')).waitFor()],
   ['import', '/import'],
+  ['import-steps', '/import', startingWith('Garmin')],
   [
     'import-preview',
     '/import',

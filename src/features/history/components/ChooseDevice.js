@@ -10,7 +10,7 @@ import { FileProblem } from './UnreadFiles.js';
 
 const nameOf = (t, { id, name }) => name ?? t(`history.devices.${id}`);
 
-function DeviceSteps({ device, failure, choose, setDevice }) {
+function DeviceSteps({ device, failure, choose, setDevice, navigation }) {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const { steps, url, product, files, isUnreadable } = device;
@@ -21,7 +21,13 @@ function DeviceSteps({ device, failure, choose, setDevice }) {
       overline={t('data.import.title')}
       title={nameOf(t, device)}
       action={<Button small kind="quiet" label={t('data.import.otherDevice')} onPress={() => setDevice(null)} />}
-      footer={!isUnreadable && <Button icon="file" label={t('data.import.choose')} onPress={choose} />}
+      footer={
+        isUnreadable ? (
+          <Button label={t('feed.title')} onPress={() => navigation.navigate('Feed')} />
+        ) : (
+          <Button icon="file" label={t('data.import.choose')} onPress={choose} />
+        )
+      }
     >
       {failure && <FileProblem tone="bad" problem={failure} />}
       {isUnreadable ? (
