@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { shiftDay } from '../../../core/days.js';
 import { MIN_VALID_DAYS, dayOn } from '../../../core/experiments/design.js';
 import { baselineBefore } from '../../../core/experiments/startDates.js';
-import { Button, Icon, Text } from '../../../shared/components/index.js';
+import { Button, Text } from '../../../shared/components/index.js';
 import { useToday } from '../../../shared/hooks/index.js';
-import { colors, layout, space, surfaces } from '../../../shared/theme/index.js';
+import { colors, space, surfaces } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useSlidingStart } from '../hooks/useProgress.js';
 import { useWords } from '../hooks/useWords.js';
@@ -22,16 +22,13 @@ function SideOfDay({ progress: { metric, design } }) {
   const isOn = day.side === 'habit';
   const ink = isOn ? colors.ground : colors.text;
   return (
-    <View style={[surfaces.well, layout.row, styles.side, isOn && { backgroundColor: format.accent(metric) }]}>
-      <Icon name={isOn ? 'experiment' : 'pause'} color={ink} size={24} />
-      <View style={layout.fill}>
-        <Text variant="heading" color={ink}>
-          {t(`experiments.sides.${day.side}`)}
-        </Text>
-        <Text variant="label" color={isOn ? ink : colors.soft}>
-          {tomorrow}
-        </Text>
-      </View>
+    <View style={[surfaces.well, styles.side, isOn && { backgroundColor: format.accent(metric) }]}>
+      <Text variant="heading" color={ink}>
+        {t(`experiments.sides.${day.side}`)}
+      </Text>
+      <Text variant="label" color={isOn ? ink : colors.soft}>
+        {tomorrow}
+      </Text>
     </View>
   );
 }

@@ -11,12 +11,12 @@ import { colors, layout, space, surfaces, useFontScale } from '../../../shared/t
 import { useWords } from '../hooks/useWords.js';
 import { IdeaSheet } from './IdeaSheet.js';
 
-const NARROWEST_TILE = 132;
+const NARROWEST_TILE = 159;
 
 function Tile({ label, icon, accent, onPress }) {
-  const minWidth = NARROWEST_TILE * useFontScale();
+  const flexBasis = NARROWEST_TILE * useFontScale();
   return (
-    <Touch label={label} onPress={onPress} style={[surfaces.well, styles.tile, { minWidth }, !accent && styles.other]}>
+    <Touch label={label} onPress={onPress} style={[surfaces.well, styles.tile, { flexBasis }, !accent && styles.other]}>
       <Icon name={icon} color={accent ?? colors.soft} />
       <Text variant="label" color={accent ? colors.text : colors.soft} style={layout.fill}>
         {label}
@@ -91,11 +91,11 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: space.sm,
     flexGrow: 1,
-    flexBasis: '40%',
+    flexShrink: 1,
     minHeight: 52,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
   other: { backgroundColor: colors.ground, borderColor: colors.outline, borderStyle: 'dashed' },
