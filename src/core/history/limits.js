@@ -4,7 +4,8 @@ export const MB = 1024 * KB;
 
 export const HISTORY_LIMITS = {
   exportBytes: 16 * 1024 * MB,
-  zipDirectoryBytes: 16 * MB,
+  // Samsung's folder can hold 100,000 small files.
+  zipDirectoryBytes: 64 * MB,
   filesPicked: 10_000,
   zipXmlFiles: 100,
   zipUnknownTables: 200,

@@ -43,6 +43,13 @@ test('a day that lies in two monthly files needs both', async () => {
   assert.deepEqual([july.days, reasonsOf(july)], [{ '2026-07-01': { steps: 400 } }, ['part_day']]);
 });
 
+test('a night that lacks its main stage is listed, and a unit in a cell is read', async () => {
+  const night = (day, stages) => `2026-03-${day}T00:00:00+01:00,2026-03-${day}T07:00:00+01:00,${stages},600`;
+  const header = 'from,to,light (s),deep (s),rem (s),awake (s)';
+  const result = await readText(lines(header, night(10, ',6000,4200'), night(11, '18000 s,6000,')));
+  assert.deepEqual([result.days, reasonsOf(result)], [{ '2026-03-10': { sleep: 400 } }, ['not_a_number']]);
+});
+
 test('blood oxygen of exactly 50 is a failed reading', async () => {
   const rows = ['50.0', '95.0', '97.0'].map((value, minute) => `2026-03-10T03:0${minute}:00Z,${value},Sense`);
   assert.deepEqual(await daysIn(lines('timestamp,oxygen saturation percentage,data source', ...rows)), {

@@ -2,10 +2,11 @@
 import { numberReadings } from '../../numberText.js';
 import { inStoredUnit, unitNamed, unitsOf } from '../amountUnits.js';
 import { DAY, dayNumberOf } from '../clock.js';
-import { isFilled } from '../csv/cells.js';
+import { isFilled, splitAmount } from '../csv/cells.js';
 import { isNoReading } from '../Findings.js';
 import { OTHER, WATCH } from '../samples/sources.js';
 import { readOffset, readStamp } from '../stamps.js';
+import { wordsOf } from '../words.js';
 
 const PLAIN_NUMBER = /^-?\d+(?:\.\d+)?$/;
 const GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -18,7 +19,9 @@ function numberIn(cell, unit) {
   if (cell.length > 4 && COUNTED.includes(unit.id) && GROUPED.test(cell)) return Number(cell.replace(/[.,]/, ''));
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
   if (!isFilled(cell)) return undefined;
-  const readings = numberReadings(cell);
+  const { digits = '', suffix } = splitAmount(cell) ?? {};
+  if (suffix && !unit.words?.includes(wordsOf(suffix).join(' '))) return NaN;
+  const readings = numberReadings(digits);
   return readings.length === 1 ? readings[0] : NaN;
 }
 
@@ -30,7 +33,9 @@ function amountReader(metric, described, records, inheritedUnit) {
     const readers = (amount.sum ?? amount.largest).map((part) => amountReader(metric, part, records, unitId));
     const combine = amount.sum ? (a, b) => a + b : (a, b) => Math.max(a, b);
     return (row) => {
-      const parts = readers.map((read) => read(row)).filter((part) => part !== undefined);
+      const all = readers.map((read) => read(row));
+      const parts = all.filter((part) => part !== undefined);
+      if (amount.sum && all[0] === undefined && parts.some(Boolean)) return NaN;
       return parts.length > 0 ? parts.reduce(combine) : undefined;
     };
   }

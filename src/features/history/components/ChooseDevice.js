@@ -36,7 +36,7 @@ function DeviceSteps({ device, failure, choose, setDevice, navigation }) {
         <Card role="list">
           {steps.map((step, index) => (
             <View key={step} role="listitem" style={[layout.row, styles.step]}>
-              <Text variant="strong" color={colors.brand}>
+              <Text variant="strong" color={colors.brand} style={styles.number}>
                 {index + 1}
               </Text>
               <Text style={layout.fill}>{t(`history.steps.${step}`, { site, product, files })}</Text>
@@ -87,4 +87,4 @@ function DeviceList({ failure, choose, cancel, setDevice }) {
 
 export const ChooseDevice = (step) => (step.device ? <DeviceSteps {...step} /> : <DeviceList {...step} />);
 
-const styles = StyleSheet.create({ step: { alignItems: 'baseline' } });
+const styles = StyleSheet.create({ step: { alignItems: 'baseline' }, number: { minWidth: 12 } });

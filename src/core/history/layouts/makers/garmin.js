@@ -23,7 +23,7 @@ export const garmin = {
       file: /sleepData\.json$/,
       has: ['calendarDate', 'deepSleepSeconds, lightSleepSeconds'],
       day,
-      values: { sleep: { sum: ['deepSleepSeconds', 'lightSleepSeconds', 'remSleepSeconds'], unit: 's' } },
+      values: { sleep: { sum: ['lightSleepSeconds', 'deepSleepSeconds', 'remSleepSeconds'], unit: 's' } },
     },
     {
       file: /MetricsMaxMetData_.*\.json$/,

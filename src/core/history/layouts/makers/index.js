@@ -63,6 +63,7 @@ import { zepp } from './zepp.js';
 /**
  * A column, or `{ column, unit?, missing?, orSpan? }`, or `{ sum | largest: Amount[], unit? }`. A unit in the column's
  * name goes first. `missing` is the number that stands for no value, and `orSpan` takes a sleep's length in its place.
+ * A sum needs its first part, and the others may be empty.
  * @typedef {string | object} Amount
  */
 

@@ -17,7 +17,7 @@ export const zepp = {
       from: 'start',
       to: 'stop',
       zone: 'utc',
-      values: { sleep: { sum: ['deepSleepTime', 'shallowSleepTime', 'REMTime'] } },
+      values: { sleep: { sum: ['shallowSleepTime', 'deepSleepTime', 'REMTime'] } },
     },
     // Only the walks that the band detected.
     { has: ['date', 'start', 'stop', 'distance', 'calories', 'steps'], unused: true },
