@@ -1,13 +1,11 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import { negotiate } from '@fastify/accept-negotiator';
+import compress from '@fastify/compress';
 import { z } from 'zod';
 import { storedRecord } from '../records/schemas.js';
 import { readChanges } from './changes.js';
 import { checkReceipt, receiptField } from './receipts.js';
 
-const COMPRESS_FROM_LENGTH = 8192;
-const compress = promisify(gzip);
+// Only this route is compressed: the size of a compressed reply can give away a token or a code in it.
+const COMPRESSION = { encodings: ['gzip'], threshold: 8192, globalDecompression: false };
 
 const schema = {
   summary: 'What changed since a cursor, in pages',
@@ -26,14 +24,12 @@ const schema = {
 };
 
 export default async function syncRoutes(app) {
-  app.get('/sync', { schema }, async ({ session, query, headers }, reply) => {
+  await app.register(compress, COMPRESSION);
+  app.get('/sync', { schema }, async ({ session, query }, reply) => {
     await checkReceipt(app.db, session.userId, query.receipt);
     const { bodies, cursor, more, restored } = await readChanges(app.db, session.userId, query.since);
-    // Records are stored as the JSON that is sent, so a page is joined, not parsed.
-    const json = `{"records":[${bodies.join(',')}],"cursor":${cursor},"more":${more}${restored ? ',"restored":true' : ''}}`;
     reply.type('application/json; charset=utf-8');
-    if (json.length < COMPRESS_FROM_LENGTH || !negotiate(headers['accept-encoding'] ?? '', ['gzip'])) return json;
-    reply.header('content-encoding', 'gzip');
-    return compress(json);
+    // Records are stored as the JSON that is sent, so a page is joined, not parsed.
+    return `{"records":[${bodies.join(',')}],"cursor":${cursor},"more":${more}${restored ? ',"restored":true' : ''}}`;
   });
 }

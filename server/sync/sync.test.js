@@ -67,6 +67,8 @@ test('pages of large records end at the size limit, and are compressed on reques
     (await user.call('GET', '/sync', undefined, { 'accept-encoding': encoding })).headers;
   assert.ok(Number((await fetchAs('identity')).get('content-length')) < PAGE_BYTES * 1.01);
   assert.equal((await fetchAs('gzip')).get('content-encoding'), 'gzip');
+  const elsewhere = await user.call('GET', '/openapi.json', undefined, { 'accept-encoding': 'gzip' });
+  assert.deepEqual([elsewhere.status, elsewhere.headers.get('content-encoding')], [200, null]);
   assert.deepEqual(idsOf((await user.syncAll()).records), idsOf(writes));
 });
 
