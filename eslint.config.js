@@ -17,6 +17,15 @@ const zones = [
   { target: './server', from: './src', except: ['./core'] },
 ];
 
+// Node and browsers have these, so no test would miss them.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...['ListFormat', 'RelativeTimeFormat', 'DisplayNames', 'Segmenter', 'Locale'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((name) => ({ ...name, message: "Hermes, the phone's engine, may lack it." }));
+
 export default [
   { ignores: ['dist', '.expo', 'test-results'] },
   ...expo,
@@ -40,7 +49,13 @@ export default [
   },
   { files: ['src/**'], rules: { 'react/jsx-no-literals': 'error' } },
   {
+    files: ['src/**'],
+    ignores: ['**/*.test.js', '**/*.web.js'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['server/**', 'scripts/**', 'bench/**', 'test/**', '**/*.test.js', '*.config.*'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
 ];

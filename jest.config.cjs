@@ -2,9 +2,10 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const onPlatform = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/*.jest.js'],
-  setupFiles: ['<rootDir>/test/native/standIns.js'],
+  setupFiles: ['<rootDir>/test/native/setup.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transform: {
     '\\.[cm]?[jt]sx?$': [

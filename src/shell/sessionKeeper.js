@@ -1,7 +1,7 @@
 // Opens and closes the account. It starts at launch, before React does, so that storage is read while the app draws.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createBackend } from '../services/backend/client.js';
-import { eraseSharedFiles } from '../services/files/files';
+import { erasePickedFiles, eraseSharedFiles } from '../services/files/files';
 import { noteOwner, reviewKeptAccounts } from '../services/session/keptAccounts.js';
 import { openAccount } from '../services/session/openAccount.js';
 import { SESSION_KEY, readSession, writeSession } from '../services/session/savedSession.js';
@@ -78,6 +78,8 @@ export function createSessionKeeper() {
     await state.opened?.store.close();
     if (session) await open(session);
     else show(SIGNED_OUT);
+    // An import that was cut short by closing the app has left its copy behind.
+    erasePickedFiles();
     reviewLater();
   }
 

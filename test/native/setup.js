@@ -1,4 +1,4 @@
-/* global jest */
+// The stand-ins for native modules that every test gets. jest-expo brings the rest, with an in-memory file system.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -27,15 +27,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
-jest.mock('expo-notifications', () => {
-  const scheduled = [];
-  return {
-    scheduled,
-    AndroidImportance: { DEFAULT: 5 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationChannelAsync: jest.fn(async () => {}),
-    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-    cancelAllScheduledNotificationsAsync: async () => void scheduled.splice(0),
-    scheduleNotificationAsync: async (request) => void scheduled.push(request),
-  };
-});
+jest.mock('expo-notifications', () => require('./standIns/notifications.js'));
+jest.mock('expo-document-picker', () => require('./standIns/documentPicker.js'));

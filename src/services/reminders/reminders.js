@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const CHANNEL = 'experiments';
+const LEAST_NOTICE_MS = 2000;
 
 export const WORKS_WHEN_CLOSED = true;
 
@@ -26,6 +27,8 @@ async function replaceAll(reminders) {
   Notifications.setNotificationHandler({ handleNotification: async () => IN_OPEN_APP });
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { at, title, body } of reminders) {
+    // iOS counts in whole seconds and throws for a time that has come, which would cost the rest.
+    if (at - Date.now() < LEAST_NOTICE_MS) continue;
     await Notifications.scheduleNotificationAsync({
       content: { title, body },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },

@@ -11,13 +11,23 @@ async function begin(recorder) {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   await recorder.prepareToRecordAsync();
   recorder.record();
-  return Date.now();
+  return { since: Date.now(), uri: recorder.uri };
 }
 
 async function end(recorder) {
-  await recorder.stop();
-  await setAudioModeAsync({ allowsRecording: false });
-  return recorder.uri;
+  try {
+    await recorder.stop();
+    return recorder.uri;
+  } finally {
+    await setAudioModeAsync({ allowsRecording: false });
+  }
+}
+
+// A browser keeps the microphone open until it is told. A phone has released the recorder by now, and refuses, but
+// the file that it began is still there.
+async function discard(recorder, started) {
+  const { uri } = await started;
+  dropScratch(await end(recorder).catch(() => uri));
 }
 
 /**
@@ -44,10 +54,9 @@ export function useRecorder() {
     return () => clearInterval(timer);
   }, [isRecording]);
 
-  // A browser keeps the microphone open until it is told. A phone has released the recorder by then, and refuses.
   useLayoutEffect(
     () => () => {
-      starting.current?.then(() => end(recorder)).then(dropScratch, () => {});
+      if (starting.current) discard(recorder, starting.current).catch(() => {});
     },
     [recorder],
   );
@@ -59,14 +68,14 @@ export function useRecorder() {
     start() {
       starting.current ??= begin(recorder);
       starting.current.then(
-        (since) => setClock({ since, now: since }),
+        ({ since }) => setClock({ since, now: since }),
         () => setAllowed(false),
       );
     },
     async stop() {
       const started = starting.current;
       starting.current = null;
-      const since = await started;
+      const { since } = await started;
       const length = Date.now() - since;
       setClock(null);
       const uri = await end(recorder);
