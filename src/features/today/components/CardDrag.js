@@ -41,13 +41,13 @@ function FoldedCards({ held: { card, order, place, listTop, rowHeight } }) {
 export function CardDrag({ order, onDrop, children }) {
   const navigation = useNavigation();
   const frame = useRef(null);
-  const bounds = useRef({ top: 0, height: 0 });
+  const [bounds, setBounds] = useState({ top: 0, height: 0 });
   const [held, setHeld] = useState(null);
-  const measure = () => frame.current?.measure((x, y, width, height, left, top) => (bounds.current = { top, height }));
+  const measure = () => frame.current?.measure((x, y, width, height, left, top) => setBounds({ top, height }));
 
   function lift(card, { nativeEvent }) {
     const fromY = nativeEvent.pageY;
-    const { top, height } = bounds.current;
+    const { top, height } = bounds;
     const place = order.indexOf(card);
     const rowHeight = Math.min(ROW_HEIGHT, height / order.length);
     // The held card's row comes under the finger, as far as the screen allows.
@@ -58,7 +58,7 @@ export function CardDrag({ order, onDrop, children }) {
 
   function onMove(y) {
     if (!held.isMoving && Math.abs(y - held.fromY) < WAVER_PX) return;
-    const place = clamp(Math.floor((y - bounds.current.top - held.listTop) / held.rowHeight), order.length - 1);
+    const place = clamp(Math.floor((y - bounds.top - held.listTop) / held.rowHeight), order.length - 1);
     if (!held.isMoving || place !== held.place) setHeld((now) => now && { ...now, place, isMoving: true });
   }
 
@@ -81,6 +81,12 @@ export function CardDrag({ order, onDrop, children }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { backgroundColor: colors.ground, alignItems: 'center', gap: 2, paddingHorizontal: space.gutter, pointerEvents: 'none' },
+  ground: {
+    backgroundColor: colors.ground,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.gutter,
+    pointerEvents: 'none',
+  },
   row: { width: '100%', maxWidth: sizes.page, paddingHorizontal: space.lg, borderRadius: corners.field },
 });
