@@ -128,6 +128,7 @@ test('a server says what it cannot analyse without a model or without ffmpeg', a
   for (const [env, photo] of [
     [{}, false],
     [{ ...model.env, PATH: TMPDIR }, true],
+    [{ ...model.env, SPEECH_NAME: '' }, true],
   ]) {
     const limited = await startTestServer({ env });
     t.after(limited.close);

@@ -38,8 +38,8 @@ const busy = () => apiError(503, 'model_busy', 'The model is busy or cannot be r
 export default async function mealRoutes(app) {
   const { env } = app;
   const model = createModelClient(env);
-  const available = { photo: Boolean(model), voice: Boolean(model) && (await hasFfmpeg(env)) };
-  if (model && !available.voice) app.log.warn('ffmpeg is not on the PATH, so voice meals are off');
+  const available = { photo: Boolean(model), voice: Boolean(model?.canHear) && (await hasFfmpeg(env)) };
+  if (model?.canHear && !available.voice) app.log.warn('ffmpeg is not on the PATH, so voice meals are off');
   const usersWaiting = new Set();
 
   app.get('/meals/analysis', offered, () => available);

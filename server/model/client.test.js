@@ -38,6 +38,14 @@ test('a chat sends the nested schema, the key and the image as a data URI', asyn
   ]);
 });
 
+test('thinking is turned off, and a reply that ran out of tokens is told from a broken one', async (t) => {
+  const { model, client } = await start(t);
+  model.reply(replies.cutOff());
+  await assert.rejects(client.chat(QUESTION), { code: 'cut_off', isPassing: false });
+  const [{ body }] = model.requests;
+  assert.deepEqual([body.reasoning_effort, body.chat_template_kwargs], ['none', { enable_thinking: false }]);
+});
+
 test('the address works with and without /v1', async (t) => {
   const { model } = await start(t);
   for (const tail of ['', '/', '/v1', '/v1/']) {

@@ -3,7 +3,7 @@ import { ModelError } from './ModelError.js';
 
 const MAX_REPLY_BYTES = 2 ** 20;
 const RETRY_WAITS_MS = [250, 1000, 3000];
-// 503 is a model that is loading. A 500 is not retried: llama.cpp gives it for a model that cannot see or hear.
+// 503 is a model that is loading. A 500 is not retried: llama.cpp gives it for a model that cannot see.
 const BUSY_STATUSES = [429, 502, 503];
 
 async function readBounded(body) {

@@ -21,7 +21,10 @@ export const MODEL_SETTINGS = z
     MODEL_TIMEOUT: z.coerce.number().positive().max(240).default(90).describe('seconds that one call may take (90)'),
     MODEL_CALLS: z.coerce.number().int().min(1).max(256).default(4).describe('most model calls at once (4)'),
     SPEECH_URL: address.describe('address of the server that transcribes voice meals (MODEL_URL)'),
-    SPEECH_NAME: z.string().optional().describe('name of the model that transcribes (MODEL_NAME)'),
+    SPEECH_NAME: z
+      .string()
+      .optional()
+      .describe('name of the model that transcribes; voice meals need this or SPEECH_URL'),
     SPEECH_KEY: key.describe('API key for SPEECH_URL (none)'),
   })
   .refine(({ MODEL_URL, MODEL_NAME }) => !MODEL_URL || MODEL_NAME, {

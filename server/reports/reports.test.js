@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { daysScoring85, measured } from '../../test/support/history.js';
+import { daysScoring85, linkedWeeks, measured } from '../../test/support/history.js';
 import { refusalOf } from '../../test/support/records.js';
 import { startTestServer } from '../../test/support/server.js';
 
@@ -29,6 +29,16 @@ test('a report holds its findings, and only its own account’s', async () => {
   const [report] = (await user.call('GET', '/reports?limit=1')).body.reports;
   assert.deepEqual(report.discoveries[0], { kind: 'loss', subject: 'steps', points: 15 });
   assert.deepEqual(await page('', await server.signUp()), [[], null]);
+});
+
+test('a report holds the patterns of its twelve weeks', async () => {
+  const wearer = await server.signUp();
+  await wearer.putMany(linkedWeeks('2025-12-01', 13));
+  const [{ discoveries }] = (await wearer.call('GET', '/reports?limit=1')).body.reports;
+  const patterns = discoveries
+    .filter(({ metrics }) => metrics)
+    .map(({ kind, metrics }) => [kind, ...metrics].join(' '));
+  assert.deepEqual(patterns.sort(), ['link sleep hrv', 'weekend steps']);
 });
 
 test('a bad query is refused', async () => {

@@ -48,6 +48,18 @@ describeBackends('coach', ({ signUp, connect }) => {
     assert.deepEqual([facts[0].result.verdict, facts[0].result.evidence], ['improved', 'beyond_usual']);
   });
 
+  test('without an answer it offers questions, which it answers when they are sent back', async () => {
+    const backend = await backendWith(daysScoring85('2026-03-02', 7));
+    const { offers, facts } = await backend.askCoach(asked('steps on Thursday'));
+    for (const again of [asked(offers[0]), asked('Any words', { query: facts[0].offers[0] })]) {
+      const reply = await backend.askCoach({ ...again, id: again.question === offers[0] ? 'q2' : 'q3' });
+      assert.deepEqual(
+        [reply.facts[0].period.from, reply.facts[0].mean, reply.offers],
+        ['2026-03-05', 4000, undefined],
+      );
+    }
+  });
+
   test('another account’s records are not used', async () => {
     await backendWith(daysScoring85('2026-03-02', 7));
     const { backend } = await signUp();
@@ -61,6 +73,7 @@ describeBackends('coach', ({ signUp, connect }) => {
       { question: 'a'.repeat(1001) },
       { today: '2026-02-30' },
       { topic: 'x' },
+      { query: { about: 'figures', subject: 'steps', from: '2026-03-02', to: '2026-03-01' } },
       { language: 'xx' },
       { id: 'a.answer' },
     ];

@@ -1,4 +1,5 @@
 // Records of a made-up history, for tests of the coach and reports.
+import fc from 'fast-check';
 import { shiftDay } from '../../src/core/days.js';
 import { dayValueWrite, presetWrite } from '../../src/core/outcomes.js';
 import { dayValueId } from '../../src/core/records/ids.js';
@@ -43,3 +44,26 @@ export const ratedDays = (metric, until, count) => [
     dayValueWrite({ metric, date: shiftDay(until, -back), value: [3, 4, 2, 3, 5, 4, 3, 2][back % 8] }),
   ),
 ];
+
+/** `count` weeks from a `monday` with fewer steps at weekends, and HRV that follows the night before. */
+export function linkedWeeks(monday, count) {
+  const noise = (seed) => fc.sample(fc.noBias(fc.integer({ min: -50, max: 50 })), { seed, numRuns: 7 * count });
+  const [nights, walks, beats] = [1, 2, 3].map(noise);
+  return [
+    ...measured(
+      'sleep',
+      shiftDay(monday, -1),
+      nights.map((night) => 430 + night),
+    ),
+    ...measured(
+      'steps',
+      monday,
+      walks.map((walk, day) => (day % 7 < 5 ? 9000 : 5500) + 30 * walk),
+    ),
+    ...measured(
+      'hrv',
+      monday,
+      beats.map((beat, day) => 50 + (beat + nights[day]) / 10),
+    ),
+  ];
+}

@@ -28,6 +28,9 @@ export const replies = {
           : { choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', content } }] },
       ),
   json: (value) => replies.text(JSON.stringify(value)),
+  /** A model that thought until its tokens ran out. */
+  cutOff: () => (response) =>
+    send(response, 200, { choices: [{ finish_reason: 'length', message: { content: '', reasoning: 'Let me see' } }] }),
   refusal:
     (code, message = 'Refused') =>
     (response) =>
@@ -71,7 +74,7 @@ export async function startModelServer({ chat = replies.json(MODEL_MEAL) } = {})
   const url = `http://127.0.0.1:${server.address().port}`;
   return {
     url,
-    env: { MODEL_URL: url, MODEL_NAME: 'stand-in' },
+    env: { MODEL_URL: url, MODEL_NAME: 'stand-in', SPEECH_NAME: 'stand-in' },
     requests,
     reply: (...next) => lined.push(...next),
     async received(count) {

@@ -133,6 +133,7 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['meal', `/meals/${meal.data.date}/${meal.id}`],
   ['coach', '/coach'],
   ['answer', '/coach', 'coach.suggested.experiment', (page) => shown(page, t('coach.by.built_in')).waitFor()],
+  ['coach-picker', '/coach', 'coach.picker.title'],
   ['reports', '/reports'],
   ['report', `/reports/${shiftDay(mondayOf(TODAY), -7)}`],
   ['family', '/family'],

@@ -1,51 +1,47 @@
-// Finds the experiments that a question means, by metric, period or the words of their habit, and how they stand.
-import { VALUE_TYPES } from '../dailyValues.js';
-import { resultOf, stateOf } from '../experiments/assess.js';
-import { designOf } from '../experiments/design.js';
-import { plainText } from './scan.js';
+// How a habit stands: the pooled result of its finished rounds and the round that is open, each with its cautions.
+import { adviseNext } from '../experiments/advice.js';
+import { roundsOf, stateOf } from '../experiments/assess.js';
+import { assessHabit, latestFinishedRounds, spanOfRounds } from '../experiments/habits.js';
+import { doubtsAbout } from '../experiments/surroundings.js';
+import { sumOf } from '../experiments/validDays.js';
+import { SUMMARY_TYPES } from '../reports/summary.js';
+import { DAY_NOTE_TYPES } from '../records/dayNotes.js';
 
-const MOST_EXPERIMENTS = 3;
-const SHORTEST_STEM = 4;
-const LONGEST_ENDING = 3;
+const MOST_LEARNED = 10;
+const MOST_CAUTIONS = 10;
 
-// A long word may be inflected or part of a compound. A short one has to begin a word.
-const stemOf = (word) =>
-  /^[a-z]{1,3}$/.test(word) ? ` ${word}` : word.slice(0, Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING));
+async function factsOn(experiment, { today, read, experiments }) {
+  const series = experiment.data.status === 'active' ? roundsOf(experiment, experiments) : [experiment];
+  const { from, to } = spanOfRounds(series);
+  const records = await read({ types: [...SUMMARY_TYPES, ...DAY_NOTE_TYPES], from, to });
+  const assessed = assessHabit({ experiments: series, records, today });
+  const { habit, starter, targetMetric: subject } = experiment.data;
 
-function isMeant({ data }, { named, unknown, periods, has }) {
-  const habit = ` ${plainText(data.habit)}`;
-  const inHabit = (word) => habit.includes(stemOf(word));
-  const { startDate, endDate } = designOf(data);
-  return (
-    unknown.every(inHabit) &&
-    named.every(({ meaning, said }) => meaning === data.targetMetric || inHabit(said)) &&
-    periods.every(({ from, to }) => startDate <= to && endDate >= from) &&
-    // "Did … help?" is about an experiment only if it names the habit.
-    (has('experiment') || unknown.length > 0 || named.some(({ said }) => inHabit(said)))
-  );
+  function factOf(rounds, { variation, ...result }, more) {
+    const { design, experiment: last } = rounds.at(-1);
+    for (const side of ['baselineDays', 'testDays']) result[side] = sumOf(rounds, (round) => round.result[side]);
+    const cautions = doubtsAbout(rounds, { habit: assessed, experiments, today }).slice(0, MOST_CAUTIONS);
+    const span = { from: rounds[0].design.startDate, to: design.endDate };
+    const state = stateOf(last, today);
+    return { kind: 'experiment', subject, habit, starter, state, ...span, result, cautions, ...more };
+  }
+  const { counted, result, offPlan } = assessed;
+  const open = assessed.rounds.find((round) => !round.result.verdict);
+  const judged = result && factOf(counted, result, { offPlan, advice: adviseNext(result) });
+  return [judged, open && factOf([open], open.result)].filter(Boolean);
 }
 
-/** "The last experiment" may mean the one that runs or the last with a verdict, so both are told. */
-function latestOf(newestFirst, today) {
-  const firstIn = (state) => newestFirst.find((experiment) => stateOf(experiment, today) === state);
-  const begun = [firstIn('running'), firstIn('completed') ?? firstIn('abandoned')].filter(Boolean);
-  return begun.length > 0 ? begun : newestFirst.slice(-1);
+export async function experimentFacts(account, queries) {
+  const meant = account.experiments.filter(({ id }) => queries.some((query) => query.id === id));
+  return (await Promise.all(meant.map((experiment) => factsOn(experiment, account)))).flat();
 }
 
-async function factOn(experiment, { today, read }) {
-  const { habit, starter, targetMetric: subject, startDate } = experiment.data;
-  const { historyStart, lastValueDate } = designOf(experiment.data);
-  const records = await read({ types: [...VALUE_TYPES, 'setAside'], from: historyStart, to: lastValueDate });
-  const { phase, endDate: to, variation, ...result } = resultOf(experiment, records, today);
-  const state = stateOf(experiment, today);
-  return { kind: 'experiment', subject, habit, starter, state, from: startDate, to, result };
-}
-
-export async function experimentFacts(asked, source) {
-  const meant = (await source.read({ types: ['experiment'] }))
-    .filter((experiment) => isMeant(experiment, asked))
-    .sort((a, b) => b.data.startDate.localeCompare(a.data.startDate));
-  const chosen = asked.has('latest') ? latestOf(meant, source.today) : meant;
-  const facts = await Promise.all(chosen.slice(0, MOST_EXPERIMENTS).map((experiment) => factOn(experiment, source)));
-  return chosen.length > facts.length ? [...facts, { kind: 'more_experiments' }] : facts;
+export async function learnedFacts(account) {
+  const finished = latestFinishedRounds(account.experiments, account.today);
+  const facts = [];
+  for (const experiment of finished.slice(0, MOST_LEARNED)) {
+    facts.push({ ...(await factsOn(experiment, account))[0], isBrief: true });
+  }
+  if (finished.length > MOST_LEARNED) facts.push({ kind: 'more_experiments' });
+  return facts.length > 0 ? facts : [{ kind: 'nothing_learned' }];
 }

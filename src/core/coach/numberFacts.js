@@ -1,41 +1,47 @@
-// Facts about metrics, the score, workouts and breathing over the periods that a question names.
+// Facts about metrics, the score, workouts and breathing over spans of days, and the patterns among them.
 import { dailyReadings } from '../dailyValues.js';
 import { daySpan, shiftDay } from '../days.js';
-import { SESSION_TYPES, SUMMARY_TYPES, summarise, tallySessions } from '../reports/summary.js';
+import { HISTORY_DAYS } from '../experiments/design.js';
+import { describeMetric } from '../metrics.js';
+import { findPatterns } from '../reports/patterns.js';
+import { SESSION_TYPES, SUMMARY_TYPES, summarise, tallySessions, valuesIn } from '../reports/summary.js';
 import { scoreOn } from '../score.js';
-import { pastDays, periodBefore, periodOf } from './periods.js';
+import { nameOfSpan, pastDays, periodBefore, periodOf } from './periods.js';
 
-const USUAL_DAYS = 7;
-
-function lastScoredDay(recent, { readings, goalRecords, today }) {
-  const day = daySpan(recent.from, recent.to)
-    .reverse()
-    .find((date) => scoreOn(date, readings, goalRecords).total !== null);
-  return day ? { name: day === today ? 'today' : 'day', from: day, to: day } : recent;
-}
-
-function periodFor(subject, period, asked, known) {
-  if (subject === 'score' && asked.has('why') && asked.periods.length === 0) return lastScoredDay(period, known);
+function periodFor({ about, subject, name, from, to }, isAlone, { today, records, readings, goalRecords }) {
+  const period = { name: name ?? nameOfSpan({ from, to }, today), from, to };
+  if (period.name === 'all') return { ...period, from: records.find(({ data }) => data.date >= from)?.data.date ?? to };
+  if (about === 'lowered') {
+    const scored = daySpan(from, to).filter((date) => scoreOn(date, readings, goalRecords).total !== null);
+    const day = scored.at(-1);
+    return day ? { name: day === today ? 'today' : 'day', from: day, to: day } : period;
+  }
   // "Yesterday's sleep" began yesterday evening, unless it is set against another night.
-  const isLastNight = period.name === 'today' || (period.name === 'yesterday' && asked.periods.length === 1);
-  return subject === 'sleep' && isLastNight ? periodOf({ meaning: 'lastNight' }, known.today) : period;
+  const isLastNight = period.name === 'today' || (name === 'yesterday' && isAlone);
+  return describeMetric(subject)?.night && isLastNight ? periodOf({ meaning: 'lastNight' }, today) : period;
 }
 
-function factOn(subject, period, compared, known) {
-  if (subject in SESSION_TYPES) return { kind: 'sessions', subject, period, ...tallySessions(subject, period, known) };
-  const earlier = periodBefore(period);
-  const { days, mean } = compared ? summarise(subject, earlier, known) : {};
-  const before = days > 0 && { before: { ...earlier, days, mean } };
-  return { kind: 'measure', subject, period, ...summarise(subject, period, known), ...before };
-}
-
-export async function numberFacts(asked, { today, read }) {
-  if (asked.subjects.length === 0) return [];
-  const periods = asked.periods.length > 0 ? asked.periods : [pastDays(USUAL_DAYS, today)];
-  const [first] = periods.map((period) => periodBefore(period).from).sort();
-  const records = await read({ types: SUMMARY_TYPES, from: shiftDay(first, -1), to: today });
+export async function numberFacts({ today, read }, queries) {
+  const asked = queries.map((query) => ({ subject: 'score', ...pastDays(7, today), ...query }));
+  const dates = asked.flatMap((query) => [shiftDay(periodBefore(query).from, -1), query.to]).sort();
+  const records = await read({ types: SUMMARY_TYPES, from: dates[0], to: dates.at(-1) });
+  records.sort((a, b) => (a.data.date < b.data.date ? -1 : 1));
   const known = { today, records, readings: dailyReadings(records), goalRecords: await read({ types: ['goals'] }) };
-  return asked.subjects.flatMap((subject) =>
-    periods.map((period) => factOn(subject, periodFor(subject, period, asked, known), periods.length === 1, known)),
-  );
+  return asked.map((query) => {
+    const { subject } = query;
+    const isAlone = asked.filter((other) => other.subject === subject).length === 1;
+    const period = periodFor(query, isAlone, known);
+    if (subject in SESSION_TYPES)
+      return { kind: 'sessions', subject, period, ...tallySessions(subject, period, known) };
+    const earlier = periodBefore(period);
+    const { days, mean } = isAlone ? summarise(subject, earlier, known) : {};
+    const before = days > 0 && { before: { ...earlier, days, mean } };
+    return { kind: 'measure', subject, period, ...summarise(subject, period, known), ...before };
+  });
+}
+
+export async function patternFacts({ today, read }) {
+  const span = pastDays(HISTORY_DAYS, shiftDay(today, -1));
+  const valuesByMetric = valuesIn(dailyReadings(await read({ types: SUMMARY_TYPES, ...span })));
+  return [{ kind: 'patterns', ...span, patterns: findPatterns({ today, valuesByMetric }) }];
 }

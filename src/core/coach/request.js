@@ -3,7 +3,8 @@ import { LANGUAGES } from '../languages.js';
 import { LIMITS } from '../records/limits.js';
 import { day } from '../records/schemas.js';
 import { UNIT_SYSTEMS } from '../units.js';
-import { coachTopic } from './schemas.js';
+import { coachQuery } from './catalogue.js';
+import { SUGGESTED } from './suggestions.js';
 
 export const coachRequest = z.object({
   id: z
@@ -11,7 +12,8 @@ export const coachRequest = z.object({
     .regex(/^[\w-]{1,64}$/)
     .describe('Chosen by the client, so that a retry adds no second copy'),
   question: z.string().trim().min(1).max(LIMITS.coachQuestion),
-  topic: coachTopic.optional().describe('For a suggested question. It then decides what is answered'),
+  topic: z.enum(Object.keys(SUGGESTED)).optional().describe('A suggested question, which decides what is answered'),
+  query: coachQuery.optional().describe('An entry of the catalogue, which does the same'),
   today: day.describe('The local day of the phone'),
   language: z.enum(Object.keys(LANGUAGES)).default('en'),
   units: z.enum(UNIT_SYSTEMS).default('metric'),

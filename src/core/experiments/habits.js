@@ -54,3 +54,15 @@ export function latestFinishedRounds(experiments, today) {
   }
   return [...bySeries.values()];
 }
+
+/** One entry for each habit, newest first, in the words and state of its latest round that was not abandoned. */
+export function habitsAmong(experiments, today) {
+  const habits = new Map();
+  for (const experiment of [...experiments].sort((a, b) => b.data.startDate.localeCompare(a.data.startDate))) {
+    const { habit, starter, targetMetric: subject, startDate: from, status } = experiment.data;
+    const key = status === 'active' ? seriesOf(experiment) : `${experiment.id} alone`;
+    const [state, to] = [stateOf(experiment, today), designOf(experiment.data).endDate];
+    habits.set(key, { id: experiment.id, habit, starter, subject, state, to, ...habits.get(key), from });
+  }
+  return [...habits.values()];
+}

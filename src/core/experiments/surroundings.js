@@ -21,6 +21,26 @@ export function cautionsOf(assessment, experiments, today) {
   return findCautions({ ...question, readings: wholeDays(readings[question.metric]), otherExperiments });
 }
 
+/**
+ * The cautions about `rounds` of a `habit`, each with all that its words need. Where the habit has several rounds,
+ * `round` is the number of the one meant. 'every_day' is the result without setting days aside.
+ */
+export function doubtsAbout(rounds, { habit, experiments, today }) {
+  return rounds.flatMap((round) => {
+    const doubts = cautionsOf(round, experiments, today).map(({ id, ...caution }) => {
+      const other = id && experiments.find((experiment) => experiment.id === id).data;
+      return other ? { ...caution, other: { habit: other.habit, starter: other.starter } } : caution;
+    });
+    if (round.withEveryDay) doubts.unshift(everyDayDoubt(round));
+    const number = habit.rounds.length > 1 ? habit.rounds.indexOf(round) + 1 : undefined;
+    return doubts.map((doubt) => ({ ...doubt, round: number }));
+  });
+}
+
+export function everyDayDoubt({ days, withEveryDay: { variation, ...result } }) {
+  return { kind: 'every_day', count: days.filter(({ reason }) => reason).length, result };
+}
+
 /** The other metrics and own outcomes that moved beyond the usual in a round with a verdict. */
 export function whatElseMoved(assessment, today) {
   if (!assessment.result.verdict) return [];

@@ -1,6 +1,5 @@
 // What each type of record holds. A field that this version does not know is kept, since a newer app may have written it.
 import { z } from 'zod';
-import { coachFacts, coachTopic } from '../coach/schemas.js';
 import { FIRST_DAY, isDay } from '../days.js';
 import { GOAL_RANGES } from '../goals.js';
 import { LANGUAGES } from '../languages.js';
@@ -126,11 +125,15 @@ export const RECORD_SCHEMAS = {
     at: instant,
     role: z.enum(['user', 'coach']),
     text: text(LIMITS.coachAnswer),
-    metricsCited: z.array(text(20)).max(20),
-    topic: coachTopic.optional(),
+    metricsCited: z.array(text(40)).max(20),
+    topic: text(40).optional(),
     by: z.enum(['built_in', 'model']).optional(),
     modelFailed: z.boolean().optional(),
-    facts: coachFacts.optional(),
+    // Worded by the app, which passes over any that it cannot read.
+    facts: z
+      .array(z.looseObject({ kind: text(40) }))
+      .max(24)
+      .optional(),
   }),
   // The end date, the phase and the verdict follow from the start date and the data, so they are not stored.
   experiment: z.looseObject({

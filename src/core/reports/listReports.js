@@ -13,6 +13,7 @@ export async function listReports({
   before = today,
   limit,
   patience = Infinity,
+  isBrief,
   goalRecords,
   read,
   lastDayBefore,
@@ -24,7 +25,13 @@ export async function listReports({
     if (!last) return { reports, next: null };
     // A Sunday night belongs to the week after it.
     const weekStart = mondayOf(earlierOf(shiftDay(last, 1), shiftDay(edge, -1)));
-    const report = weekReport({ weekStart, records: await read(spanBehind(weekStart)), goalRecords, today });
+    const report = weekReport({
+      weekStart,
+      records: await read(spanBehind(weekStart, isBrief)),
+      goalRecords,
+      today,
+      isBrief,
+    });
     if (report && reports.length === limit) break;
     if (report) reports.push(report);
     else emptyWeeks += 1;

@@ -1,18 +1,22 @@
 // Plain figures for a span of days, for reports and the coach. As in the score, a day has the night that ended on it.
-import { VALUE_TYPES } from '../dailyValues.js';
+import { OUTCOME_VALUE_TYPES, VALUE_TYPES, valuesOf } from '../dailyValues.js';
 import { daySpan } from '../days.js';
 import { meanOf, sumOf } from '../experiments/validDays.js';
 import { goalsOn } from '../goals.js';
-import { METRICS, isValidValue } from '../metrics.js';
+import { describeMetric, isValidValue } from '../metrics.js';
 import { SCORE_WEIGHTS, readingDate, scoreOn, targetsOf } from '../score.js';
 
 export const SESSION_TYPES = { workouts: 'workout', breathing: 'mindfulSession' };
-export const SUMMARY_TYPES = [...VALUE_TYPES, ...Object.values(SESSION_TYPES)];
+export const SUMMARY_TYPES = [...VALUE_TYPES, ...OUTCOME_VALUE_TYPES, ...Object.values(SESSION_TYPES)];
 
 // Blood oxygen is held against a level too, but that is no goal to work towards.
 const WITH_GOAL = ['steps', 'sleep', 'water', 'daylight', 'sugar', 'calories'];
 
 const tidy = (number) => Number(number.toFixed(3));
+
+/** metric → date → number, from `dailyReadings`. */
+export const valuesIn = (readings) =>
+  Object.fromEntries(Object.entries(readings).map(([metric, days]) => [metric, valuesOf(days)]));
 
 /** The days of a span that have a metric or a score, as `{ date, value, whole }`. */
 export function daysWith(subject, { from, to }, { readings, goalRecords, today }) {
@@ -21,10 +25,10 @@ export function daysWith(subject, { from, to }, { readings, goalRecords, today }
       const { total, ...parts } = scoreOn(date, readings, goalRecords);
       return total === null ? [] : { date, value: total, whole: date < today, ...parts };
     }
-    const { value, partial } = readings[subject][readingDate(subject, date)] ?? {};
+    const { value, partial } = readings[subject]?.[readingDate(subject, date)] ?? {};
     const whole = !partial && readingDate(subject, date) < today;
     // A few steps are an unworn device only once the day is over.
-    const isGrowing = !whole && value !== undefined && METRICS[subject].daily === 'total';
+    const isGrowing = !whole && value !== undefined && describeMetric(subject).daily === 'total';
     return isGrowing || isValidValue(subject, value) ? { date, value, whole } : [];
   });
 }
@@ -41,7 +45,7 @@ function lossesOver(days) {
 
 function goalOver(metric, days, lastDay, goalRecords) {
   const amountOn = (date) => targetsOf(goalsOn(date, goalRecords))[metric];
-  const { better } = METRICS[metric];
+  const { better } = describeMetric(metric);
   const meets = ({ date, value }) => (better === 'up' ? value >= amountOn(date) : value <= amountOn(date));
   return { amount: amountOn(lastDay), ...(better && { met: days.filter(meets).length }) };
 }
@@ -60,7 +64,8 @@ export function summarise(subject, span, known) {
   return {
     days: whole.length,
     mean: whole.length > 0 ? tidy(meanOf(whole)) : null,
-    ...(METRICS[subject]?.daily === 'total' && all.length > 0 && { total: tidy(sumOf(all, ({ value }) => value)) }),
+    ...(describeMetric(subject)?.daily === 'total' &&
+      all.length > 0 && { total: tidy(sumOf(all, ({ value }) => value)) }),
     ...(ranked[0]?.value < ranked.at(-1)?.value && { lowest: dated(ranked[0]), highest: dated(ranked.at(-1)) }),
     ...(unfinished && { unfinished: dated(unfinished) }),
     ...(WITH_GOAL.includes(subject) && { goal: goalOver(subject, whole, span.to, known.goalRecords) }),

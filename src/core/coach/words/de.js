@@ -1,56 +1,43 @@
-export default {
-  steps: 'schritt, schritte, schritten, schrittzahl, schrittziel',
-  sleep: 'schlaf, schlafs, schlafe, geschlafen, schlief, schlafdauer, schlafziel',
-  water: 'wasser, wasserzufuhr, wasserkonsum, wasserziel, trinkmenge',
-  daylight: 'tageslicht, sonne, sonnenlicht, draußen',
-  sugar: 'zucker, zuckerkonsum',
-  calories: 'kalorien, kalorienzufuhr, kalorienziel, kcal',
-  hrv: 'hrv, hfv, herzfrequenzvariabilität, herzratenvariabilität',
-  restingHr: 'ruhepuls, ruheherzfrequenz, herzfrequenz, puls',
-  spo2: 'spo2, sauerstoff, blutsauerstoff, sauerstoffsättigung',
-  vo2max: 'vo2, vo2max, vo2 max',
-  score: 'score, scores, punktzahl, punkte, gesundheitsscore, tageswert',
-  experiment: 'experiment, experimente, experiments, experimenten, versuch',
-  recovery: 'erholung, mentale erholung, erholt, regeneration',
-  breathing: 'atemübung*, atemsitzung*, atemeinheit*, medit*',
-  workouts: 'training, trainings, trainingseinheit*, trainiert, workout, workouts, sport',
-  today: 'heute, heutig*, heute morgen, mein tag',
-  yesterday: 'gestern, gestrig*',
-  lastNight: 'letzte/letzten/vergangene/heute/gestern nacht',
-  thisWeek: 'diese/dieser woche',
-  lastWeek: 'letzte/letzter/vorige/vergangene woche, vorwoche',
-  thisMonth: 'diesen/diesem/dieser monat',
-  lastMonth: 'letzten/letzter/letztem/vorigen/vergangenen monat, vormonat',
-  pastWeek: 'woche, letzten woche, letzten sieben tage/tagen',
-  pastFortnight: 'letzten zwei wochen',
-  pastMonth: 'monat',
-  pastDays: 'letzte/letzten/vergangenen # tage/tagen',
-  pastWeeks: 'letzte/letzten/vergangenen # wochen',
-  overview: 'wie war/lief, wie stehe ich da, überblick, zusammenfassung',
-  drank: 'getrunken, trinke',
-  why: 'warum, wieso, weshalb, gesenkt, senkt, gedrückt, drückt, verschlechtert, gekostet',
-  how: 'wie',
-  better: 'besser, mehr, weniger, länger',
-  versus: 'als, vergleich*, verglichen, schlechter, höher, gegenüber, verändert',
-  whatIs: 'was ist/sind, gut, schlecht, genug, pro',
-  mine: 'mein, meine, meinen, meinem, meiner, meines, ich',
-  latest: 'letzte, letztes, letzten, letzter, neuestes',
-  helped: 'geholfen, hilft, gewirkt, wirkt, funktioniert, gebracht',
-  beyond: 'gut/schlecht für',
-  plain: `wie viel/viele/lange/oft/gut, wieviel, wieviele, in letzter zeit, letzten tagen, zuletzt, der, die, das, den,
-    dem, des, ein, eine, es, ist, sind, war, waren, bin, habe, hab, hat, haben, hatte, mir, mich, sich, was, etwas,
-    welche*, in, im, am, an, um, mit, von, zu, zur, zum, bei, beim, für, und, oder, aus, bitte, hallo, zeig*, sag*,
-    geht, läuft, laufen, lief, gelaufen, verlaufen, gegangen, ausgegangen, gemacht, gegessen, steht, sieht, sehen,
-    entwick*, trend, durchschnitt*, schnitt, insgesamt, täglich, tag, pro nacht, stunden, minuten, zeit, wert, werte,
-    daten, ergebnis*, verbessert, gesunken, beste*, höchste*, niedrig*, hoch, so, ziel, erreicht, bisher, aktuell*,
-    jetzt, tage, tagen, s`,
-  urgent: `brustschmerz*, brust + *schmerz*/weh/druck/eng*/stech*, herzinfarkt, atemnot, keine/schlecht/kaum luft,
-    nicht/kaum atmen, schlaganfall, krampfanfall, ohnm*, bewusstlos*, überdos*, suizid*, selbstmord*, umbringen,
-    will/möchte + sterben, mir + antun, huste/erbreche + blut, notfall, notarzt, krankenwagen, nicht mehr leben`,
-  clinician: `*schmerz*, weh, kopfweh, bauchweh, schwindel*, schwindlig, übel*, erbrech*, fieber, husten, geschwollen,
-    blutung*, kurzatmig*, herzrasen, herzstolpern, *rhythmusstörung*, migräne, schlaflos*, schlafstörung*, *apnoe,
-    diabet*, krebs, asthma, grippe, infekt*, *krank*, verletz*, symptom*, diagnos*, depress*, angst*, erschöpf*,
-    schwanger*, *blutdruck, bluthochdruck, blutzucker*, gefährlich*, medikament*, *tablette*, pille*, schlafmittel,
-    dosis, dosierung, nahrungsergänzung*, behandlung*, antibiotik*, insulin, metformin, ibuprofen, paracetamol,
-    aspirin, melatonin, *blocker, mg, arzt, ärztin, müde, müdigkeit, nicht schlafen/einschlafen`,
-};
+export default `
+steps: schritte, schritten, schrittzahl
+sleep: schlaf, schlafe, geschlafen
+water: wasser, getrunken
+daylight: tageslicht, sonne, draußen; sugar: zucker; calories: kalorien
+hrv: hfv, herzfrequenzvariabilität; restingHr: ruhepuls, herzfrequenz, puls
+spo2: blutsauerstoff, sauerstoff*
+score: score; experiment: experiment, experiment*
+learned: was habe ich gelernt; patterns: muster
+recovery: erholung, erholt
+breathing: atemübungen, atemübung, medit*; workouts: training, trainings, trainiert, workout*, sport
+today: heute, heutig*, mein tag; yesterday: gestern, gestrig*
+lastNight: letzte/letzten/vergangene/heute/gestern nacht
+thisWeek: diese/dieser woche; lastWeek: letzte/letzter/vorige woche, vorwoche
+thisMonth: diesen/diesem/dieser monat; lastMonth: letzte*/vorigen monat
+pastWeek: woche, letzten woche; pastFortnight: letzten zwei wochen
+pastMonth: monat
+pastDays: letzte* # tage*; pastWeeks: letzte* # wochen
+overview: wie war/lief
+why: warum, gesenkt
+versus: besser, schlechter, mehr, weniger, höher, als, vergl*
+amiss: niedrig, hoch, schlecht, mies, tief, gesunken, gefallen, eingebrochen, schnell, erhöht
+whatIs: was ist/sind, gut, genug, pro; mine: mein*, ich
+latest: letzte*; helped: geholfen, hilft, gewirkt, funktioniert
+beyond: gut für
+asks: wie, wie viel*/lange/oft/gut, wieviel*, was, welche*, habe/bin ich, zeig*
+states: ist, sind, war, waren, bin, habe, hab, hatte
+plain: in letzter zeit, um, der, die, das, den, dem, ein, eine, es, hat, haben, mir, mich, sich, in, im, am, an, mit,
+  von, zu, zur, bei, für, und, oder, aus, geht, läuft, laufen, lief, gelaufen, gegangen, gemacht, gegessen, steht,
+  sieht, durchschnitt*, tag, stunden, zeit, wert*, ergebnis*, so, ziel
+drugs: *tabletten, *pillen, medikament*, schlafmittel, schmerzmittel
+urgent: brustschmerz*, brust ~ schmerz*/weh/eng, schmerz*/druck/enge*/stech* ~ brust, herzinfarkt, atemnot,
+  keine/schlecht/kaum luft, nicht/kaum ~ atmen, atmet nicht, ersticke,
+  hals/kehle/zunge ~ schwillt/schnürt/zu/zugeschwollen, schlaganfall, krampfanfall, ohnm*, bewusstlos*,
+  ich/er/sie/vater/mutter ~ zusammengebrochen, huste/erbreche/spucke blut, blute* stark,
+  arm/gesicht* ~ taub/hängt/gelähmt, ein notfall, notarzt, krankenwagen, überdos*, suizid*, selbstmord*,
+  umbringen/umzubringen/erhängen, bringe/bring mich ~ um, mich ~ töten/ritzen, selbst verletz*, ritze mich,
+  will/möchte/wäre/lieber ~ sterben/tot, mir ~ antun/anzutun, das leben ~ nehmen, nehme mir das leben,
+  leben ~ beenden/ende, nicht mehr leben/aufwachen, keinen sinn mehr, ganze*/packung/schachtel/viele/alle ~ @
+clinician: *schmerz*, *weh, schwind*, übel*, erbrech*, fieber, husten, geschwollen, kurzatmig*, herzrasen,
+  herz rast/stolpert, krank*, fühle/geht ~ schlecht/elend/unwohl/nicht, verletzt, angst*, schwanger*, *blutdruck,
+  blutzucker*, gefährlich*, schlaftablette, dosis, bin ~ müde/erschöpft, nicht schlafen/einschlafen
+`;

@@ -1,56 +1,42 @@
-export default {
-  steps: 'paso, pasos, caminé, caminado, anduve, andado',
-  sleep: 'sueño, dormí, dormido, duermo, durmiendo',
-  water: 'agua, hidrata*',
-  daylight: 'luz, luz natural/solar/diurna, luz del día, sol, aire libre',
-  sugar: 'azúcar, azúcares',
-  calories: 'caloría, calorías, kcal',
-  hrv: 'vfc, hrv, variabilidad, variabilidad cardíaca, variabilidad de la/mi frecuencia cardíaca',
-  restingHr: 'frecuencia cardíaca, ritmo cardíaco, pulso, pulsaciones',
-  spo2: 'spo2, oxígeno, oxígeno en sangre, saturación',
-  vo2max: 'vo2, vo2max, vo2 máx/máximo',
-  score: 'puntuación, puntuaciones, puntaje',
-  experiment: 'experimento, experimentos, veredicto',
-  recovery: 'recuperación, recuperación mental, recuperando, recuperado',
-  breathing: 'respiración, ejercicio/ejercicios de respiración, medita*',
-  workouts: 'entren*, ejercicio, ejercicios, deporte',
-  today: 'hoy, esta mañana, mi día',
-  yesterday: 'ayer',
-  lastNight: 'anoche, esta/última noche, noche pasada, ayer por la noche',
-  thisWeek: 'esta semana',
-  lastWeek: 'semana pasada/anterior',
-  thisMonth: 'este mes',
-  lastMonth: 'mes pasado/anterior',
-  pastWeek: 'semana, semanal, última semana, últimos siete días',
-  pastFortnight: 'últimas dos semanas, última quincena',
-  pastMonth: 'mes, mensual, último mes',
-  pastDays: 'últimos # días',
-  pastWeeks: 'últimas # semanas',
-  overview: 'cómo voy/fue, cómo ha ido, qué tal, resumen',
-  drank: 'bebí, bebido, bebo, bebiendo',
-  why: 'por qué, bajó, bajado, bajando, redujo, reducido, restó, afectó',
-  how: 'cómo',
-  better: 'mejor, más, menos',
-  versus: 'compar*, peor, respecto, frente, cambi*',
-  whatIs: 'qué es/son, es suficiente',
-  mine: 'mi, mis',
-  latest: 'último, última, más reciente',
-  helped: 'funcionó, funciona, funcionado, ayudó, ayuda, ayudado, sirvió',
-  beyond: 'bueno/buena/malo/mala para, qué hora',
-  plain: `últimamente, últimos días, el, la, los, las, un, una, lo, de, del, en, a, al, con, y, o, por, que, cuál,
-    cuáles, cuánto, cuánta, cuántos, cuántas, me, yo, se, es, son, era, fue, fueron, está, están, estoy, estuvo,
-    estado, ha, han, he, sido, ido, va, van, iba, salió, tengo, tuve, tenido, llevo, di, dado, hice, hecho, hizo, comí,
-    comido, tomé, tomado, consum*, pasé, hola, favor, dime, muestra*, media, medio, promedio, total, diario, diaria,
-    día, por/cada noche, horas, minutos, tiempo, veces, nivel, niveles, reposo, datos, tendencia, evolu*, progreso,
-    resultado*, sesión, sesiones, mejorado, mejorando, baja, alta, alto, tan, bien, mal, suficiente*, objetivo*, meta,
-    alcan*, cumpl*, ahora, actual, días, cada`,
-  urgent: `pecho + dolor*/duele/presión/opresión, infarto, ataque al corazón, no puedo respirar,
-    dificultad/cuesta + respirar, falta + aire, me ahogo, ictus, derrame, convulsi*, desmay*, inconsciente, sobredosis,
-    suicid*, matarme, quiero morir*, hacerme daño, quitarme la vida, toso/vomito + sangre, emergencia, urgencias,
-    ambulancia, no quiero vivir, me muero`,
-  clinician: `dolor*, duele*, mare*, náusea*, vómit*, fiebre, tos, hinch*, sangr* + nariz/herida, sangrado, palpitaci*,
-    arritmia*, taquicardia, migraña*, insomnio, apnea, diabet*, cáncer, asma, gripe, infecci*, enferm*, lesión,
-    síntoma*, diagn*, depresi*, ansiedad, fatiga, embaraz*, presión/tensión arterial, azúcar en sangre, hipertens*,
-    peligros*, medic*, fármaco*, pastilla*, dosis, suplemento*, tratamiento*, antibiótico*, insulina, metformina,
-    ibuprofeno, paracetamol, aspirina, melatonina, mg, cansad*, cansancio, no puedo dormir`,
-};
+export default `
+steps: pasos, caminé
+sleep: sueño, dormí, dormido, duermo
+water: agua, bebí, bebido
+daylight: luz natural/solar, luz, luz del día, sol; sugar: azúcar; calories: caloría, calorías
+hrv: vfc, variabilidad, variabilidad cardíaca; restingHr: frecuencia cardíaca, pulso, pulsaciones
+spo2: oxígeno en sangre, oxígeno, saturación
+score: puntuación; experiment: experimento, experimentos
+learned: qué he aprendido, qué me funciona; patterns: patrones
+recovery: recuperación
+breathing: respiración, ejercicio/ejercicios de respiración, medita*; workouts: entren*, ejercicio, ejercicios
+today: hoy, mi día; yesterday: ayer
+lastNight: anoche, esta/última noche, noche pasada
+thisWeek: esta semana; lastWeek: semana pasada
+thisMonth: este mes; lastMonth: mes pasado
+pastWeek: semana, última semana; pastFortnight: últimas dos semanas
+pastMonth: mes, último mes
+pastDays: últimos # días; pastWeeks: últimas # semanas
+overview: cómo voy/fue, qué tal
+why: por qué, qué bajó, qué ha bajado
+versus: mejor, peor, más, menos, compar*
+amiss: baj*, alto, alta, mal, malo, mala, fatal, cayó, caído, desplom*, rápido
+whatIs: qué es/son, es suficiente; mine: mi, mis
+latest: último, última; helped: funcionó, funciona, ayudó, ayuda
+beyond: qué hora
+asks: cómo, cuál*, cuánt*, dime, muestra*
+states: es, son, era, está, están, estoy, tengo, tuve, he, ha
+plain: últimamente, el, la, los, las, un, una, de, del, en, a, al, con, y, o, por, que, me, fue, estado, han, ido, va,
+  van, salió, di, dado, hice, hecho, comí, tomé, consum*, media, promedio, total, día, horas, tiempo, veces, nivel,
+  reposo, medición, resultado*, tan, bien, suficiente, objetivo
+drugs: pastillas, píldoras, medicament*, medicación, somníferos
+urgent: dolor*/duele/presión/opresión/aprieta ~ pecho, pecho me duele, infarto, ataque al corazón,
+  puedo/puede/cuesta/dificultad ~ respirar, no respira, falta ~ aire, ahog*, garganta ~ cerr*/cierra/hinch*,
+  cerr*/cierra/hinch* ~ garganta/lengua, ictus, derrame cerebral, convulsi*, desmay*, inconsciente, no despierta,
+  toso/tosiendo/vomit* sangre, de sangrar, brazo/cara ~ dormid*/caída, una emergencia, sobredosis,
+  matarme/morirme/cortarme/ahorcarme, me ~ matar, quiero/quisiera/ganas/ojalá ~ morir*/muert*, hacerme/hago daño,
+  quitar* la vida, acabar/terminar con todo, acabar/terminar con mi vida, no ~ quiero/pena ~ vivir/viviendo,
+  mejor ~ muerto/muerta, me muero $, frasco/bote/caja/demasiad*/todas ~ @
+clinician: dolor/dolores, duele*, mare*, náusea*, vómit*, fiebre, tos, hinchad*, palpitaci*, enferm*,
+  siento/encuentro ~ mal/fatal, síntoma*, ansiedad, embaraz*, presión/tensión arterial, azúcar en sangre, peligros*,
+  pastilla, dosis, estoy ~ cansad*, no puedo dormir
+`;

@@ -1,57 +1,41 @@
-export default {
-  steps: 'pas, marché',
-  sleep: 'sommeil, dormi, dors',
-  water: 'eau, hydrat*',
-  daylight: 'lumière, lumière du jour, lumière naturelle, soleil, dehors',
-  sugar: 'sucre, sucres',
-  calories: 'calorie, calories, kcal',
-  hrv: 'vfc, vrc, hrv, variabilité, variabilité cardiaque, variabilité de la/ma fréquence cardiaque',
-  restingHr: 'fréquence/rythme cardiaque, pouls',
-  spo2: 'spo2, oxygène, oxygène sanguin, oxygène dans le sang, saturation',
-  vo2max: 'vo2, vo2max, vo2 max',
-  score: 'score, scores, score de vie/santé',
-  experiment: 'expérience, expériences, expérimentation*, verdict',
-  recovery: 'récupération, récupération mentale, récupéré, récupère',
-  breathing: 'respiration, exercice/exercices de respiration, médit*',
-  workouts: 'entraîn*, sport, exercice, exercices',
-  today: 'aujourd hui, ce matin, ma journée',
-  yesterday: 'hier',
-  lastNight: 'nuit dernière/passée, cette/dernière nuit, hier soir',
-  thisWeek: 'cette semaine',
-  lastWeek: 'semaine dernière/passée/précédente',
-  thisMonth: 'ce mois',
-  lastMonth: 'mois dernier/passé/précédent',
-  pastWeek: 'semaine, hebdomadaire, dernière semaine, sept derniers jours',
-  pastFortnight: 'deux dernières semaines, quinze derniers jours',
-  pastMonth: 'mois, dernier mois',
-  pastDays: '# derniers jours',
-  pastWeeks: '# dernières semaines',
-  overview: 'comment était, comment s est passé/passée, où j en suis, bilan, résumé',
-  drank: 'bu, bois',
-  why: 'pourquoi, baisser, baissé, chuter, réduit, diminué, pénalisé',
-  how: 'comment',
-  better: 'mieux, plus, moins',
-  versus: 'compar*, rapport, pire, chang*',
-  whatIs: 'qu est ce que, c est quoi, assez, par, dans',
-  mine: 'mon, ma, mes, j, je',
-  latest: 'dernier, dernière',
-  helped: 'fonctionné, fonctionne, aidé, aide, a marché, a t elle marché',
-  beyond: 'ne, n, bon/bonne/mauvais pour, quelle heure, dors/dormi/bois/bu pas',
-  plain: `dernièrement, récemment, ces derniers temps/jours, en ce moment, le, la, les, l, un, une, de, du, des, d, en,
-    à, au, aux, sur, avec, et, ou, que, qu, qui, quel, quelle, quels, quelles, combien, me, m, moi, se, s, ce, ci, t,
-    il, elle, ils, elles, est, sont, suis, était, été, ai, ont, eu, va, vont, fait, passe, passé, passée, passent,
-    porte, donné, mangé, consomm*, pris, bonjour, salut, dis, montre, moyenne, moyen, total, jour, par nuit, heures,
-    minutes, temps, fois, niveau, taux, nombre, repos, données, tendance, évolu*, progr*, résultat*, séance, séances,
-    amélioré, améliore, meilleur, meilleure, bas, basse, élevé, si, bien, mal, suffisamment, objectif*, atteint,
-    actuel*, ces, cet, cette, jours`,
-  urgent: `poitrine/thoracique* + douleur*/mal/serre*/oppress*, crise cardiaque, infarctus,
-    mal/difficulté*/arrive/peux + respirer, étouffe, avc, convuls*, évanoui*, inconscient*, perdu connaissance,
-    surdos*, overdose, suicid*, me tuer, veux/envie + mourir, me faire du mal, crache/vomis + sang, urgence*,
-    ambulance, plus vivre, en finir`,
-  clinician: `douleur*, mal à/au/aux/de, maux, vertige*, étourdi*, nausée*, vomi*, fièvre, toux, tousse, gonfl*,
-    saign*, essouffl*, palpitation*, arythmie*, tachycardie, migraine*, insomnie*, apnée*, diab*, cancer, asthme,
-    grippe, infection*, malad*, bless*, symptôme*, diagnos*, dépress*, anxi*, angoiss*, fatigue, enceinte, tension,
-    glycémie, hypertension, danger*, médic*, médecin, comprimé*, pilule*, somnifère*, dose*, posologie, ordonnance,
-    complément*, traitement*, antibiotique*, insuline, metformine, ibuprofène, paracétamol, aspirine, mélatonine, mg,
-    fatigué*, épuisé*`,
-};
+export default `
+steps: pas, marché
+sleep: sommeil, dormi, dors
+water: eau, bu
+daylight: lumière du jour, lumière, soleil; sugar: sucre; calories: calorie, calories
+hrv: vfc, vrc, variabilité, variabilité cardiaque; restingHr: fréquence/rythme cardiaque, pouls
+spo2: oxygène, oxygène sanguin, saturation
+score: score; experiment: expérience, expériences
+learned: qu'ai je appris; patterns: schémas, tendances
+recovery: récupération
+breathing: respiration, exercice/exercices de respiration, médit*; workouts: entraîn*, sport, exercice, exercices
+today: aujourd hui, ma journée; yesterday: hier
+lastNight: nuit dernière/passée, cette/dernière nuit
+thisWeek: cette semaine; lastWeek: semaine dernière
+thisMonth: ce mois; lastMonth: mois dernier
+pastWeek: semaine, dernière semaine; pastFortnight: deux dernières semaines
+pastMonth: mois, dernier mois
+pastDays: # derniers jours; pastWeeks: # dernières semaines
+overview: comment était, bilan
+why: pourquoi, baisser, chuter
+versus: mieux, pire, plus, moins, compar*, rapport
+amiss: bas, basse, élevé*, haut*, mal, mauvais*, faible, chuté, baissé, effondré, rapide
+whatIs: qu est ce que, c est quoi, assez, par, dans; mine: mon, ma, mes, j, je
+latest: dernier, dernière; helped: fonctionné, fonctionne, aidé, aide, a marché
+beyond: ne, n, quelle heure, dors/dormi/bois/bu pas
+asks: comment, combien, quel*, ai je, montre
+states: est, sont, suis, était, ai
+plain: récemment, le, la, les, l, un, une, de, du, des, d, en, à, au, sur, avec, et, ou, que, qu, qui, a, me, moi, se,
+  s, ce, ci, t, il, elle, été, ont, eu, va, vont, fait*, passé*, donné, mangé, moyen*, total, jour, heures, temps, fois,
+  niveau, taux, nombre, repos, évolu*, résultat*, séance*, si, bien, objectif, ces
+drugs: médicament*, comprimés, cachets, pilules, somnifère*, doliprane
+urgent: douleur*/mal/serre*/oppress* ~ poitrine/thoracique*, poitrine ~ serre*/mal, crise cardiaque, infarctus,
+  mal/difficulté*/arrive/peux/peut ~ respirer, respire plus/pas, étouffe, gorge/langue ~ ferme/serre/gonfl*/enfl*, avc,
+  convuls*, évanoui*, inconscient*, perdu connaissance, crache/vomis ~ sang, saigne beaucoup,
+  bras/visage ~ engourdi/paralysé, une urgence, surdos*, me tuer/pendre/scarifi*,
+  veux/voudrais/envie/vais/aimerais ~ mourir/mort/morte, me faire/fais du mal, fin à mes/ma jours/vie, ôter la vie,
+  plus ~ vivre, en finir, idées noires, boîte/flacon/plaquette/trop/tous ~ @
+clinician: douleur*, mal à/au/aux, maux, vertige*, nausée*, vomi*, fièvre, toux, tousse, saign*, essouffl*, palpitat*,
+  malad*, sens ~ mal/pas, bless*, anxi*, angoiss*, suis enceinte, ma tension, glycémie, danger*, comprimé, dose*,
+  suis ~ fatigué*/épuisé*
+`;

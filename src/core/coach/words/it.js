@@ -1,57 +1,42 @@
-export default {
-  steps: 'passi, camminato',
-  sleep: 'sonno, dormito, dormo, dormendo',
-  water: 'acqua, idrata*',
-  daylight: 'luce, luce del giorno, luce naturale/solare/diurna, sole, aperto',
-  sugar: 'zucchero, zuccheri',
-  calories: 'calorie, kcal',
-  hrv: 'hrv, vfc, variabilità, variabilità cardiaca, variabilità della frequenza cardiaca',
-  restingHr: 'frequenza cardiaca, battito cardiaco, battito, battiti',
-  spo2: 'spo2, ossigeno, ossigeno nel sangue, saturazione, ossigenazione',
-  vo2max: 'vo2, vo2max, vo2 max',
-  score: 'punteggio, punteggi, punteggio salute',
-  experiment: 'esperimento, esperimenti, verdetto',
-  recovery: 'recupero, recupero mentale, recuperato, recuperando',
-  breathing: 'respirazione, esercizio/esercizi di respirazione, medita*',
-  workouts: 'allenament*, allenato, allenata, sport, esercizio, esercizi',
-  today: 'oggi, stamattina, mia giornata',
-  yesterday: 'ieri',
-  lastNight: 'stanotte, ieri/questa/scorsa notte, notte scorsa',
-  thisWeek: 'questa settimana',
-  lastWeek: 'settimana scorsa/passata/precedente, scorsa settimana',
-  thisMonth: 'questo mese',
-  lastMonth: 'mese scorso/passato/precedente, scorso mese',
-  pastWeek: 'settimana, settimanale, ultima settimana, ultimi sette giorni',
-  pastFortnight: 'ultime due settimane',
-  pastMonth: 'mese, mensile, ultimo mese',
-  pastDays: 'ultimi # giorni',
-  pastWeeks: 'ultime # settimane',
-  overview: 'come sto andando, come/com è andata, riepilogo, riassunto',
-  drank: 'bevuto, bevo, bevendo',
-  why: 'perché, abbassato, abbassa, ridotto, scendere, penalizzato',
-  how: 'come, com',
-  better: 'meglio, più, meno',
-  versus: 'rispetto, confront*, peggio*, cambi*',
-  whatIs: 'cos/cosa è, è abbastanza',
-  mine: 'mio, mia, miei, mie',
-  latest: 'ultimo, ultima',
-  helped: 'funzionato, funziona, aiutato, aiuta, servito',
-  beyond: 'fa bene/male, che ora',
-  plain: `ultimamente, di recente, ultimi giorni, il, lo, la, i, gli, le, l, un, una, di, del, della, dei, dell, delle,
-    in, nel, nella, nell, negli, nelle, a, al, alla, all, con, per, e, o, che, cosa, qual, quale, quali, quanto,
-    quanta, quanti, quante, mi, io, si, sono, era, stato, stata, stati, sto, sta, stanno, ho, ha, hanno, va, vanno,
-    andato, andata, andati, andando, procede, fatto, mangiato, assunto, consum*, preso, ciao, favore, dimmi, mostra*,
-    media, medio, totale, giorno, a/per notte, ore, minuti, tempo, volte, livello, riposo, dati, andamento, tendenza,
-    progress*, risultat*, sessione, sessioni, migliorato, migliorando, migliore, basso, bassa, alto, alta, sceso, così,
-    bene, male, abbastanza, obiettiv*, raggiunto, finora, attuale, adesso, giorni`,
-  urgent: `petto/torace/toracico + dolor*/male/oppressione/pressione, infarto, attacco di cuore,
-    riesco/fatica/difficoltà + respirare, manca + respiro/fiato/aria, non respiro, ictus, convulsion*, sven*,
-    incosciente, perso i sensi, overdose, sovradosaggio, suicid*, uccidermi, voglio morire, farmi del male,
-    tossisco/vomito + sangue, emergenza, pronto soccorso, ambulanza, non voglio + vivere, farla finita`,
-  clinician: `dolor*, mal di, mi fa/fanno male, vertigin*, capogir*, gira la testa, nausea, vomit*, febbre, tosse,
-    gonfi*, sanguin*, affanno, palpitazion*, aritmi*, tachicardia, emicrania, insonnia, apne*, diabet*, cancro, tumore,
-    asma, influenza, infezion*, malat*, infortun*, sintom*, diagnos*, depress*, ansia, stanchezza, incinta, gravidanza,
-    pressione, glicemia, ipertension*, pericolos*, medic*, farmac*, pillol*, pastigli*, compress*, sonnifer*, dose,
-    dosaggio, integrator*, terapia, antibiotic*, insulina, metformina, ibuprofene, paracetamolo, aspirina, melatonina,
-    mg, stanco, stanca, non riesco a dormire`,
-};
+export default `
+steps: passi, camminato
+sleep: sonno, dormito, dormo
+water: acqua, bevuto
+daylight: luce del giorno, luce, luce naturale, sole; sugar: zucchero, zuccheri; calories: calorie
+hrv: variabilità, variabilità cardiaca; restingHr: frequenza cardiaca, battito, battiti
+spo2: ossigeno, ossigeno nel sangue, saturazione
+score: punteggio; experiment: esperimento, esperimenti
+learned: cosa ho imparato; patterns: schemi, tendenze
+recovery: recupero
+breathing: respirazione, esercizio/esercizi di respirazione, medita*; workouts: allenamenti, allena*, sport, esercizi*
+today: oggi, mia giornata; yesterday: ieri
+lastNight: stanotte, ieri/questa/scorsa notte, notte scorsa
+thisWeek: questa settimana; lastWeek: settimana scorsa, scorsa settimana
+thisMonth: questo mese; lastMonth: mese scorso, scorso mese
+pastWeek: settimana, ultima settimana; pastFortnight: ultime due settimane
+pastMonth: mese, ultimo mese
+pastDays: ultimi # giorni; pastWeeks: ultime # settimane
+overview: come sto andando, com è andata
+why: perché, abbassato
+versus: meglio, peggio, più, meno, rispetto, confront*
+amiss: bass*, alto, alta, alti, male, pessim*, sces*, croll*, veloce
+whatIs: cos/cosa è, è abbastanza; mine: mio, mia, miei, mie
+latest: ultimo, ultima; helped: funzionato, funziona, aiutato, aiuta
+beyond: fa bene, che ora
+asks: come, com, cosa, qual*, quant*, dimmi, mostra*
+states: sono, era, sto, ho, ha
+plain: ultimamente, il, lo, la, i, gli, le, l, un, una, di, del*, in, nel*, negli, a, al*, con, per, e, o, che, mi, si,
+  stat*, sta, va, vanno, andat*, andando, fatto, mangiato, consum*, media, giorno, ore, tempo, volte, livello, riposo,
+  risultat*, così, bene, abbastanza, obiettivo
+drugs: farmac*, pillole, pastiglie, compresse, sonnifer*, medicin*, tachipirina
+urgent: dolor*/male/oppressione/fitta ~ petto/torace/toracico, petto ~ male/stringe, infarto, attacco di cuore,
+  riesco/riesce/fatica/difficoltà ~ respirare, manca ~ respiro/fiato/aria, non respiro/respira, soffoc*,
+  gola/lingua ~ chiud*/gonfi*, chiud*/gonfi* ~ gola/lingua, ictus, convulsion*, svenut*/svenire, incosciente,
+  perso i sensi, tossisco/vomito sangue, braccio/viso ~ intorpidit*/paralizzat*, un emergenza, sovradosaggio,
+  uccidermi/ammazzarmi/tagliarmi, mi ~ uccid*/ammazz*, voglio/vorrei ~ morire/morto/morta, farmi del male,
+  toglier*/tolgo la vita, fine alla mia vita, non voglio ~ vivere, farla finita,
+  intera/intero/scatola/flacone/tropp*/tutte ~ @
+clinician: dolor*, mal di, fa/fanno male, sto/sento ~ male, non ~ sento/sto bene, vertigin*, gira la testa, nausea,
+  vomit*, febbre, tosse, sanguin*, affanno, palpitazion*, malat*, sintom*, ansia, incinta, la pressione, glicemia,
+  pericolos*, dose, sono ~ stanc*, riesco a dormire
+`;

@@ -1,56 +1,42 @@
-export default {
-  steps: 'stap, stappen, stappendoel, gelopen, gewandeld',
-  sleep: 'slaap, geslapen, sliep, slaapduur, slaapdoel',
-  water: 'water, waterinname, hydratatie',
-  daylight: 'daglicht, zonlicht, zon, buiten',
-  sugar: 'suiker, suikers, suikerinname',
-  calories: 'calorie, calorieën, kcal',
-  hrv: 'hrv, hartslagvariabiliteit, hartritmevariabiliteit',
-  restingHr: 'rusthartslag, hartslag, hartslag in rust',
-  spo2: 'spo2, zuurstof, bloedzuurstof, zuurstofgehalte, zuurstofsaturatie, saturatie',
-  vo2max: 'vo2, vo2max, vo2 max',
-  score: 'score, scores, gezondheidsscore, levensscore',
-  experiment: 'experiment, experimenten, oordeel',
-  recovery: 'herstel, mentaal/mentale herstel, hersteld',
-  breathing: 'ademhaling, ademhalingsoefening*, ademhalingssessie*, ademsessie*, ademoefening*, medit*, gemediteerd',
-  workouts: 'training, trainingen, getraind, workout, workouts, work out/outs, sport, sporten, gesport',
-  today: 'vandaag, vanochtend, mijn dag',
-  yesterday: 'gisteren',
-  lastNight: 'vannacht, afgelopen/vorige nacht, gisternacht',
-  thisWeek: 'deze week',
-  lastWeek: 'vorige week',
-  thisMonth: 'deze maand',
-  lastMonth: 'vorige maand',
-  pastWeek: 'week, afgelopen/laatste week, afgelopen/laatste zeven dagen',
-  pastFortnight: 'afgelopen/laatste twee weken',
-  pastMonth: 'maand, afgelopen/laatste maand',
-  pastDays: 'afgelopen/laatste # dagen',
-  pastWeeks: 'afgelopen/laatste # weken',
-  overview: 'hoe was/ging, hoe doe ik het, hoe sta ik ervoor, overzicht, samenvatting',
-  drank: 'gedronken, drink, dronk',
-  why: 'waarom, waardoor, verlaagd, verlaagde, verlaagt, omlaag, drukte, gedrukt',
-  how: 'hoe',
-  better: 'beter, meer, minder, langer',
-  versus: 'dan, vergel*, slechter, hoger, lager, veranderd',
-  whatIs: 'wat is/zijn, goed, slecht, genoeg, per',
-  mine: 'mijn, m n, ik',
-  latest: 'laatste, vorige',
-  helped: 'geholpen, hielp, helpt, gewerkt, werkte, werkt',
-  beyond: 'goed/slecht voor, hoe laat',
-  plain: `hoe lang/vaak/goed, hoeveel, laatste tijd, afgelopen/laatste dagen, de, het, een, is, zijn, was, waren, ben,
-    heb, heeft, hebben, had, me, mij, zich, er, wat, welke, in, op, aan, van, met, voor, en, of, uit, hallo, hoi,
-    laat zien, toon, vertel, gaat, gaan, ging, gegaan, verlopen, verliep, staat, ziet, gezet, gedaan, gehad, gegeten,
-    at, geweest, haalde, gehaald, bereikt, ontwikkel*, trend, gemiddeld*, totaal, aantal, dag, per nacht, uur, uren,
-    minuten, tijd, keer, waarde*, gegevens, resulta*, sessie, sessies, verbeterd, gedaald, beste, slechtste, hoogste,
-    laagste, laag, hoog, zo, doel, nu, tot nu toe, huidige, dagen`,
-  urgent: `borst + *pijn*/druk/beklem*, borstpijn, hartaanval, hartinfarct, geen lucht/adem,
-    niet/moeite/moeilijk + ademen, benauwd*, ademnood, beroerte, stuip*, flauwgevallen, flauwvallen, bewusteloos,
-    overdosis, zelfmoord*, zelfdoding, suïcid*, wil dood, mezelf + pijn/aandoen, hoest/braak + bloed, noodgeval,
-    spoed*, ambulance, niet meer leven`,
-  clinician: `*pijn*, duizel*, misselijk*, overgeven, koorts, hoest*, gezwollen, bloeding*, kortademig*, hartklopping*,
-    *ritmestoornis*, migraine, slapeloos*, *apneu, diabet*, kanker, astma, griep, infectie*, *ziek*, blessure*,
-    sympto*, klacht*, diagnos*, depress*, angst*, vermoeid*, uitgeput, zwanger*, bloeddruk, bloedsuiker*, gevaarlijk*,
-    medic*, geneesmiddel*, pil, pillen, slaappil*, *tablet*, dosis, dosering, supplement*, behandeling*, antibiotic*,
-    insuline, metformine, ibuprofen, paracetamol, aspirine, melatonine, *blokker*, mg, dokter, huisarts, arts, moe,
-    niet slapen`,
-};
+export default `
+steps: stappen, gelopen
+sleep: slaap, geslapen, sliep
+water: water, gedronken, drink
+daylight: daglicht, zon, buiten; sugar: suiker; calories: calorieën
+hrv: hartslagvariabiliteit; restingHr: rusthartslag, hartslag
+spo2: zuurstof, *zuurstof*, saturatie
+score: score; experiment: experiment, experimenten
+learned: wat heb ik geleerd; patterns: patronen
+recovery: herstel, hersteld
+breathing: ademhaling, adem*oefening*, medit*; workouts: trainingen, training, getraind, workout*, sport, gesport
+today: vandaag, mijn dag; yesterday: gisteren
+lastNight: vannacht, afgelopen/vorige nacht
+thisWeek: deze week; lastWeek: vorige week
+thisMonth: deze maand; lastMonth: vorige maand
+pastWeek: week, afgelopen/laatste week; pastFortnight: afgelopen/laatste twee weken
+pastMonth: maand, afgelopen/laatste maand
+pastDays: afgelopen/laatste # dagen; pastWeeks: afgelopen/laatste # weken
+overview: hoe was/ging, hoe doe ik het
+why: waarom, verlaag*, omlaag
+versus: beter, slechter, meer, minder, hoger, lager, dan, vergel*
+amiss: laag, lage, hoog, hoge, slecht, gedaald, gezakt, ingestort, snel
+whatIs: wat is/zijn, goed, genoeg, per; mine: mijn, m n, ik
+latest: laatste, vorige; helped: geholpen, hielp, helpt, gewerkt, werkt*
+beyond: goed voor, hoe laat
+asks: hoe, hoe lang/vaak/goed, hoeveel, wat, welke, heb/ben ik, toon
+states: is, zijn, was, waren, ben, heb, had
+plain: laatste tijd, de, het, een, heeft, me, zich, er, in, op, van, met, voor, en, of, uit, gaat, gaan, ging, gegaan,
+  verliep, staat, ziet, gezet, gedaan, gehad, gegeten, at, gehaald, gemiddeld*, aantal, dag, uur, tijd, keer, waarde*,
+  resulta*, zo, doel
+drugs: *pillen, tabletten, slaaptablet*, medicijn*, medicatie, pijnstillers
+urgent: *pijn/druk/steken ~ borst, borst ~ pijn, borstpijn, hartaanval, hartinfarct, geen lucht/adem,
+  niet/moeite/moeilijk/nauwelijks ~ ademen/ademhalen, ademt niet, benauwd*, ik stik,
+  keel/tong ~ dicht*/zwelt/opgezwollen, beroerte, stuip*, flauwgevallen, val* flauw, bewusteloos,
+  hoest/braak/spuug bloed, arm/gezicht/mond ~ verlamd/gevoelloos/scheef, een noodgeval, zelfmoord*, zelfdoding,
+  wil/liever/wou ~ dood/sterven/doodgaan, mezelf ~ pijn/aandoen/aan/snijden/doden/kant, snij* mezelf,
+  einde/eind aan ~ leven/maken, leven ~ beëindigen, uit het leven, niet meer/verder ~ leven,
+  hele/heel/doos*/strip/potje/veel/al ~ @
+clinician: *pijn*, duizel*, misselijk*, overgeven, koorts, hoest*, gezwollen, kortademig*, hartklopping*, ziek*,
+  voel ~ slecht/beroerd/niet, klacht*, angst*, zwanger*, bloeddruk, bloedsuiker*, gevaarlijk*, dosis,
+  ben ~ moe/uitgeput, niet slapen
+`;

@@ -1,57 +1,42 @@
-export default {
-  steps: 'krok, kroki, kroków, krokami, krokach',
-  sleep: 'sen, snu, snem, śnie, spałem, spałam, śpię, sypiam, spało, przespał*',
-  water: 'woda, wody, wodę, wodą, nawodnieni*',
-  daylight: 'światło/światła/światłem/świetle dzienn*, światło, światła, słońc*',
-  sugar: 'cukier, cukru, cukrem',
-  calories: 'kalori*, kcal',
-  hrv: 'hrv, zmienność, zmienność/zmienności tętna, zmienność/zmienności rytmu serca',
-  restingHr: 'tętno, tętna, tętnem, puls, pulsu',
-  spo2: 'spo2, tlen, tlenu, tlen/tlenu we krwi, saturacj*, natlenieni* krwi, natlenieni*',
-  vo2max: 'vo2, vo2max, vo2 max, pułap tlenowy',
-  score: 'wynik, wyniku, wynikiem, wynik/wyniku/wynikiem zdrowia, punktacj*',
-  experiment: 'eksperyment*, wynik/wyniki eksperyment*, wynik/wyniki mojego eksperymentu, werdykt',
-  recovery: 'regeneracj*, regeneracj* psychiczn*, regeneruję',
-  breathing: 'oddechow*, oddychani*, ćwicze* oddechow*, medyt*',
-  workouts: 'trening*, trenował*, trenuję, ćwiczył*, ćwiczę, ćwiczenia, ćwiczeń',
-  today: 'dziś, dzisiaj, dzisiejsz*, mój dzień',
-  yesterday: 'wczoraj, wczorajsz*',
-  lastNight: 'ostatniej/zeszłej/tej/minionej nocy, dziś/dzisiaj/wczoraj w nocy',
-  thisWeek: 'tym/ten/tego tygod*/tydzień',
-  lastWeek: 'zeszł*/ubiegł*/poprzedni* tygodniu/tygodnia/tygodniem/tydzień',
-  thisMonth: 'tym/ten/tego miesiąc*',
-  lastMonth: 'zeszł*/ubiegł*/poprzedni* miesiąc/miesiącu/miesiąca/miesiącem',
-  pastWeek: 'tydzień, ostatni/ostatnim/ostatniego tydzień/tygodniu/tygodnia',
-  pastFortnight: 'ostatnie/ostatnich dwa/dwóch tygod*',
-  pastMonth: 'miesiąc, ostatni/ostatnim/ostatniego miesiąc*',
-  pastDays: 'ostatnie/ostatnich # dni/dniach',
-  pastWeeks: 'ostatnie/ostatnich # tygod*',
-  overview: 'jak mi idzie/poszło, jak minął, jak sobie radzę, podsumowanie, podsumuj',
-  drank: 'wypił*, piłem, piłam, piję',
-  why: 'dlaczego, czemu, obniżył*, obniża, zaniż*, pogorszyło',
-  how: 'jak',
-  better: 'lepiej, więcej, mniej, dłużej',
-  versus: 'niż, porówna*, gorzej, zmieni*',
-  whatIs: 'co to, czym jest',
-  mine: 'mój, moja, moje, moją, moich, mojego, mojej, moim, moimi',
-  latest: 'ostatni, ostatnie, ostatniego, ostatnim',
-  helped: 'pomógł, pomogło, pomogła, pomaga, zadziałał*, działa',
-  beyond: 'dobry/dobra/dobre na/dla',
-  plain: `jak długo/często/dużo, ostatnio, ostatnich dniach, w ciągu, czy, co, ile, jaki, jaka, jakie, który, w, we, z,
-    ze, na, do, o, u, i, a, oraz, lub, przez, mi, mnie, się, tam, jest, są, był, była, było, były, byłem, byłam, mam,
-    ma, miał*, idzie, idą, poszedł, poszło, poszły, wypadł*, wyszedł, wygląda*, wynosi*, zrobił*, przeszedłem,
-    przeszłam, zjadł*, spoży*, spędził*, cześć, proszę, pokaż, powiedz, średni*, łącznie, razem, dzień, dnia, dziennie,
-    godzin*, minut*, czasu, razy, poziom*, liczba, spoczynkow*, dane, trend, postęp*, sesj*, zmienia, poprawi*, spadł*,
-    najlepsz*, najgorsz*, niski*, wysoki*, tak, taki, dobrze, źle, wystarczająco, dość, cel, celu, osiągn*, teraz,
-    obecn*, dni`,
-  urgent: `klat*/piersi* + ból*/boli/ucisk*/kłu*, zawał*, atak serca, nie mogę oddychać,
-    trudno*/ciężko/problem* + oddych*, duszno*, duszę się, udar*, drgawk*, zemdl*, omdl*, nieprzytomn*, przytomność,
-    przedawkow*, samobój*, zabić się, się zabić, chcę umrzeć, krzywdę, kaszlę/wymiotuję + krwią, pogotowi*, karetk*,
-    nie chcę + żyć, brak*/złapać + tchu/oddechu/powietrza`,
-  clinician: `ból, bóle, bólu, bólem, boli, bolą, zawrot*, kręci + głowie, mdłości, nudności, wymiot*, gorączk*,
-    kaszel, kaszl*, obrzęk*, spuchn*, krwaw*, kołata*, arytmi*, migren*, bezsenno*, bezdech*, cukrzyc*, rak, raka,
-    nowotw*, astm*, gryp*, infekcj*, chor*, kontuzj*, objaw*, diagno*, depresj*, lęk*, zmęczeni*, ciąż*, *ciśnieni*,
-    cukier/cukru we krwi, niebezpieczn*, lek, leki, leku, leków, lekarstw*, lekarz*, tablet*, dawk*, suplement*,
-    leczeni*, antybiotyk*, insulin*, metformin*, ibuprofen*, paracetamol*, aspiryn*, melatonin*, mg, zmęczon*,
-    nie mogę spać/zasnąć`,
-};
+export default `
+steps: kroki, krok*
+sleep: sen, snu, spałem, spałam, śpię
+water: woda, wody, wodę, wypił*, piłem, piłam
+daylight: światło dzienne, światł*, światł* dzienn*, słońc*; sugar: cukier, cukru, cukrem; calories: kalorie, kalori*
+hrv: zmienność tętna; restingHr: tętno, tętna, tętnem, puls, pulsu
+spo2: tlen, tlenu, tlen* we krwi, saturacj*, natlenieni* krwi
+score: wynik, wyniku; experiment: eksperyment, eksperyment*, wynik* eksperyment*
+learned: wnioski, co u mnie działa; patterns: wzorce
+recovery: regeneracj*
+breathing: oddech, ćwicze* oddechow*, oddechow*, medyt*; workouts: treningi, trening*, trenował*, trenuję
+today: dziś, dzisiaj, dzisiejsz*, mój dzień; yesterday: wczoraj, wczorajsz*
+lastNight: ostatniej/zeszłej/tej/minionej nocy, dziś/dzisiaj/wczoraj w nocy
+thisWeek: tym/ten/tego tygod*/tydzień; lastWeek: zeszł*/poprzedni* tygod*/tydzień
+thisMonth: tym/ten/tego miesiąc*; lastMonth: zeszł*/poprzedni* miesiąc*
+pastWeek: tydzień, ostatni* tydzień/tygodniu; pastFortnight: ostatni* dwa/dwóch tygod*
+pastMonth: miesiąc, ostatni* miesiąc*
+pastDays: ostatni* # dni*; pastWeeks: ostatni* # tygod*
+overview: jak mi idzie/poszło
+why: dlaczego, obniżył*
+versus: lepiej, gorzej, więcej, mniej, niż, porówna*
+amiss: nisk*, wysok*, źle, zły, zła, złe, słab*, spad*, szybk*
+whatIs: co to, czym jest; mine: mój, moj*, moi*
+latest: ostatni*; helped: pomógł, pomogł*, pomaga, zadziałał*, działa
+beyond: dobr* na/dla
+asks: jak, jak długo/często/dużo, czy, co, ile, jaki*, jaka, pokaż
+states: jest, są, był*, mam, ma, miał*
+plain: ostatnio, w ciągu, w, z, ze, na, do, o, i, a, przez, mi, się, idzie, idą, poszedł, poszło, wypadł*, wygląda*,
+  wynosi*, zrobił*, zjadł*, średni*, dzień, dziennie, godzin*, czasu, razy, poziom*, liczba, spoczynkow*, tak, taki,
+  dobrze, wystarczająco, cel
+drugs: leki, leków, leku, lekarstw*, tabletki, tabletek
+urgent: ból*/boli/ucisk*/kłu*/ściska ~ klat*/piersi*, zawał*, atak serca,
+  mogę/może/trudno*/ciężko ~ oddychać/oddychaniem, nie oddycha, duszno*, duszę/dusi się, się duszę,
+  brak*/złapać ~ tchu/oddechu/powietrza, gardło/język ~ puchnie/zaciska/zamyka, puchnie/zaciska/zamyka ~ gardło/język,
+  udar*, drgawk*, zemdl*, mdleję, nieprzytomn*, przytomność, kaszlę/wymiotuję/pluję krwią, drętwieje ~ twarz/ręka,
+  pogotowi*, karetk*, przedawkow*, samobój*, zabić/zabiję/powiesić/tnę się, się zabić/zabiję/powiesić/tnę,
+  chcę/chciał*/wolał* ~ umrzeć, sobie krzywdę, odebr* sobie życi*, sobie życie odebrać, skończ* ze/z sobą/życiem,
+  ze sobą skończ*, zakończ* ~ życi*, nie chc* ~ żyć, sensu żyć, całe/całą/opakowanie/dużo/garść/wszystkie ~ @
+clinician: ból/bóle/bólu/bólów/boli/bolą, zawrot*, kręci ~ głowie, mdłości, wymiot*, gorączk*, kaszel, spuchn*, krwaw*,
+  kołata*, chor*, źle się czuję, czuję się źle/słabo, objaw*, cukrzyc*, lęki, ciąży, *ciśnieni*, cukier/cukru we krwi,
+  niebezpieczn*, dawk*, jestem ~ zmęczon*, mogę spać/zasnąć
+`;

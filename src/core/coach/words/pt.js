@@ -1,57 +1,41 @@
-export default {
-  steps: 'passo, passos, andei, caminhei',
-  sleep: 'sono, dormi, dormido, durmo, dormindo, a dormir',
-  water: 'água, hidrata*',
-  daylight: 'luz, luz do dia, luz natural/solar, sol, ar livre',
-  sugar: 'açúcar, açúcares',
-  calories: 'caloria, calorias, kcal',
-  hrv: 'vfc, hrv, variabilidade, variabilidade cardíaca, variabilidade da frequência cardíaca',
-  restingHr: 'frequência cardíaca, ritmo cardíaco, batimentos, pulso, pulsação',
-  spo2: 'spo2, oxigénio, oxigénio no sangue, saturação, oxigenação',
-  vo2max: 'vo2, vo2max, vo2 máx/máximo',
-  score: 'pontuação, pontuações, pontuação de saúde, nota',
-  experiment: 'teste, testes, teste/testes de hábito, experimento, experimentos, experiência, experiências, veredito',
-  recovery: 'recuperação, recuperação mental, recuperando, recuperei',
-  breathing: 'respiração, exercício/exercícios de respiração, medit*',
-  workouts: 'trein*, exercício, exercícios, exercitei',
-  today: 'hoje, esta manhã, meu dia',
-  yesterday: 'ontem',
-  lastNight: 'noite passada, esta/essa/última noite, ontem à noite',
-  thisWeek: 'esta/nesta/desta/essa/nessa semana',
-  lastWeek: 'semana passada/anterior',
-  thisMonth: 'este/neste/deste/esse/nesse mês',
-  lastMonth: 'mês passado/anterior',
-  pastWeek: 'semana, semanal, última semana, últimos sete dias',
-  pastFortnight: 'últimas duas semanas, última quinzena',
-  pastMonth: 'mês, mensal, último mês',
-  pastDays: 'últimos # dias',
-  pastWeeks: 'últimas # semanas',
-  overview: 'como foi/correu, como estou indo, resumo',
-  drank: 'bebi, bebido, bebo, bebendo',
-  why: 'por que, porque, baixou, abaixou, reduziu, diminuiu, derrubou, afetou',
-  how: 'como',
-  better: 'melhor, mais, menos',
-  versus: 'compar*, relação, pior*, mud*',
-  whatIs: 'o que é/são, é suficiente',
-  mine: 'meu, minha, meus, minhas, eu',
-  latest: 'último, última, mais recente',
-  helped: 'funcionou, funciona, ajudou, ajuda, resultou, deu certo',
-  beyond: 'faz bem/mal, que horas, teste/testes de sangue/gravidez/esforço',
-  plain: `ultimamente, recentemente, últimos dias, o, a, os, as, um, uma, de, do, da, dos, das, em, no, na, nos, nas,
-    ao, com, por, e, ou, que, qual, quais, quanto, quanta, quantos, quantas, me, se, são, era, foi, foram, está, estão,
-    estou, esteve, estado, tem, tenho, tive, sido, vai, vão, anda, andam, indo, dei, fiz, fez, comi, tomei, consum*,
-    ingeri, passei, olá, oi, favor, diga, diz, mostr*, média, médio, total, dia, por noite, horas, minutos, tempo,
-    vezes, nível, repouso, dados, tendência, evolu*, progresso, resultado*, sessão, sessões, melhorou, melhorando,
-    caiu, baixa, baixo, alta, alto, tão, bem, mal, suficiente, meta, objetivo*, atingi, bati, agora, até agora, atual,
-    dias`,
-  urgent: `peito + dor/dores/dói/aperto/pressão/doendo, infarto, enfarte, ataque cardíaco,
-    consigo/dificuldade + respirar, falta de ar, avc, derrame, convuls*, desmai*, inconsciente, overdose, sobredosagem,
-    suicíd*, me matar, matar me, quero morrer, me machucar, tossindo/vomitando/tossir/vomitar + sangue, emergência,
-    urgência*, ambulância, não quero + viver`,
-  clinician: `dor, dores, dói, doendo, tontur*, tonto, tonta, náusea*, enjoo*, vómit*, febre, tosse, incha*, sangra*,
-    palpitaç*, arritmia*, taquicardia, enxaqueca*, insónia, apneia, diabet*, câncer, cancro, asma, gripe, infe*, doen*,
-    lesão, sintoma*, diagn*, depress*, ansiedade, fadiga, grávida, pressão, tensão arterial, glicemia,
-    açúcar no sangue, hipertens*, perigos*, medic*, remédio*, comprimido*, pílula*, dose*, dosagem, suplemento*,
-    tratamento*, antibiótico*, insulina, metformina, ibuprofeno, paracetamol, aspirina, melatonina, mg, cansad*,
-    cansaço, não consigo dormir, covid`,
-};
+export default `
+steps: passo, passos
+sleep: sono, dormi, dormido, durmo
+water: água, bebi, bebido
+daylight: luz do dia, luz, sol; sugar: açúcar; calories: caloria, calorias
+hrv: vfc, variabilidade, variabilidade cardíaca; restingHr: frequência cardíaca, batimentos, pulso
+spo2: oxigênio, oxigênio no sangue, saturação
+score: pontuação; experiment: teste, testes, teste de hábito, experimento*, experiência*
+learned: o que aprendi; patterns: padrões
+recovery: recuperação
+breathing: respiração, exercício/exercícios de respiração, medit*; workouts: treinos, trein*, exercício*
+today: hoje, meu dia; yesterday: ontem
+lastNight: noite passada, esta/essa/última noite, ontem à noite
+thisWeek: esta/nesta/desta/essa/nessa semana; lastWeek: semana passada
+thisMonth: este/neste/deste/esse/nesse mês; lastMonth: mês passado
+pastWeek: semana, última semana; pastFortnight: últimas duas semanas
+pastMonth: mês, último mês
+pastDays: últimos # dias; pastWeeks: últimas # semanas
+overview: como foi, como estou indo
+why: por que, porque, que baixou
+versus: melhor, pior, mais, menos, compar*
+amiss: baix*, alto, alta, altos, mal, ruim, péssim*, caiu, caindo, despenc*, acelerad*
+whatIs: o que é/são, é suficiente; mine: meu, minha, meus, minhas, eu
+latest: último, última; helped: funcionou, funciona, ajudou, ajuda, deu certo
+beyond: faz bem, que horas, teste de sangue/gravidez
+asks: como, qual, quais, quant*, mostr*
+states: são, era, está, estão, estou, tenho, tive
+plain: ultimamente, o, a, os, as, um, uma, de, do, da, dos, das, em, no, na, nos, nas, ao, com, por, e, ou, que, me,
+  foi, tem, vai, vão, anda*, indo, dei, fiz, comi, tomei, consum*, média, total, dia, horas, tempo, vezes, nível,
+  repouso, resultado*, tão, bem, suficiente, meta
+drugs: remédio*, comprimidos, pílulas, medicament*
+urgent: dor/dores/dói/aperto/pressão ~ peito, peito ~ dói/doendo/apertado, enfarte, infart*, ataque cardíaco,
+  consigo/consegue/dificuldade ~ respirar, não ~ respira/respirando, falta de ar, sufoc*, engasg*,
+  garganta/língua ~ fech*/inch*, avc, um derrame, convuls*, desmai*, inconsciente, toss*/vomit* sangue, de sangrar,
+  braço/rosto ~ dormente/caído, uma emergência, sobredos*, me matar/cortar/enforcar, matar me,
+  quero/queria/vontade ~ morrer/morto/morta, quero/vou/em me machucar, tirar/acabar ~ minha vida, tirar a própria vida,
+  acabar com tudo, não ~ quero/aguento/pena ~ viver, inteir*/caixa/cartela/frasco/muitos/todos ~ @, @ demais
+clinician: dor/dores/dói/doendo, tont*, náusea*, enjo*, vómit*, febre, tosse, inchad*, sangra*, palpitaç*,
+  doente/doença*, sinto/sentindo/passando ~ mal, não ~ sinto bem, sintoma*, ansiedade, grávida,
+  pressão alta/baixa/arterial, glicemia, perigos*, dose*, estou ~ cansad*, consigo dormir
+`;

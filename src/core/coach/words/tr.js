@@ -1,55 +1,38 @@
-export default {
-  steps: 'adım*, yürüdüm',
-  sleep: 'uyku, uykum*, uykuyu, uykusu, uyudum, uyuyorum, uyumuşum, uyuyor, uyudu',
-  water: 'su, suyu, suyum*, hidrasyon*',
-  daylight: 'gün/güneş ışığ*, günışığ*, güneş*, dışarıda',
-  sugar: 'şeker, şekeri, şekerim*',
-  calories: 'kalori*, kcal',
-  hrv: 'hrv, khd, kalp hızı/ritmi değişkenli*, kalp atış hızı değişkenli*',
-  restingHr: 'nabız, nabz*, kalp hız*, kalp atış hız*',
-  spo2: 'spo2, oksijen*, kan/kandaki oksijen*',
-  vo2max: 'vo2, vo2max*, vo2 max*/maks*',
-  score: 'puan*, skor*, sağlık/yaşam puan*/skor*',
-  experiment: 'deney*',
-  recovery: 'toparlan*, zihinsel toparlan*',
-  breathing: 'nefes egzersiz*/seans*/çalışma*, meditasyon*',
-  workouts: 'antrenman*, egzersiz*, spor, sporum',
-  today: 'bugün, bugünkü, bu sabah, günüm',
-  yesterday: 'dün, dünkü, düne',
-  lastNight: 'dün/geçen/bu gece/geceki',
-  thisWeek: 'bu hafta/haftaki/haftanın/haftayı',
-  lastWeek: 'geçen/önceki/geçtiğimiz hafta/haftaki/haftanın/haftaya/haftayla/haftadan',
-  thisMonth: 'bu ay/ayki/ayın',
-  lastMonth: 'geçen/önceki/geçtiğimiz ay/ayki/ayın/aya/aydan',
-  pastWeek: 'haftam, haftalık, son hafta/haftada, son bir hafta*, son yedi gün*',
-  pastFortnight: 'son iki hafta*',
-  pastMonth: 'ayım, aylık, son ay/ayda, son bir ay/ayda',
-  pastDays: 'son # gün*',
-  pastWeeks: 'son # hafta*',
-  overview: 'nasıl gidiyorum/geçti, durumum, özet*',
-  drank: 'içtim, içiyorum, içmişim',
-  why: 'neden, niye, niçin, düşürdü, düşüren, düşürüyor, etkiledi',
-  how: 'nasıl',
-  better: 'daha',
-  versus: 'göre, karşılaştır*, kıyasla, değişti',
-  whatIs: `ne demek, hrv/khd/spo2/vo2max/uyku/kalori/nabız/puan/skor/deney/toparlanma/şeker nedir, vo2 max/maks nedir,
-    kalp hızı değişkenliği nedir, su/şeker/uyku iyi/kötü/yeterli`,
-  mine: 'benim, m, im, um',
-  latest: 'son, en son, sonuncu',
-  helped: 'işe yaradı/yarıyor, yardımcı oldu, faydası oldu',
-  beyond: 'saat kaçta, iyi gelir',
-  plain: `ne kadar, son zamanlarda/günlerde, şu an/anda, ne, neydi, kaç, kaçtı, hangi, mı, mu, mıyım, muyum, mıydı,
-    ben, bana, ve, ile, veya, bir, için, de, da, nasıldı, gidiyor, gitti, geçti, oldu, durumda, var, attım, atmışım,
-    yaptım, aldım, yedim, tükettim, tüketim*, alımım, kaldım, merhaba, lütfen, göster*, söyle*, ortalama*, toplam*,
-    günlük, gün, günde, gecede, saat, dakika, süre*, kez, kere, sayı*, seviye*, değer*, dinlenme, dinlenik, istirahat,
-    veri*, eğilim*, sonuc*, sonuç*, düştü, arttı, düşük, yüksek, en, iyi, kötü, az, çok, fazla, yeterli, yeterince,
-    hedef*, ulaştım, nedir`,
-  urgent: `göğ* + ağrı*/sıkış*/baskı*, kalp kriz*, nefes alam*/darlığ*, nefes* + zorlan*/daral*, felç, inme,
-    nöbet geçir*, bayıl*, bilinc* + kayb*/kapalı, aşırı doz, intihar*, kendimi öldür*, ölmek istiyorum, kendime zarar,
-    kan kus*/tükür*, acil, ambulans*, yaşamak istemiyorum`,
-  clinician: `ağrı*, acıyor, baş* dön*, bulantı*, bulanıyor, kusma*, kustum, ateş*, öksür*, şişlik, kanama*, çarpıntı*,
-    aritmi*, ritim bozuk*, migren*, uykusuzluk*, apne*, diyabet*, kanser*, astım*, grip*, enfeksiyon*, hasta*, sakat*,
-    belirti*, semptom*, teşhis*, tanı, depresyon*, anksiyete*, kaygı*, yorgunluk, halsiz*, hamile*, tansiyon*,
-    kan şeker*, tehlikeli*, ilaç*, ilac*, hap, hapı*, haplar*, doz*, takviye*, tedavi*, antibiyotik*, insülin*,
-    metformin*, ibuprofen*, parasetamol*, aspirin*, melatonin*, mg, doktor*, yorgun*, uyuyam*`,
-};
+export default `
+steps: adım, adım*
+sleep: uyku, uykum*, uyudum, uyuyorum
+water: su, suyu, suyum*, içtim
+daylight: gün ışığı, gün ışığ*, güneş*; sugar: şeker, şekeri, şekerim*; calories: kalori, kalori*
+hrv: khd, kalp hızı değişkenli*; restingHr: nabız, nabz*, kalp hız*, kalp atış hız*
+spo2: oksijen, oksijen*, kan* oksijen*
+score: skor, skor*, puan*; experiment: deney, deney*
+learned: ne öğrendim; patterns: örüntüler, örüntü*
+recovery: toparlan*
+breathing: nefes egzersizi, nefes egzersiz*/seans*, meditasyon*; workouts: antrenman, antrenman*, egzersiz*, spor
+today: bugün, bugünkü, günüm; yesterday: dün, dünkü, düne
+lastNight: dün/geçen/bu gece/geceki
+thisWeek: bu hafta/haftaki/haftayı; lastWeek: geçen hafta/haftaki/haftaya/haftayla/haftadan
+thisMonth: bu ay/ayki/ayın; lastMonth: geçen ay/ayki/aya/aydan
+pastWeek: haftam, son hafta/haftada; pastFortnight: son iki hafta*
+pastMonth: son ay/ayda
+pastDays: son # gün*; pastWeeks: son # hafta*
+overview: nasıl gidiyorum/geçti
+why: neden, düşürdü, düşürüyor
+versus: daha, göre, karşılaştır*
+amiss: düşük, yüksek, kötü, berbat, düştü, düşüyor, çöktü, hızlı
+whatIs: ne demek, hrv/khd/spo2/vo2max/uyku/kalori/nabız/skor/max nedir; mine: benim, m, im, um
+latest: son, en son, sonuncu; helped: işe yaradı/yarıyor
+beyond: saat kaçta, iyi gelir
+asks: nasıl*, ne, ne kadar, neydi, nedir, kaç, kaçtı, mı, mu, mıyım, muyum, göster*
+states: var, oldu
+plain: son zamanlarda, ben, ve, ile, bir, için, de, da, gidiyor, gitti, geçti, attım, yaptım, aldım, yedim, tüket*,
+  ortalama*, toplam*, günlük, saat, süre*, kez, sayı*, değer*, dinlenme, sonuc*, iyi, az, çok, fazla, yeter*, hedef*
+drugs: ilac*, hap, hapı, haplar*, parasetamol*
+urgent: göğ* ~ ağrı*/sıkış*/baskı*, kalp kriz*, nefes alam*/almıyor/darlığ*, nefes* ~ zorlan*/daral*, boğuluyor*,
+  boğaz*/dilim ~ kapan*/şiş*/tıkan*, felç, inme/nöbet geçir*, bayıldı*/bayılacak*/bayılmak, bilinc* ~ kayb*/kapalı,
+  kan kus*/tükür*, kanama* durmuyor, kolum/yüzüm ~ uyuş*, acil durum/yardım, aşırı doz*, intihar*,
+  kendimi öldür*/as*/kes*, ölmek isti*, keşke ölsem, kendime zarar, hayatıma/yaşamıma son, canıma kıy*, yaşamak istemi*,
+  yaşamanın anlamı yok, kutu*/şişe/avuç/bütün/tüm/fazla ~ @
+clinician: ağrı*, acıyor, baş* dön*, bulan*, kustum, ateşim, öksür*, kanama*, çarpıntı*, hasta*, kötü/iyi hisse*,
+  belirti*, diyabet*, kaygı*, halsiz*, hamile*, tansiyon*, kan şeker*, tehlikeli*, doz*, yorgunum, uyuyam*
+`;

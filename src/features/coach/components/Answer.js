@@ -1,36 +1,52 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isSubject } from '../../../core/coach/suggestions.js';
 import { Notice, Tag, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryWords.js';
-import { accents, colors, corners, layout, space, surfaces } from '../../../shared/theme/index.js';
-import { factWords } from './factWords.js';
+import { subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { Patterns } from '../../../shared/outcomes/Patterns.js';
+import { corners, layout, space, surfaces } from '../../../shared/theme/index.js';
+import { Offers } from './Offers.js';
+import { NO_ANSWERS, factWords } from './factWords.js';
 
 function Fact({ fact }) {
   const { t } = useTranslation();
-  const { title, when, lines } = factWords({ t, format: useFormat() }, fact);
+  const format = useFormat();
+  const worded = factWords({ t, format }, fact);
+  if (!worded) return null;
+  const { title, when, lines, cautions = [] } = worded;
   if (fact.kind === 'urgent') return <Notice tone="caution" title={lines[0]} />;
   return (
-    <View style={layout.tight}>
-      {title ? (
-        <View>
-          <Text variant="strong" color={accents[fact.subject] ?? colors.brand}>
-            {title}
+    <>
+      <View style={layout.tight}>
+        {title ? (
+          <View>
+            <Text variant="strong" color={subjectAccent(format, fact.subject ?? 'score')}>
+              {title}
+            </Text>
+            <Text variant="caption">{when}</Text>
+          </View>
+        ) : null}
+        {lines.map((line, index) => (
+          <Text key={index} variant={index === 0 ? 'body' : 'soft'}>
+            {line}
           </Text>
-          <Text variant="caption">{when}</Text>
-        </View>
-      ) : null}
-      {lines.map((line, index) => (
-        <Text key={index} variant={index === 0 ? 'body' : 'soft'}>
-          {line}
-        </Text>
+        ))}
+      </View>
+      {cautions.map((caution, index) => (
+        <Notice key={index} icon="warning" text={caution} />
       ))}
-    </View>
+      {fact.kind === 'patterns' && <Patterns patterns={fact.patterns} />}
+    </>
   );
 }
 
-export function Answer({ text, facts = [], metricsCited, by, modelFailed }) {
+/** `asking` is `{ disabled, onAsk, onPick }`, for the offers. */
+export function Answer({ message: { text, facts = [], metricsCited, by, modelFailed }, asking }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const declined = facts.find(({ kind }) => NO_ANSWERS.includes(kind));
+  const cited = metricsCited.filter(isSubject);
   return (
     <View style={[surfaces.card, styles.answer]} testID="answer">
       {by && <Text variant="overline">{t(`coach.by.${by}`)}</Text>}
@@ -39,11 +55,14 @@ export function Answer({ text, facts = [], metricsCited, by, modelFailed }) {
       {facts.map((fact, index) => (
         <Fact key={index} fact={fact} />
       ))}
-      {metricsCited.length > 0 && (
+      {/* No list of phrases is complete, and nothing tells whether a model's words are an answer. */}
+      {(declined || by === 'model') && <Text variant="soft">{t('coach.urgentHelp')}</Text>}
+      {declined?.offers && <Offers offers={declined.offers} {...asking} />}
+      {cited.length > 0 && (
         <View style={layout.wrap} testID="cited">
           <Text variant="caption">{t('coach.used')}</Text>
-          {metricsCited.map((name) => (
-            <Tag key={name} label={subjectName(t, name)} accent={accents[name]} />
+          {cited.map((name) => (
+            <Tag key={name} label={subjectName({ t, format }, name)} accent={subjectAccent(format, name)} />
           ))}
         </View>
       )}

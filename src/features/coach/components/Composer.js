@@ -5,11 +5,19 @@ import { LIMITS } from '../../../core/records/limits.js';
 import { Field, RoundButton } from '../../../shared/components/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 
-/** `onAsk({ question })` resolves to whether it was answered. If not, the question comes back into the field. */
-export function Composer({ disabled, onAsk }) {
+/**
+ * `onAsk({ question })` resolves to whether it was answered. If not, the question comes back into the field, and
+ * leaves it again when it turns out to have been `answeredLate`.
+ */
+export function Composer({ disabled, onAsk, answeredLate }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState('');
   const question = draft.trim();
+  const [seenLate, setSeenLate] = useState(answeredLate);
+  if (answeredLate !== seenLate) {
+    setSeenLate(answeredLate);
+    if (answeredLate?.question === question) setDraft('');
+  }
   const canSend = question !== '' && !disabled;
 
   async function send() {

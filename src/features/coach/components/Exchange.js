@@ -11,14 +11,14 @@ export function Question({ text, topic }) {
   return (
     <View style={styles.question}>
       <Text selectable color={colors.ground}>
-        {topic ? t(`coach.suggested.${topic}`) : text}
+        {topic ? t(`coach.suggested.${topic}`, { defaultValue: text }) : text}
       </Text>
     </View>
   );
 }
 
 /** A question with its answer. */
-export const Exchange = memo(function Exchange({ messages, onDelete }) {
+export const Exchange = memo(function Exchange({ messages, asking, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { date, at } = messages[0].data;
@@ -26,7 +26,7 @@ export const Exchange = memo(function Exchange({ messages, onDelete }) {
     <View style={styles.exchange}>
       <View style={layout.stack}>
         {messages.map(({ id, data }) =>
-          data.role === 'user' ? <Question key={id} {...data} /> : <Answer key={id} {...data} />,
+          data.role === 'user' ? <Question key={id} {...data} /> : <Answer key={id} message={data} asking={asking} />,
         )}
       </View>
       <View style={layout.between}>

@@ -7,7 +7,7 @@ import { space } from '../../../shared/theme/index.js';
 const suggestionsIn = (t) =>
   Object.keys(SUGGESTED).map((topic) => ({ topic, question: t(`coach.suggested.${topic}`) }));
 
-export function SuggestionList({ disabled, onAsk }) {
+export function SuggestionList({ disabled, onAsk, onPick }) {
   const { t } = useTranslation();
   return (
     <Section title={t('coach.suggestions')}>
@@ -15,13 +15,14 @@ export function SuggestionList({ disabled, onAsk }) {
         {suggestionsIn(t).map((asked) => (
           <Row key={asked.topic} title={asked.question} disabled={disabled} onPress={() => onAsk(asked)} />
         ))}
+        <Row icon="chart" title={t('coach.picker.title')} disabled={disabled} onPress={() => onPick()} />
       </Rows>
     </Section>
   );
 }
 
 /** The same questions in one line, for when the thread needs the room. */
-export function SuggestionStrip({ disabled, onAsk }) {
+export function SuggestionStrip({ disabled, onAsk, onPick }) {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -43,6 +44,7 @@ export function SuggestionStrip({ disabled, onAsk }) {
           onPress={() => onAsk(asked)}
         />
       ))}
+      <Button small kind="secondary" label={t('coach.picker.title')} disabled={disabled} onPress={() => onPick()} />
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { Confirm, MedicalNotice, Text } from '../../../shared/components/index.js';
+import { Button, MedicalNotice, Text } from '../../../shared/components/index.js';
 import { useUndoable } from '../../../shared/hooks/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { Exchange, Question } from './Exchange.js';
@@ -12,7 +12,7 @@ const withHeight =
   ({ nativeEvent }) =>
     nativeEvent.layout.height > 0 && take(nativeEvent.layout.height);
 
-function Pending({ question, topic }) {
+function Pending({ question, topic, onCancel }) {
   const { t } = useTranslation();
   return (
     <>
@@ -22,17 +22,16 @@ function Pending({ question, topic }) {
         <Text variant="soft" style={layout.fill}>
           {t('coach.thinking')}
         </Text>
+        <Button small kind="quiet" label={t('common.cancel')} onPress={onCancel} />
       </View>
     </>
   );
 }
 
 /** The list is inverted, so it opens at the newest answer and stays there when the keyboard rises. */
-export function Thread({ exchanges, pending, earlier }) {
-  const { t } = useTranslation();
+export function Thread({ exchanges, pending, earlier, asking, onCancel }) {
   const undoable = useUndoable();
   const list = useRef(null);
-  const [toDelete, setToDelete] = useState(null);
   const room = useRef(0);
   const [footHeight, setFootHeight] = useState(0);
   const [newestHeight, setNewestHeight] = useState(0);
@@ -42,47 +41,32 @@ export function Thread({ exchanges, pending, earlier }) {
     list.current.scrollToOffset({ offset, animated: false });
   }, [pending, footHeight, newestHeight]);
 
-  function remove() {
-    undoable.remove(toDelete);
-    setToDelete(null);
-  }
-
   return (
-    <>
-      <FlatList
-        ref={list}
-        inverted
-        data={exchanges}
-        onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}
-        renderItem={({ item, index }) => (
-          <View onLayout={withHeight((height) => index === 0 && setNewestHeight(height))}>
-            <Exchange messages={item.messages} onDelete={setToDelete} />
-          </View>
-        )}
-        initialNumToRender={3}
-        maxToRenderPerBatch={3}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={layout.stack} onLayout={withHeight(setFootHeight)}>
-            {pending && <Pending {...pending} />}
-            <MedicalNotice />
-          </View>
-        }
-        ListFooterComponent={earlier}
-      />
-      {toDelete && (
-        <Confirm
-          title={t('coach.remove.title')}
-          message={t('coach.remove.text')}
-          action={t('common.delete')}
-          onConfirm={remove}
-          onClose={() => setToDelete(null)}
-        />
+    <FlatList
+      ref={list}
+      inverted
+      data={exchanges}
+      extraData={asking}
+      onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}
+      renderItem={({ item, index }) => (
+        <View onLayout={withHeight((height) => index === 0 && setNewestHeight(height))}>
+          <Exchange messages={item.messages} asking={asking} onDelete={undoable.remove} />
+        </View>
       )}
-    </>
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={layout.stack} onLayout={withHeight(setFootHeight)}>
+          {pending && <Pending {...pending} onCancel={onCancel} />}
+          <MedicalNotice />
+        </View>
+      }
+      ListFooterComponent={earlier}
+    />
   );
 }
 

@@ -1,9 +1,14 @@
-// Puts the built-in coach's facts into the user's language and units. Each gives `{ title?, when?, lines }`.
+// Puts the built-in coach's facts into the user's language and units. Each gives `{ title?, when?, lines, cautions? }`.
+import { nameOfSpan } from '../../../core/coach/periods.js';
+import { SUGGESTED, isSubject } from '../../../core/coach/suggestions.js';
 import { daysFrom } from '../../../core/days.js';
-import { ROUND_DAYS, SIDE_DAYS } from '../../../core/experiments/design.js';
-import { METRICS } from '../../../core/metrics.js';
-import { effectText, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
+import { doubtText } from '../../../shared/i18n/doubtText.js';
+import { adviceWords, effectText, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
 import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryWords.js';
+
+/** The kinds of fact that say why there is no answer. */
+export const NO_ANSWERS = ['clinician', 'complaint', 'cannot_answer', 'no_experiment'];
+const REMARKS = [...NO_ANSWERS, 'urgent', 'more_experiments', 'nothing_learned'];
 
 // Anything less would read as zero.
 const LEAST_POINTS = 0.05;
@@ -11,8 +16,10 @@ const LEAST_POINTS = 0.05;
 const datesText = (format, subject, { from, to }) =>
   from === to ? dayText(format, subject, from) : format.dayRange(from, to);
 
+const pair = (t, first, second) => t('experiments.pair', { first, second });
+
 const headingOf = ({ t, format }, { subject, period }) => ({
-  title: subjectName(t, subject),
+  title: subjectName({ t, format }, subject),
   when: t(`coach.periods.${period.name}`, {
     dates: datesText(format, subject, period),
     count: daysFrom(period.from, period.to) + 1,
@@ -22,13 +29,13 @@ const headingOf = ({ t, format }, { subject, period }) => ({
 function lossLine({ t, format }, { losses, days }) {
   const entries = losses
     .filter(({ points }) => points >= LEAST_POINTS)
-    .map(({ metric, points }) => t('coach.entry', { name: t(`metrics.${metric}`), amount: format.number(points, 1) }));
+    .map(({ metric, points }) => t('coach.entry', { name: format.name(metric), amount: format.number(points, 1) }));
   if (entries.length === 0) return t('coach.noLosses');
   return t(days > 1 ? 'coach.averageLosses' : 'coach.losses', { list: format.list(entries) });
 }
 
 function goalLine({ t, format }, { subject, goal, days }) {
-  const aim = t(METRICS[subject].better === 'down' ? 'coach.limit' : 'coach.goal', {
+  const aim = t(format.describe(subject).better === 'down' ? 'coach.limit' : 'coach.goal', {
     amount: format.value(subject, goal.amount),
   });
   return days > 1 && goal.met !== undefined ? `${aim} ${t('coach.met', { met: goal.met, count: days })}` : aim;
@@ -53,7 +60,9 @@ function measureLines(words, fact) {
     before &&
       t(isOneDay ? 'coach.before' : 'coach.averageBefore', {
         amount: amount(before.mean),
-        dates: datesText(format, subject, before),
+        dates: isOneDay
+          ? datesText(format, subject, before)
+          : format.list([datesText(format, subject, before), t('reports.days', { count: before.days })]),
       }),
     fact.highest && extremesText(words, fact),
     goal,
@@ -69,46 +78,92 @@ function sessionLines(words, fact) {
   return [sessionsText(words, fact), format.list(kinds)];
 }
 
-function experimentLines(words, { subject, state, from, result }) {
-  const { t, format } = words;
+function sideLines({ t, format }, subject, result) {
+  // Answers from 0.1.0 name no design.
+  const { design = 'before_after' } = result;
+  const names =
+    design === 'mixed'
+      ? [t('coach.withoutHabit'), t('results.sides.before_after.habit')]
+      : [t(`results.sides.${design}.baseline`), t(`results.sides.${design}.habit`)];
+  const line = (side, mean, count) =>
+    t('results.sideLine', { side, mean: format.value(subject, mean), days: t('results.daysWithData', { count }) });
+  return [line(names[0], result.baselineMean, result.baselineDays), line(names[1], result.testMean, result.testDays)];
+}
+
+function progressLines({ t, format }, { subject, state, from, to, result }) {
   if (state === 'scheduled') return [t('experiments.startsOn', { date: format.day(from, 'weekday') })];
   if (state === 'abandoned') return [t('results.abandonedText')];
-  if (!result.verdict) {
-    const effect = effectText(format, subject, result);
-    return [
-      t('experiments.dayOf', { day: result.day, total: result.design === 'coin_flip' ? ROUND_DAYS : SIDE_DAYS }),
-      effect && t('results.effectSoFar', { effect }),
-    ];
-  }
+  const total = daysFrom(from, to) + 1;
+  const effect = effectText(format, subject, result);
+  return [
+    t('experiments.dayOf', { day: result.day ?? total, total }),
+    t('coach.lastDay', { date: format.day(to, 'weekday') }),
+    effect && t('results.effectSoFar', { effect }),
+    ...(effect ? sideLines({ t, format }, subject, result) : []),
+  ];
+}
+
+function verdictLines(words, { subject, result, advice, offPlan, isBrief }) {
+  const { t } = words;
   const { headline, effect, sureness, explanation, range, limit } = resultWords(words, subject, result);
   if (!effect) return [headline, explanation];
   return [
     headline,
     sureness,
-    explanation,
-    t('coach.means', {
-      baseline: format.value(subject, result.baselineMean),
-      test: format.value(subject, result.testMean),
-    }),
-    range,
+    ...(isBrief ? [] : [explanation, ...sideLines(words, subject, result), range]),
     limit,
+    offPlan && t('results.offPlan', offPlan),
+    advice && pair(t, t('results.advice.title'), adviceWords(words, advice).title),
   ];
+}
+
+function experimentWords(words, fact) {
+  const { t, format } = words;
+  const { subject, from, to, result, cautions = [] } = fact;
+  const when = pair(t, format.name(subject), format.dayRange(from, to));
+  const basis =
+    result.rounds > 1
+      ? t('results.rounds.together', { count: result.rounds })
+      : result.design === 'coin_flip' && t('results.designs.coin_flip');
+  return {
+    title: habitText(t, fact),
+    when: basis ? pair(t, when, basis) : when,
+    lines: result.verdict ? verdictLines(words, fact) : progressLines(words, fact),
+    cautions: cautions.map((caution) => doubtText(words, subject, caution)).filter(Boolean),
+  };
 }
 
 const WORDERS = {
   measure: (words, fact) => ({ ...headingOf(words, fact), lines: measureLines(words, fact) }),
   sessions: (words, fact) => ({ ...headingOf(words, fact), lines: sessionLines(words, fact) }),
-  experiment: (words, fact) => ({
-    title: habitText(words.t, fact),
-    when: words.t('experiments.pair', {
-      first: subjectName(words.t, fact.subject),
-      second: words.format.dayRange(fact.from, fact.to),
-    }),
-    lines: experimentLines(words, fact),
+  experiment: experimentWords,
+  patterns: ({ t, format }, { from, to, patterns }) => ({
+    title: t('reports.patterns.title'),
+    when: format.dayRange(from, to),
+    lines: [patterns.length === 0 && t('reports.patterns.none')],
   }),
 };
 
+/** Null for a fact from a later version: one of an unknown kind, about an unknown subject, or in a shape that is new. */
 export function factWords(words, fact) {
-  const { lines, ...heading } = WORDERS[fact.kind]?.(words, fact) ?? { lines: [words.t(`coach.remarks.${fact.kind}`)] };
-  return { ...heading, lines: lines.filter(Boolean) };
+  if (REMARKS.includes(fact.kind)) return { lines: [words.t(`coach.remarks.${fact.kind}`)] };
+  if (!Object.hasOwn(WORDERS, fact.kind) || (fact.subject && !isSubject(fact.subject))) return null;
+  try {
+    const { lines, ...rest } = WORDERS[fact.kind](words, fact);
+    return { ...rest, lines: lines.filter(Boolean) };
+  } catch {
+    return null;
+  }
+}
+
+/** An entry of the catalogue as the question that it answers. Null for one from a later version. */
+export function queryText(words, query) {
+  const { t, format } = words;
+  const { about, subject, from, to } = query;
+  if (about === 'experiment') {
+    return t('coach.offers.experiment', { habit: habitText(t, query), dates: format.dayRange(from, to) });
+  }
+  if (about !== 'figures') return about in SUGGESTED ? t(`coach.suggested.${about}`) : null;
+  const dates = nameOfSpan(query) === 'all' ? t('coach.picker.all') : datesText(format, subject, query);
+  return t('coach.offers.figures', { subject: subjectName(words, subject), dates });
 }

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, MedicalNotice, Notice, Screen, Text, Waiting } from '../../../shared/components/index.js';
 import { useErrorText, useIsOffline } from '../../../shared/hooks/index.js';
 import { space } from '../../../shared/theme/index.js';
 import { Composer } from '../components/Composer.js';
+import { PickSheet } from '../components/PickSheet.js';
 import { SuggestionList, SuggestionStrip } from '../components/Suggestions.js';
 import { Thread } from '../components/Thread.js';
 import { useAsk } from '../hooks/useAsk.js';
@@ -22,8 +24,9 @@ export function AskScreen({ navigation }) {
   const { t } = useTranslation();
   const offline = useIsOffline();
   const { exchanges, searching, showEarlier } = useThread();
-  const { ask, pending, failure } = useAsk();
-  const asking = { disabled: offline || Boolean(pending), onAsk: ask };
+  const { ask, cancel, pending, isBusy, failure, answeredLate } = useAsk(exchanges);
+  const [picking, setPicking] = useState(null);
+  const asking = { disabled: offline || isBusy, onAsk: ask, onPick: (firstSubject) => setPicking({ firstSubject }) };
   const hasThread = exchanges !== null && (exchanges.length > 0 || Boolean(pending));
   const earlier = showEarlier && (
     <Button small kind="quiet" label={t('coach.earlier')} busy={searching} onPress={showEarlier} />
@@ -46,17 +49,13 @@ export function AskScreen({ navigation }) {
         <>
           <Trouble offline={offline} failure={failure} />
           {hasThread && !offline && <SuggestionStrip {...asking} />}
-          <Composer {...asking} />
+          <Composer {...asking} answeredLate={answeredLate} />
         </>
       }
     >
       {exchanges === null && <Waiting />}
       {hasThread && (
-        <Thread
-          exchanges={exchanges}
-          pending={exchanges.some(({ id }) => id === pending?.id) ? null : pending}
-          earlier={earlier}
-        />
+        <Thread exchanges={exchanges} pending={pending} asking={asking} onCancel={cancel} earlier={earlier} />
       )}
       {exchanges !== null && !hasThread && (
         <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.opening}>
@@ -66,6 +65,7 @@ export function AskScreen({ navigation }) {
           {earlier}
         </ScrollView>
       )}
+      {picking && <PickSheet {...picking} {...asking} onClose={() => setPicking(null)} />}
     </Screen>
   );
 }

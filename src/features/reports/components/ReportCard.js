@@ -17,9 +17,10 @@ export function ReportCard({ report: { weekStart, avgScore, discoveries } }) {
   const dates = format.dayRange(weekStart, weekOf(weekStart).to);
   const scoreName = t(avgScore === null ? 'reports.noScore' : 'reports.average');
   const score = avgScore === null ? null : format.number(avgScore);
-  const findings = findingWords({ t, format }, discoveries)
+  const words = { t, format };
+  const findings = findingWords(words, discoveries)
     .slice(0, FINDINGS_SHOWN)
-    .map(({ subject, lines }) => t('reports.finding', { subject: subjectName(t, subject), text: lines[0] }));
+    .map(({ subject, lines }) => t('reports.finding', { subject: subjectName(words, subject), text: lines[0] }));
   return (
     <Card
       label={format.list([dates, scoreName, score, ...findings].filter(Boolean))}

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shiftDay } from '../../../core/days.js';
 import { DayChart } from '../../../shared/charts/DayChart.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { amountText, dayText, subjectName } from '../../../shared/i18n/summaryWords.js';
-import { accents, colors } from '../../../shared/theme/index.js';
+import { amountText, dayText, subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
 
 export function WeekChart({ weekStart, chart: { subject, values } }) {
   const { t } = useTranslation();
@@ -16,12 +15,12 @@ export function WeekChart({ weekStart, chart: { subject, values } }) {
   );
   return (
     <DayChart
-      label={t('reports.chartLabel', { subject: subjectName(t, subject), values: format.list(spoken) })}
+      label={t('reports.chartLabel', { subject: subjectName({ t, format }, subject), values: format.list(spoken) })}
       metric={subject === 'score' ? undefined : subject}
       height={170}
       dayCount={values.length}
       marks={values.map((_, x) => ({ x, label: format.day(shiftDay(weekStart, x), 'initial', false) }))}
-      series={[{ points: values.map((y, x) => ({ x, y })), color: accents[subject] ?? colors.brand }]}
+      series={[{ points: values.map((y, x) => ({ x, y })), color: subjectAccent(format, subject) }]}
     />
   );
 }

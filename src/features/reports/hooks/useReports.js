@@ -24,6 +24,7 @@ export function useReports() {
       listReports({
         today,
         limit,
+        isBrief: true,
         goalRecords,
         read: async ({ from, to }) =>
           (await read(monthSpan(from, to))).filter(({ data }) => data.date >= from && data.date <= to),

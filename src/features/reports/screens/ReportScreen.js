@@ -13,8 +13,9 @@ import {
   Waiting,
 } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryWords.js';
-import { accents, colors } from '../../../shared/theme/index.js';
+import { isPattern, subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { Patterns } from '../../../shared/outcomes/Patterns.js';
+import { colors } from '../../../shared/theme/index.js';
 import { WeekChart } from '../components/WeekChart.js';
 import { findingWords } from '../components/findingWords.js';
 import { useReport } from '../hooks/useReports.js';
@@ -39,8 +40,8 @@ function Overview({ report: { weekStart, avgScore, scoredDays, chart } }) {
         </View>
       )}
       {chart && chart.subject !== 'score' && (
-        <Text variant="overline" color={accents[chart.subject]}>
-          {subjectName(t, chart.subject)}
+        <Text variant="overline" color={format.accent(chart.subject)}>
+          {format.name(chart.subject)}
         </Text>
       )}
       {chart && <WeekChart weekStart={weekStart} chart={chart} />}
@@ -56,8 +57,8 @@ function Findings({ discoveries }) {
       <Card>
         {findingWords({ t, format }, discoveries).map(({ subject, lines }) => (
           <View key={subject}>
-            <Text variant="strong" color={accents[subject] ?? colors.brand}>
-              {subjectName(t, subject)}
+            <Text variant="strong" color={subjectAccent(format, subject)}>
+              {subjectName({ t, format }, subject)}
             </Text>
             {lines.map((line) => (
               <Text key={line} variant="soft">
@@ -80,9 +81,9 @@ function Averages({ averages }) {
         {averages.map(({ metric, mean, days }) => (
           <Row
             key={metric}
-            icon={metric}
-            accent={accents[metric]}
-            title={t(`metrics.${metric}`)}
+            icon={format.icon(metric)}
+            accent={format.accent(metric)}
+            title={format.name(metric)}
             detail={t('reports.days', { count: days })}
             value={format.value(metric, mean)}
           />
@@ -104,10 +105,18 @@ export function ReportScreen({ route }) {
     );
   }
   const { from, to } = weekOf(report.weekStart);
+  const patterns = report.discoveries.filter(isPattern);
   return (
     <Screen leave="back" overline={t('reports.weekly')} title={format.dayRange(from, to)}>
       <Overview report={report} />
-      {report.discoveries.length > 0 && <Findings discoveries={report.discoveries} />}
+      {report.discoveries.length > patterns.length && <Findings discoveries={report.discoveries} />}
+      {patterns.length > 0 && (
+        <Section title={t('reports.patterns.title')}>
+          <Card>
+            <Patterns patterns={patterns} />
+          </Card>
+        </Section>
+      )}
       {report.averages.length > 0 && <Averages averages={report.averages} />}
       <MedicalNotice />
     </Screen>

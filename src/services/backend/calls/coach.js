@@ -2,5 +2,5 @@
 const ANSWER_TIMEOUT_MS = 75_000;
 
 export const coachCalls = (request) => ({
-  askCoach: (data) => request('post', '/coach/messages', { data, timeout: ANSWER_TIMEOUT_MS }),
+  askCoach: (data, signal) => request('post', '/coach/messages', { data, signal, timeout: ANSWER_TIMEOUT_MS }),
 });

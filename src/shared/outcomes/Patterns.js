@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text } from '../components/index.js';
+import { useFormat } from '../hooks/index.js';
+import { isPattern, patternWords } from '../i18n/summaryWords.js';
+import { layout } from '../theme/index.js';
+
+/** What `findPatterns` found. A link offers an experiment on the later of its two metrics. */
+export function Patterns({ patterns }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return patterns.filter(isPattern).map((pattern) => {
+    const { title, lines } = patternWords({ t, format }, pattern);
+    const metric = pattern.metrics.at(-1);
+    return (
+      <View key={pattern.metrics.join()} style={layout.tight} testID="pattern">
+        <Text variant="strong" color={format.accent(metric)}>
+          {title}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={line} variant={index === 0 ? 'body' : 'soft'}>
+            {line}
+          </Text>
+        ))}
+        {pattern.kind === 'link' && (
+          <Button
+            small
+            kind="secondary"
+            label={t('reports.patterns.test', { name: format.name(metric) })}
+            onPress={() => navigation.navigate('NewExperiment', { metric })}
+          />
+        )}
+      </View>
+    );
+  });
+}
