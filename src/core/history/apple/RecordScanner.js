@@ -6,30 +6,41 @@ import { HistoryError, enforceLimit } from '../HistoryError.js';
 const RECORD_DEPTH = 1;
 const ROOT = /<HealthData[\s>]/;
 const NAME = /[^\s/>]*/y;
+const SPACE = 32;
 const USUAL_START = '<Record type="';
-const ATTRIBUTE = /([\w:]+)\s*=\s*(["'])/g;
 
 function nameAt(text, at) {
   NAME.lastIndex = at;
   return NAME.exec(text)[0];
 }
 
-function attributesOf(tag) {
+/** The attributes that stand between `from` and `to`. */
+function attributesIn(text, from, to) {
   const found = { type: '', sourceName: '', device: '', unit: '', startDate: '', endDate: '', value: '', key: '' };
-  ATTRIBUTE.lastIndex = 0;
-  for (let match = ATTRIBUTE.exec(tag); match !== null; match = ATTRIBUTE.exec(tag)) {
-    const end = tag.indexOf(match[2], ATTRIBUTE.lastIndex);
-    if (end === -1) throw new HistoryError('damaged');
+  for (let at = from, equals = text.indexOf('=', at); equals !== -1 && equals < to; equals = text.indexOf('=', at)) {
+    let quote = equals + 1;
+    while (text.charCodeAt(quote) <= SPACE) quote++;
+    const end = text[quote] === '"' || text[quote] === "'" ? text.indexOf(text[quote], quote + 1) : -1;
+    if (end === -1 || end > to) throw new HistoryError('damaged');
+    const name = text.slice(at, equals).trim();
+    const value = text.slice(quote + 1, end);
+    // Comparing a name costs less than looking it up.
+    if (name === 'type') found.type = value;
+    else if (name === 'sourceName') found.sourceName = value;
+    else if (name === 'device') found.device = value;
+    else if (name === 'unit') found.unit = value;
+    else if (name === 'value') found.value = value;
+    else if (name === 'key') found.key = value;
+    else if (name === 'startDate' && found.startDate === '') found.startDate = value;
     // iOS 16 wrote some end dates as a second startDate.
-    const name = match[1] === 'startDate' && found.startDate !== '' ? 'endDate' : match[1];
-    if (found[name] === '') found[name] = tag.slice(ATTRIBUTE.lastIndex, end);
-    ATTRIBUTE.lastIndex = end + 1;
+    else if (name === 'endDate' || name === 'startDate') found.endDate = value;
+    at = end + 1;
   }
   return found;
 }
 
 /**
- * Calls `onRecord(attributes, timeZone)` for each record whose type is among `types`, with entities left as they are.
+ * Calls `onRecord(metric, attributes, timeZone)` for each record whose type is in `types`, with entities left as written.
  * Records inside a Correlation are left out, since the export repeats them at the top level.
  */
 export class RecordScanner {
@@ -41,6 +52,7 @@ export class RecordScanner {
   exportDate = '';
   // Records come grouped by type, so most start just as the last one that was passed over.
   unwantedStart = '\0';
+  lastType = {};
 
   constructor(types, onRecord) {
     this.types = types;
@@ -81,28 +93,34 @@ export class RecordScanner {
       if (text[end - 1] !== '/') enforceLimit('xmlDepth', this.openTags.push(name));
     }
     if (this.record !== null && this.openTags.length === RECORD_DEPTH) {
-      this.onRecord(this.record, this.timeZone);
+      this.onRecord(this.lastType.metric, this.record, this.timeZone);
       this.record = null;
     }
     return next;
   }
 
   open(text, at, end) {
-    const name = nameAt(text, at + 1);
+    const name = text.startsWith(USUAL_START, at) ? 'Record' : nameAt(text, at + 1);
+    const from = at + 1 + name.length;
     const depth = this.openTags.length;
     if (depth === 0 && name !== 'HealthData') throw new HistoryError('foreign');
-    if (depth === RECORD_DEPTH && name === 'ExportDate') this.exportDate = attributesOf(text.slice(at, end)).value;
-    else if (depth === RECORD_DEPTH && name === 'Record') this.openRecord(text.slice(at, end));
+    if (depth === RECORD_DEPTH && name === 'ExportDate') this.exportDate = attributesIn(text, from, end).value;
+    else if (depth === RECORD_DEPTH && name === 'Record') this.openRecord(attributesIn(text, from, end));
     else if (this.record !== null && name === 'MetadataEntry') {
-      const { key, value } = attributesOf(text.slice(at, end));
+      const { key, value } = attributesIn(text, from, end);
       if (key === 'HKTimeZone') this.timeZone = value;
     }
     return name;
   }
 
-  openRecord(tag) {
-    const attributes = attributesOf(tag);
-    if (this.types.has(attributes.type)) [this.record, this.timeZone] = [attributes, ''];
-    else this.unwantedStart = `${USUAL_START}${attributes.type}"`;
+  openRecord(attributes) {
+    const { type } = attributes;
+    if (type !== this.lastType.name) this.lastType = { name: type, metric: this.types.get(type) };
+    if (this.lastType.metric === undefined) {
+      this.unwantedStart = `${USUAL_START}${type}"`;
+      return;
+    }
+    this.record = attributes;
+    this.timeZone = '';
   }
 }

@@ -44,8 +44,7 @@ class Records {
     Object.assign(this, { clock, findings, tally: new Tally(clock) });
   }
 
-  add(record, timeZone) {
-    const metric = METRIC_BY_TYPE.get(record.type);
+  add(metric, record, timeZone) {
     if (metric === 'sleep' && !record.value.startsWith(ASLEEP)) return;
     const problem = this.count(metric, record, timeZone === '' ? this.clock : this.clockFor(timeZone));
     if (!problem) return;
@@ -79,7 +78,7 @@ class Records {
 export async function readAppleExport(file, reading) {
   const { pace, clock } = reading;
   const records = new Records(reading);
-  const scanner = new RecordScanner(METRIC_BY_TYPE, (record, timeZone) => records.add(record, timeZone));
+  const scanner = new RecordScanner(METRIC_BY_TYPE, records.add.bind(records));
   const decoder = new TextDecoder();
   let done = 0;
   await file.stream(async (bytes) => {

@@ -143,8 +143,9 @@ export class Tally {
     this.sampleCount += 1;
     enforceLimit('samples', this.sampleCount);
     const days = daysOf(this.timed, metric);
-    if (!days.has(day)) days.set(day, new DaySamples(day));
-    return days.get(day);
+    let samples = days.get(day);
+    if (!samples) days.set(day, (samples = new DaySamples(day)));
+    return samples;
   }
 
   *timedValues(sources) {
