@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Text } from '../components/index.js';
 import { useFormat } from '../hooks/index.js';
 import { isPattern, patternWords } from '../i18n/summaryWords.js';
-import { layout } from '../theme/index.js';
+import { layout, space } from '../theme/index.js';
 
 /** What `findPatterns` found. A link offers an experiment on the later of its two metrics. */
 export function Patterns({ patterns }) {
@@ -28,6 +28,7 @@ export function Patterns({ patterns }) {
           <Button
             small
             kind="secondary"
+            style={{ marginTop: space.sm }}
             label={t('reports.patterns.test', { name: format.name(metric) })}
             onPress={() => navigation.navigate('NewExperiment', { metric })}
           />
