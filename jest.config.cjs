@@ -7,6 +7,8 @@ const onPlatform = (platform) => ({
   testMatch: ['<rootDir>/test/native/*.jest.js'],
   setupFiles: ['<rootDir>/test/native/setup.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
+  // Victory's CommonJS build needs no Babel, which saves a first run half a minute.
+  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
   transform: {
     '\\.[cm]?[jt]sx?$': [
       'babel-jest',
@@ -17,7 +19,7 @@ const onPlatform = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    transformIgnorePatterns[0].replace('(?!(', '(?!(htmlparser2|entities|dom|victory|d3-|internmap|intl-pluralrules|'),
+    transformIgnorePatterns[0].replace('(?!(', '(?!(htmlparser2|entities|dom|intl-pluralrules|'),
     ...transformIgnorePatterns.slice(1),
   ],
 });

@@ -29,3 +29,7 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-notifications', () => require('./standIns/notifications.js'));
 jest.mock('expo-document-picker', () => require('./standIns/documentPicker.js'));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => require('./standIns/notifications.js').phone.inExpoGo,
+}));
