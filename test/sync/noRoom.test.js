@@ -12,10 +12,10 @@ const large = { ...drink('large'), data: { ...drink('large').data, more: 'x'.rep
 const drinks = (count) => Array.from({ length: count }, (_, index) => drink(`d${index}`));
 const liveOn = async (user) => idsOf((await user.syncAll()).records.filter(({ deleted }) => !deleted)).sort();
 
-async function newDevice() {
+async function newDevice(now) {
   const user = await server.signUp();
   const backend = createBackend({ address: server.url, token: user.token });
-  return { user, device: await openDevice({ backend, accountId: user.id }) };
+  return { user, device: await openDevice({ backend, accountId: user.id, now }) };
 }
 
 test('a full account keeps and shows its writes, still receives, and sends them once a deletion makes room', async () => {
@@ -45,6 +45,20 @@ test('a deletion gets past any number of writes that wait', async () => {
   await device.sync();
   assert.deepEqual(await liveOn(user), []);
   assert.equal(Object.keys(await device.shown()).length, 1200);
+});
+
+test('an edit that waited does not bring back what was deleted after it, even from a clock that is ahead', async () => {
+  const { user, device } = await newDevice(() => Date.now() + 3_600_000);
+  await user.putMany([drink('glass'), large]);
+  await device.sync();
+  await device.store.save([drink('glass', 300), drink('other')]);
+  await device.sync();
+  for (const record of [drink('glass'), large]) {
+    await device.store.save([{ ...record, deleted: true }]);
+    await device.sync();
+  }
+  await device.sync();
+  assert.deepEqual([await liveOn(user), device.store.status().unsent], [['other'], 0]);
 });
 
 test('a copy that a restored server has no room for stays owed', async (t) => {

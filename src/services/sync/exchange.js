@@ -1,14 +1,29 @@
 // The two halves of a sync. Each can be cut off anywhere and run again.
 // Either fails with the code 'restored' when the server has lost something that this device holds.
+import { recordKey } from '../../storage/shelves.js';
 import { BATCH_RECORDS, inBatches } from '../../storage/writeQueue.js';
 import { BackendError } from '../backend/BackendError.js';
 
 const REFUSALS = ['invalid_input', 'too_large'];
 const NO_ROOM = ['quota_exceeded', 'server_full'];
 
+function deletesFrom(earlier, { records }) {
+  const deletions = new Set(records.filter(({ deleted }) => deleted).map(recordKey));
+  return (
+    deletions.size > 0 && earlier.some((entry) => entry.records.some((record) => deletions.has(recordKey(record))))
+  );
+}
+
+/** The first entries that fit in a batch. A deletion waits to hear how the earlier writes of its record fared. */
 function oldestOf(entries) {
-  let count = 0;
-  return entries.filter(({ records }, index) => (count += records.length) <= BATCH_RECORDS || index === 0);
+  const batch = entries.slice(0, 1);
+  let count = batch[0]?.records.length;
+  for (const entry of entries.slice(1)) {
+    count += entry.records.length;
+    if (count > BATCH_RECORDS || deletesFrom(batch, entry)) break;
+    batch.push(entry);
+  }
+  return batch;
 }
 
 /** `receipt` is that of the upload before, which the server checks. Resolves to `results` and this upload's receipt. */
@@ -67,16 +82,24 @@ export async function pushQueue(store, backend) {
   for (;;) {
     const entries = oldestOf(store.queued().filter(isDue));
     if (entries.length === 0) return noRoom;
-    const records = entries.flatMap((entry) => entry.records.map((record) => ({ ...record, writeId: entry.name })));
+    // A deletion that overtakes a write of its record is sent again after it, or that write could bring the record back.
+    const overtaking = entries.filter((entry) =>
+      deletesFrom(
+        store.queued().filter(({ name }) => name < entry.name),
+        entry,
+      ),
+    );
+    const writeIdOf = (entry) => entry.name + (overtaking.includes(entry) ? '-ahead' : '');
+    const records = entries.flatMap((entry) =>
+      entry.records.map((record) => ({ ...record, writeId: writeIdOf(entry) })),
+    );
     const answer = await offer(backend, records, await store.receipt());
     // An entry stays whole until all of it is answered. Sending a write twice does no harm.
-    const staying = new Set(answer.waiting.map(({ writeId }) => writeId));
+    const staying = new Set([...answer.waiting.map(({ writeId }) => writeId), ...overtaking.map(writeIdOf)]);
     const refused = answer.refused.filter(({ writeId }) => !staying.has(writeId));
-    await store.settle(
-      entries.filter(({ name }) => !staying.has(name)),
-      { ...answer, refused },
-    );
-    staying.forEach((name) => passedOver.add(name));
+    const answered = entries.filter((entry) => !staying.has(writeIdOf(entry)));
+    await store.settle(answered, { ...answer, refused });
+    for (const entry of entries) if (!answered.includes(entry)) passedOver.add(entry.name);
     noRoom ??= answer.noRoom;
   }
 }
