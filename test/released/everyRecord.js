@@ -1,7 +1,9 @@
 // An account's worth of writes that uses every type of record, most optional fields and awkward text.
 import { FIRST_DAY } from '../../src/core/days.js';
 import { STARTING_GOALS } from '../../src/core/goals.js';
-import { dayValueId, experimentDayId, sleepRecordId } from '../../src/core/records/ids.js';
+import { planCoinFlips } from '../../src/core/index.js';
+import { editWrite } from '../../src/core/records/edits.js';
+import { dayValueId, experimentDayId, sampleId, sleepRecordId } from '../../src/core/records/ids.js';
 import { TODAY_CARDS } from '../../src/core/records/limits.js';
 import { drink } from '../support/device.js';
 import { daysScoring85, session, walkExperiment } from '../support/history.js';
@@ -52,6 +54,30 @@ export const EVERY_RECORD = [
     wake: '2026-03-03T05:30:00.000Z',
     durationMin: 450,
     source: 'manual',
+  }),
+  onExperimentDay('dayNote', '2026-03-03', { note: AWKWARD }),
+  editWrite({ type: 'experiment', id: 'given-up' }, 'habit', { habit: 'Smaller plates at dinner' }),
+  write('decision', experiment.id, { decision: 'keeping' }),
+  write('decisionNote', experiment.id, { note: AWKWARD }),
+  write('experiment', 'flips', {
+    habit: 'Tea in place of coffee',
+    targetMetric: WAIST,
+    direction: 'down',
+    startDate: '2026-06-01',
+    createdOn: DAY,
+    status: 'active',
+    habitDays: planCoinFlips({ startDate: '2026-06-01', seed: 1 }),
+    lag: 1,
+    seed: 1,
+  }),
+  write('goals', '2026-04-01_steps', { from: '2026-04-01', steps: 9000 }),
+  write('healthSample', sampleId('spo2', START, 'run'), {
+    date: START,
+    metric: 'spo2',
+    value: 97,
+    source: 'Ring',
+    importId: 'run',
+    layer: 1,
   }),
   write('outcome', WAIST, { name: 'Waist', unitName: 'cm', better: 'down' }),
   write('outcomeValue', dayValueId(WAIST, DAY), { date: DAY, metric: WAIST, value: 91.5 }),
