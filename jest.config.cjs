@@ -19,7 +19,7 @@ const onPlatform = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    transformIgnorePatterns[0].replace('(?!(', '(?!(htmlparser2|entities|dom|intl-pluralrules|'),
+    transformIgnorePatterns[0].replace('(?!(', '(?!(entities|p-limit|yocto-queue|intl-pluralrules|'),
     ...transformIgnorePatterns.slice(1),
   ],
 });

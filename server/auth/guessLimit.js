@@ -1,5 +1,6 @@
 // Limits wrong guesses of a password or code. Right ones cost nothing, so a household behind one address is safe,
 // and one address runs out of tries for an account long before it can lock the owner out from elsewhere.
+import pLimit from 'p-limit';
 import { rateLimitedError } from '../http/rateLimit.js';
 
 const WINDOW_MS = 15 * 60_000;
@@ -36,14 +37,15 @@ export function createGuessLimit(now) {
 
   // An account's guesses take turns, or a burst would be checked before any of it was counted.
   const turns = new Map();
-  return async ({ account, address }, check) => {
-    const run = () => judge({ pair: `${address} ${account}`, account, address }, check);
-    const turn = (turns.get(account) ?? Promise.resolve()).then(run, run);
-    turns.set(account, turn);
-    try {
-      return await turn;
-    } finally {
-      if (turns.get(account) === turn) turns.delete(account);
-    }
+  return ({ account, address }, check) => {
+    if (!turns.has(account)) turns.set(account, pLimit(1));
+    const inTurn = turns.get(account);
+    return inTurn(async () => {
+      try {
+        return await judge({ pair: `${address} ${account}`, account, address }, check);
+      } finally {
+        if (inTurn.pendingCount === 0) turns.delete(account);
+      }
+    });
   };
 }

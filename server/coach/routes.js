@@ -3,6 +3,7 @@ import { replyOf } from '../../src/core/coach/answer.js';
 import { coachRequest } from '../../src/core/coach/request.js';
 import { RECORD_SCHEMAS } from '../../src/core/records/schemas.js';
 import { apiError } from '../http/errors.js';
+import { givenUp } from '../http/givenUp.js';
 import { limitRate } from '../http/rateLimit.js';
 import { createModelClient } from '../model/client.js';
 import { storedRecord } from '../records/schemas.js';
@@ -31,16 +32,15 @@ export default async function coachRoutes(app) {
 
   app.post('/coach/messages', ASK, async (request, reply) => {
     const { userId } = request.session;
-    const cancel = new AbortController();
-    reply.raw.once('close', () => cancel.abort());
-    const consult = model && consultWith(model, request.log, cancel.signal);
+    const signal = givenUp(reply);
+    const consult = model && consultWith(model, request.log, signal);
     const { writes, offers } = await request.runReading(
       READING,
       { userId, question: request.body, now: app.now() },
       consult,
     );
     // A question that was given up is not stored.
-    if (cancel.signal.aborted) throw apiError(499, 'cancelled', 'The question was given up.');
+    if (signal.aborted) throw apiError(499, 'cancelled', 'The question was given up.');
     return replyOf(await writeOrRefuse(app, userId, writes), offers);
   });
 }

@@ -3,6 +3,7 @@ import { LANGUAGES } from '../../src/core/languages.js';
 import { ANALYSIS_MS, MEDIA_LENGTH } from '../../src/core/meals.js';
 import { mealItem } from '../../src/core/records/schemas.js';
 import { apiError } from '../http/errors.js';
+import { givenUp } from '../http/givenUp.js';
 import { limitRate } from '../http/rateLimit.js';
 import { ModelError } from '../model/ModelError.js';
 import { createModelClient } from '../model/client.js';
@@ -50,18 +51,14 @@ export default async function mealRoutes(app) {
     if (!available[inputType]) throw apiError(409, 'no_analysis', `This server has no ${inputType} analysis.`);
     if (usersWaiting.has(session.userId) || usersWaiting.size >= ANALYSES_AT_ONCE) throw busy();
     usersWaiting.add(session.userId);
-    const stop = new AbortController();
-    const timer = setTimeout(() => stop.abort(), ANALYSIS_MS);
-    reply.raw.once('close', () => stop.abort());
     try {
-      const context = { model, env, language, signal: stop.signal };
+      const context = { model, env, language, signal: givenUp(reply, ANALYSIS_MS) };
       return await request.outOfTurn(() => ANALYSES[inputType](Buffer.from(media, 'base64'), context));
     } catch (error) {
       if (!(error instanceof ModelError)) throw error;
       log.warn({ code: error.code, modelStatus: error.status }, 'meal analysis failed');
       throw error.isPassing ? busy() : apiError(502, 'analysis_failed', 'The model gave no usable answer.');
     } finally {
-      clearTimeout(timer);
       usersWaiting.delete(session.userId);
     }
   });

@@ -31,19 +31,17 @@ async function postUntilReady(url, request) {
 
 /** The reply's text, or a ModelError. The time limit covers retries and the whole reply. */
 export async function post(url, { key, headers, body, timeoutMs, signal }) {
-  const stop = new AbortController();
-  const abort = () => stop.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener('abort', abort);
+  // Node collects a timeout that only `any` refers to, and it then never fires. So `stops` is what the failure reads.
+  const stops = [AbortSignal.timeout(Math.max(0, Math.ceil(timeoutMs))), signal].filter(Boolean);
+  const authorization = key ? { authorization: `Bearer ${key}` } : {};
   try {
-    signal?.throwIfAborted();
-    const authorization = key ? { authorization: `Bearer ${key}` } : {};
-    return await postUntilReady(url, { headers: { ...headers, ...authorization }, body, signal: stop.signal });
+    return await postUntilReady(url, {
+      headers: { ...headers, ...authorization },
+      body,
+      signal: AbortSignal.any(stops),
+    });
   } catch (error) {
     if (error instanceof ModelError) throw error;
-    throw new ModelError(stop.signal.aborted || signal?.aborted ? 'timeout' : 'unreachable');
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    throw new ModelError(stops.some(({ aborted }) => aborted) ? 'timeout' : 'unreachable');
   }
 }

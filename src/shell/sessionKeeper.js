@@ -9,6 +9,7 @@ import { askStanding, closeRefusedStore } from '../services/session/standing.js'
 import { onWake } from '../services/sync/wakeSignals';
 import { eraseAccountSpace } from '../storage/accountSpace.js';
 import { onOtherTabWrite } from '../storage/browserTabs';
+import { createListeners } from '../storage/listeners.js';
 import { FEATURES } from './features/index.js';
 import { forgetOpeningLink } from './openingLink';
 
@@ -17,13 +18,13 @@ const SIGNED_OUT = { opened: null, farewell: null, orphans: [] };
 const eraseFeatures = (accountId) => Promise.all(FEATURES.map(({ onSignOut }) => onSignOut?.(accountId)));
 
 export function createSessionKeeper() {
-  const listeners = new Set();
+  const listeners = createListeners();
   let state = { ready: false, ...SIGNED_OUT };
   let latest;
 
   function show(changes) {
     state = { ...state, ready: true, ...changes };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   async function eraseKept(accountId) {
@@ -90,10 +91,7 @@ export function createSessionKeeper() {
     resume,
     eraseKept,
     state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     async begin(session) {
       await writeSession(session);
       await open(session);

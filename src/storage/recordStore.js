@@ -1,9 +1,11 @@
 // An account's records on this device. Screens read and write here; sync moves them to and from the server.
+import pLimit from 'p-limit';
 import { EDITABLE_TYPES, foldEdits } from '../core/records/edits.js';
 import { isKnownRecord } from '../core/records/known.js';
 import { stampAfter } from '../core/records/stamps.js';
 import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
 import { createConfirmedCopy } from './confirmedCopy.js';
+import { createListeners } from './listeners.js';
 import { groupByShelf, overlay, recordKey, reusingUnchanged, shelfOf } from './shelves.js';
 import { createWriteQueue } from './writeQueue.js';
 
@@ -12,13 +14,13 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   const space = openAccountSpace(storage, accountId);
   const confirmed = new Map();
   const views = new Map();
-  const listeners = new Set();
+  const listeners = createListeners();
+  const inTurn = pLimit(1);
   let damaged = [];
   let status;
   let caughtUp = false;
   let owesCopy = false;
   let closed = false;
-  let turn = Promise.resolve();
 
   async function onDamaged(key, text) {
     await space.write(`damaged/${key}`, text);
@@ -33,17 +35,16 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   function publish() {
     const next = { unsent: queue.count(), parked: parked.count(), damaged, caughtUp, owesCopy };
     if (!status || Object.keys(next).some((key) => next[key] !== status[key])) status = next;
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   // Every step runs alone and in order, and none runs after sign-out has cleared the device.
-  function step(work) {
-    const done = turn.then(() =>
-      closed ? Promise.reject(new StorageError('The store is closed.')) : lock(accountId, work).finally(publish),
-    );
-    turn = done.catch(() => {});
-    return done;
-  }
+  const step = (work) =>
+    inTurn(() => {
+      if (closed) throw new StorageError('The store is closed.');
+      return lock(accountId, work).finally(publish);
+    });
+  const stepsDone = () => inTurn(() => {});
 
   const redraw = (names) =>
     (names.includes('edit') ? [...names, ...EDITABLE_TYPES] : names).forEach((name) => views.delete(name));
@@ -108,10 +109,7 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
   await step(async () => copy.checkWhole(await readStorage()));
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     status: () => status,
     /** The records on a loaded shelf, or null. The array stays the same until the shelf changes. */
     shelf: (name) => view(name)?.records ?? null,
@@ -195,9 +193,9 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     },
     /** `erase` is 'all', or 'copy' to keep what the server does not have. */
     async close({ erase } = {}) {
-      await turn;
+      await stepsDone();
       closed = true;
-      await turn;
+      await stepsDone();
       if (erase === 'copy') await copy.erase();
       if (erase === 'all') await space.remove(await space.keys());
     },

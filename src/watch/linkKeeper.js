@@ -1,8 +1,10 @@
 // Keeps the watch linked to its account: fetches a code or a token, sends the queue and reads the score.
 // All of that runs one step at a time, so an account's queue only ever travels with that account's token.
+import pLimit from 'p-limit';
 import { localDay } from '../core/days.js';
 import { askStanding } from '../services/session/standing.js';
 import { createSync } from '../services/sync/createSync.js';
+import { createListeners } from '../storage/listeners.js';
 
 const SIGNED_OUT = { token: null, glance: null, code: null };
 
@@ -25,19 +27,19 @@ const ignoringSpentDeletions = (store) => ({
  * `storeNames()` lists what `openStore(name)` finds stored, and `onErased(accountId)` follows an account's deletion.
  */
 export function createLinkKeeper({ vault, lock, connect, openStore, storeNames, onErased, newSecret }) {
-  const listeners = new Set();
+  const listeners = createListeners();
+  const inTurn = pLimit(1);
   let state = null;
   let link = {};
   let store = null;
   let problem = null;
   let wantsCode = false;
   let reviewedAs = null;
-  let turn = Promise.resolve();
   let waiting = null;
 
   function publish() {
     state = { ...link, store, problem };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   async function switchStore(accountId) {
@@ -114,7 +116,7 @@ export function createLinkKeeper({ vault, lock, connect, openStore, storeNames, 
 
   /** Resolves, never rejects, after a step that began no earlier than this call. */
   function refresh() {
-    waiting ??= turn = turn.then(async () => {
+    waiting ??= inTurn(async () => {
       waiting = null;
       await lock(step).catch((error) => (problem = error.code ?? 'unknown'));
       publish();
@@ -127,10 +129,7 @@ export function createLinkKeeper({ vault, lock, connect, openStore, storeNames, 
     /** Shows what is stored, without waiting for the server. */
     open: load,
     state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     /** Keeps a valid pairing code in the state until the returned function is called. */
     keepCode() {
       wantsCode = true;

@@ -1,7 +1,10 @@
 // Keeps the media of waiting meals, has them analysed when the server can be reached, and erases what is done with.
+import pLimit from 'p-limit';
 import { monthOf } from '../../core/days.js';
 import { draftFrom, isPending, needsMedia } from '../../core/meals.js';
+import { createBackoff } from '../../services/backend/backoff.js';
 import { StorageError } from '../../storage/accountSpace.js';
+import { createListeners } from '../../storage/listeners.js';
 
 const NOT_THE_MEALS_FAULT = ['unreachable', 'unauthorized', 'rate_limited'];
 const BUSY_TRIES = 3;
@@ -17,19 +20,19 @@ const idIn = (name) => name.slice(name.indexOf('_') + 1);
  * try was put off. `lock(name, work)` keeps other tabs from analysing the same meal.
  */
 export function createAnalyser({ store, sync, backend, media, language, lock }) {
-  const listeners = new Set();
+  const listeners = createListeners();
+  const inTurn = pLimit(1);
+  const backoff = createBackoff(FIRST_RETRY_MS, LAST_RETRY_MS);
   const busyTries = new Map();
   const spared = new Set();
   let status = { held: null, waiting: false };
-  let turn = Promise.resolve();
   let starts = 0;
-  let retryMs = FIRST_RETRY_MS;
   let timer;
 
   async function publish(change) {
     const held = await media.names();
     status = { ...status, held, ...change };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   const find = (records, name) => records.find(({ type, id }) => type === 'meal' && id === idIn(name));
@@ -97,25 +100,23 @@ export function createAnalyser({ store, sync, backend, media, language, lock }) 
 
   function planNext() {
     clearTimeout(timer);
-    if (starts > 0) timer = setTimeout(run, status.waiting ? retryMs : LAST_RETRY_MS);
-    retryMs = status.waiting ? Math.min(retryMs * 2, LAST_RETRY_MS) : FIRST_RETRY_MS;
+    if (!status.waiting) backoff.reset();
+    const waitMs = status.waiting ? backoff.next() : LAST_RETRY_MS;
+    if (starts > 0) timer = setTimeout(run, waitMs);
   }
 
   /** Resolves, never rejects, after a pass over all media. Storage that failed is tried again by the next pass. */
-  const run = () => (turn = turn.then(pass).then(planNext, planNext));
+  const run = () => inTurn(() => pass().then(planNext, planNext));
 
   function runAfresh() {
-    retryMs = FIRST_RETRY_MS;
+    backoff.reset();
     return run();
   }
 
   return {
     run: runAfresh,
     status: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     /** Saves a pending meal with its media, or neither. */
     async add(meal, base64) {
       await store.save([meal]);
@@ -142,7 +143,8 @@ export function createAnalyser({ store, sync, backend, media, language, lock }) 
       starts++;
       runAfresh();
       return () => {
-        if (--starts === 0) clearTimeout(timer);
+        starts--;
+        if (starts === 0) clearTimeout(timer);
       };
     },
   };

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from './clipboard.js';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
@@ -14,7 +14,7 @@ export function eraseSharedFiles() {}
 
 export async function shareText(text) {
   if (!navigator.share) {
-    if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
+    await copyText(text);
     return 'copied';
   }
   await navigator.share({ text }).catch((error) => error.name === 'AbortError' || Promise.reject(error));

@@ -1,6 +1,7 @@
 // Local notifications. Nothing here registers for push or talks to a service.
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 const CHANNEL = 'experiments';
@@ -36,11 +37,7 @@ async function replaceAll(reminders) {
   }
 }
 
-let latest = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Replaces every scheduled reminder with these `{ at, title, body }`. Calls take turns, so none is doubled. */
-export function scheduleReminders(reminders) {
-  const replace = () => replaceAll(reminders);
-  latest = latest.then(replace, replace);
-  return latest;
-}
+export const scheduleReminders = (reminders) => inTurn(replaceAll, reminders);

@@ -1,4 +1,6 @@
 // Decides when to sync: after a write, on a timer, and sooner again after a failure.
+import { createListeners } from '../../storage/listeners.js';
+import { createBackoff } from '../backend/backoff.js';
 import { pullChanges, pushQueue } from './exchange.js';
 
 const POLL_MS = 20_000;
@@ -6,13 +8,13 @@ const FIRST_RETRY_MS = 1000;
 
 /** `status().problem` is null or an error code. `receive` is the half that a watch replaces. */
 export function createSync({ store, backend, receive = pullChanges }) {
-  const listeners = new Set();
+  const listeners = createListeners();
+  const backoff = createBackoff(FIRST_RETRY_MS, POLL_MS);
   let status = { problem: null };
   let running = null;
   let following = null;
   let stopWatching = null;
   let timer;
-  let failures = 0;
 
   async function sendAndReceive() {
     const noRoom = await pushQueue(store, backend);
@@ -33,20 +35,23 @@ export function createSync({ store, backend, receive = pullChanges }) {
     } catch (error) {
       problem = error.code ?? 'unknown';
     }
-    failures = problem ? failures + 1 : 0;
+    if (!problem) backoff.reset();
+    const waitMs = problem ? backoff.next() : POLL_MS;
     if (problem !== status.problem) {
       status = { problem };
-      listeners.forEach((listener) => listener());
+      listeners.notify();
     }
     clearTimeout(timer);
-    if (stopWatching)
-      timer = setTimeout(run, problem ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), POLL_MS) : POLL_MS);
+    if (stopWatching) timer = setTimeout(run, waitMs);
     return status;
   }
 
   /** Resolves, never rejects, after a sync that began no earlier than this call. */
   function run() {
-    if (!running) return (running = exchange().finally(() => (running = null)));
+    if (!running) {
+      running = exchange().finally(() => (running = null));
+      return running;
+    }
     following ??= running.then(() => {
       following = null;
       return run();
@@ -57,10 +62,7 @@ export function createSync({ store, backend, receive = pullChanges }) {
   return {
     run,
     status: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     start() {
       let before = store.status();
       stopWatching = store.subscribe(() => {

@@ -1,8 +1,8 @@
 // Who made each record. `sourceName` is whatever the owner called a device, and `device` holds a memory address that
 // changes, so a source is known by the kind of device where there is one, and otherwise by the app's name.
+import { decodeXML } from 'entities/decode';
 import { enforceLimit } from '../HistoryError.js';
 import { APPLE_DEVICES, OTHER, PHONE, WATCH, appleDeviceIn } from '../samples/sources.js';
-import { decodeEntities } from './decodeEntities.js';
 
 const APPLE_MODEL = /manufacturer:Apple(?: Inc\.)?, model:(?:(Watch)|iPhone)|name:(?:(Apple\sWatch)|iPhone)[,&]/;
 
@@ -31,7 +31,7 @@ export class Sources {
   resolve() {
     const byLabel = new Map();
     return this.seen.map(({ sourceName, kind }) => {
-      const name = decodeEntities(sourceName)
+      const name = decodeXML(sourceName)
         .replace(/\p{Cc}/gu, '')
         .trim();
       // Sleep and resting heart rate often lack the device that the same source's steps name.

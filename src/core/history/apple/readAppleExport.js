@@ -1,4 +1,5 @@
 // Apple Health's XML. The offset of every stamp is that of the export day, so it says nothing about the local day.
+import { decodeXML } from 'entities/decode';
 import { inStoredUnit, unitNamed } from '../amountUnits.js';
 import { clockInOr, dayNumberOf } from '../clock.js';
 import { piecesOf } from '../files/bytes.js';
@@ -6,7 +7,6 @@ import { enforceLimit } from '../HistoryError.js';
 import { KB } from '../limits.js';
 import { Tally } from '../samples/Tally.js';
 import { readInstant } from '../stamps.js';
-import { decodeEntities } from './decodeEntities.js';
 import { RecordScanner } from './RecordScanner.js';
 import { Sources } from './Sources.js';
 
@@ -30,7 +30,7 @@ const METRIC_BY_TYPE = new Map([
 export const isHealthXml = (opening) => /^\s*</.test(opening) && /<(?:!DOCTYPE\s+)?HealthData\b/.test(opening);
 
 function sizeOfUnit(metric, raw) {
-  const text = decodeEntities(raw);
+  const text = decodeXML(raw);
   // HealthKit tells the small calorie from the food Calorie by case alone.
   return text === 'cal' && metric === 'calories' ? 0.001 : unitNamed(metric, text)?.size;
 }

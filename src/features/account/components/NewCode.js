@@ -1,17 +1,16 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Screen, Text, useToast } from '../../../shared/components/index.js';
+import { Button, Card, Screen, Text } from '../../../shared/components/index.js';
 import { useAttempt } from '../../../shared/hooks/index.js';
+import { useCopy } from '../../../shared/hooks/useCopy.js';
 import { colors } from '../../../shared/theme/index.js';
 
 /** The one showing of a recovery code. */
 export function NewCode({ code, leave, onSaved }) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const copy = useCopy();
   const attempt = useAttempt();
   const [busy, setBusy] = useState(false);
-  const copy = async () => (await setStringAsync(code)) && toast({ text: t('common.copied') });
 
   async function confirm() {
     setBusy(true);
@@ -31,7 +30,7 @@ export function NewCode({ code, leave, onSaved }) {
         <Text variant="heading" selectable testID="recovery-code">
           {code}
         </Text>
-        <Button small kind="secondary" label={t('common.copy')} onPress={copy} />
+        <Button small kind="secondary" label={t('common.copy')} onPress={() => copy(code)} />
       </Card>
     </Screen>
   );

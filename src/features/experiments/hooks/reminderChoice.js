@@ -1,17 +1,18 @@
 // Which reminders this device gives. The choice stays on the device, as the permission for them does.
 import { useSyncExternalStore } from 'react';
 import { deviceValue } from '../../../storage/deviceStore.js';
+import { createListeners } from '../../../storage/listeners.js';
 
 export const NO_REMINDERS = { daily: false, verdict: false, time: '20:00', morningTime: '07:30' };
 
 const saved = deviceValue('reminders');
-const listeners = new Set();
+const listeners = createListeners();
 let choice = NO_REMINDERS;
 let reading;
 
 function publish(next) {
   choice = next;
-  listeners.forEach((listener) => listener());
+  listeners.notify();
 }
 
 function subscribe(listener) {
@@ -20,8 +21,7 @@ function subscribe(listener) {
     .read()
     .then((text) => text && publish({ ...NO_REMINDERS, ...JSON.parse(text) }))
     .catch(() => {});
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  return listeners.subscribe(listener);
 }
 
 export const useReminderChoice = () => useSyncExternalStore(subscribe, () => choice);

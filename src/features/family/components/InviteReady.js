@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 import { shareText } from '../../../services/files/files';
 import { Button, Card, Notice, Screen, Text, useToast } from '../../../shared/components/index.js';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { useCopy } from '../../../shared/hooks/useCopy.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useCareWords } from '../hooks/useCareWords.js';
 import { appLink } from './appLink';
@@ -11,9 +11,7 @@ const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/i;
 
 function Copyable({ title, text, variant, testID }) {
   const { t } = useCareWords();
-  const toast = useToast();
-  const attempt = useAttempt();
-  const copy = () => attempt(async () => (await setStringAsync(text)) && toast({ text: t('common.copied') }));
+  const copy = useCopy();
   return (
     <View style={layout.tight}>
       <View style={layout.between}>
@@ -25,7 +23,7 @@ function Copyable({ title, text, variant, testID }) {
           kind="secondary"
           label={t('common.copy')}
           spoken={t('family.ready.copy', { what: title })}
-          onPress={copy}
+          onPress={() => copy(text)}
         />
       </View>
       <Text variant={variant} selectable testID={testID}>

@@ -1,22 +1,15 @@
 // What to type into the app on the phone that sends the data.
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Section, Text, useToast } from '../../../shared/components/index.js';
-import { useAttempt } from '../../../shared/hooks/index.js';
+import { Button, Card, Section, Text } from '../../../shared/components/index.js';
+import { useCopy } from '../../../shared/hooks/useCopy.js';
 import { layout } from '../../../shared/theme/index.js';
 
 const EXAMPLE = '{ "date": "2027-01-09", "steps": 8412, "sleep": 452 }';
 
 function Copyable({ label, text, testID }) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const attempt = useAttempt();
-  const copy = () =>
-    attempt(async () => {
-      if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
-      toast({ text: t('common.copied') });
-    });
+  const copy = useCopy();
   return (
     <View style={layout.row}>
       <View style={[layout.fill, layout.tight]}>
@@ -25,7 +18,13 @@ function Copyable({ label, text, testID }) {
           {text}
         </Text>
       </View>
-      <Button small kind="secondary" label={t('common.copy')} spoken={`${t('common.copy')}, ${label}`} onPress={copy} />
+      <Button
+        small
+        kind="secondary"
+        label={t('common.copy')}
+        spoken={`${t('common.copy')}, ${label}`}
+        onPress={() => copy(text)}
+      />
     </View>
   );
 }

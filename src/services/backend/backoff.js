@@ -1,0 +1,8 @@
+/** `next()` gives the wait before a retry, which doubles from `firstMs` up to `longestMs` until `reset()`. */
+export function createBackoff(firstMs, longestMs) {
+  let failures = 0;
+  return {
+    next: () => Math.min(firstMs * 2 ** failures++, longestMs),
+    reset: () => void (failures = 0),
+  };
+}
