@@ -4,21 +4,32 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createMemoryStorage } from '../../test/support/memoryStorage.js';
 import { waterWrite } from '../../test/support/records.js';
+import { startTestServer } from '../../test/support/server.js';
 import { PAIRING_CODE_MS } from '../core/watch/pairing.js';
 import { BackendError } from '../services/backend/BackendError.js';
-import { createFakeServer } from '../services/backend/fake/index.js';
+import { createBackend } from '../services/backend/client.js';
 import { storedAccountIds } from '../storage/accountSpace.js';
 import { openRecordStore } from '../storage/recordStore.js';
 import { createLinkKeeper } from './linkKeeper.js';
 
-/** A watch on the fake server. While `loses` names a call, the server makes it but the reply never arrives. */
-async function createWorld() {
-  const world = { ahead: 0, loses: null, storage: createMemoryStorage() };
-  const server = createFakeServer({ now: () => Date.now() + world.ahead });
+async function startServer(t, now) {
+  const server = await startTestServer({ now });
+  t.after(server.close);
+  return server;
+}
+
+/** A watch and its phones. While `loses` names a call, the server makes it but the reply never arrives. */
+async function createWorld(server) {
+  const world = { isOffline: false, loses: null, storage: createMemoryStorage() };
+  const connect = (options) => createBackend({ address: server.url, ...options });
   const lossy = ([name, call]) => [
     name,
-    (...args) =>
-      call(...args).then((reply) => (world.loses === name ? Promise.reject(new BackendError('unreachable')) : reply)),
+    async (...args) => {
+      if (world.isOffline) throw new BackendError('unreachable');
+      const reply = await call(...args);
+      if (world.loses === name) throw new BackendError('unreachable');
+      return reply;
+    },
   ];
   let link = null;
 
@@ -26,7 +37,7 @@ async function createWorld() {
     world.keeper = createLinkKeeper({
       vault: { read: async () => link, write: async (next) => (link = next) },
       lock: (work) => work(),
-      connect: (options) => Object.fromEntries(Object.entries(server.connect(options)).map(lossy)),
+      connect: (options) => Object.fromEntries(Object.entries(connect(options)).map(lossy)),
       openStore: (accountId) => openRecordStore({ storage: world.storage, accountId }),
       storeNames: () => storedAccountIds(world.storage),
       newSecret: randomUUID,
@@ -36,10 +47,13 @@ async function createWorld() {
   };
   world.look = () => world.keeper.refresh().then(world.keeper.state);
   world.drink = (id) => world.keeper.state().store.save([waterWrite(id, { source: 'watch' })]);
-  world.goOffline = (offline) => server.failWith(offline ? { code: 'unreachable' } : null);
+  world.goOffline = (offline) => (world.isOffline = offline);
   world.signUp = async () => {
-    const { token, account } = await server.connect().signUp({ email: randomUUID(), password: 'long enough' });
-    const phone = server.connect({ token });
+    const { token, account } = await connect().signUp({
+      email: `${randomUUID()}@example.test`,
+      password: 'long enough',
+    });
+    const phone = connect({ token });
     const received = async () => (await phone.changesSince(null)).records.map(({ id }) => id).sort();
     return { ...phone, id: account.id, received };
   };
@@ -51,18 +65,19 @@ async function createWorld() {
   return world;
 }
 
-test('the code stays through a restart, and is replaced once it has expired', async () => {
-  const world = await createWorld();
+test('the code stays through a restart, and is replaced once it has expired', async (t) => {
+  let ahead = 0;
+  const world = await createWorld(await startServer(t, () => Date.now() + ahead));
   const { code } = await world.look();
   await world.restart();
   assert.equal((await world.look()).code, code);
-  world.ahead = PAIRING_CODE_MS;
+  ahead = PAIRING_CODE_MS;
   assert.notEqual((await world.look()).code, code);
   assert.ok((await world.pairWith(await world.signUp())).glance);
 });
 
-test('unsent entries outlast a disconnect and the phone app’s sign-out, and arrive after a lost reply', async () => {
-  const world = await createWorld();
+test('unsent entries outlast a disconnect and the phone app’s sign-out, and arrive after a lost reply', async (t) => {
+  const world = await createWorld(await startServer(t));
   const phone = await world.signUp();
   await world.pairWith(phone);
   await phone.disconnectWatch();
@@ -85,8 +100,8 @@ for (const [state, before] of Object.entries({
   connected: () => {},
   disconnected: (phone) => phone.disconnectWatch(),
 })) {
-  test(`a ${state} watch erases the entries of a deleted account`, async () => {
-    const world = await createWorld();
+  test(`a ${state} watch erases the entries of a deleted account`, async (t) => {
+    const world = await createWorld(await startServer(t));
     const phone = await world.signUp();
     await world.pairWith(phone);
     await world.drink('sent').then(world.look);
@@ -101,13 +116,18 @@ for (const [state, before] of Object.entries({
   });
 }
 
-test('whatever happens, each entry reaches the account that it was made for and no other', async () => {
+test('whatever happens, each entry reaches the account that it was made for and no other', async (t) => {
+  let server;
+  let runs = 0;
   const moves = fc.constantFrom('drink', 'drink offline', 'disconnect', 'reconnect', 'switch', 'restart', 'look');
   const losses = fc.constantFrom(null, null, 'watchToken', 'putRecords', 'watchScore');
   const property = fc.asyncProperty(
     fc.array(fc.tuple(moves, losses), { maxLength: 25, size: 'max' }),
     async (steps) => {
-      const world = await createWorld();
+      // One server hands an address only so many pairing codes.
+      if (runs % 15 === 0) server = await startServer(t);
+      runs++;
+      const world = await createWorld(server);
       const phones = [await world.signUp(), await world.signUp()];
       const made = new Map(phones.map(({ id }) => [id, []]));
       await world.pairWith(phones[0]);

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createBackend } from '../../src/services/backend/client.js';
-import { createFakeServer } from '../../src/services/backend/fake/index.js';
+import { createFake } from '../../src/services/backend/fake.js';
 import { startTestServer } from '../support/server.js';
-import { describeBackends } from './backends.js';
+import { describeServer } from './backends.js';
 
-describeBackends('accounts', ({ connect, signUp }) => {
+describeServer('accounts', ({ connect, signUp }) => {
   test('signing in finds the account whatever the case of the email', async () => {
     const { email, password, account } = await signUp();
     assert.deepEqual((await connect().signIn({ email: ` ${email.toUpperCase()}`, password })).account, account);
@@ -49,9 +49,9 @@ describeBackends('accounts', ({ connect, signUp }) => {
 test('a stopped server and a fake told to fail look the same to the app', async () => {
   const stopped = await startTestServer();
   await stopped.close();
-  const fake = createFakeServer();
+  const fake = createFake();
   fake.failWith({ code: 'unreachable' });
-  for (const backend of [createBackend({ address: stopped.url }), fake.connect()]) {
+  for (const backend of [createBackend({ address: stopped.url }), fake.backend]) {
     await assert.rejects(backend.changesSince(null), { code: 'unreachable', status: 0 });
   }
 });

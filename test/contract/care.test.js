@@ -3,13 +3,13 @@ import { it } from 'node:test';
 import { MAX_OPEN_LINKS } from '../../src/core/care/links.js';
 import { DAY_MS, shiftDay } from '../../src/core/days.js';
 import { dayValueId } from '../../src/core/records/ids.js';
-import { describeBackends } from './backends.js';
+import { describeServer } from './backends.js';
 
 const HOUR_MS = 3_600_000;
 const LOW_DAY = { steps: 800, water: 200, daylight: 3 };
 const refused = (call, code, status) => assert.rejects(call, { code, status });
 
-describeBackends('family care', ({ connect, signUp, moveClock }) => {
+describeServer('family care', ({ connect, signUp, moveClock }) => {
   const serverNow = () => Date.now() + moveClock(0);
 
   /** Moves the server's clock on to that hour in UTC, and returns its day. */

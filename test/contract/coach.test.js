@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { daysScoring85, walkExperiment } from '../support/history.js';
-import { describeBackends } from './backends.js';
+import { describeBackends, describeServer } from './backends.js';
 
 const asked = (question, more) => ({
   id: 'q1',
@@ -12,7 +12,7 @@ const asked = (question, more) => ({
   ...more,
 });
 
-describeBackends('coach', ({ signUp, connect }) => {
+describeBackends('coach', ({ signUp }) => {
   async function backendWith(records) {
     const { backend } = await signUp();
     await backend.putRecords(records.map((record) => ({ ...record, updatedAt: '2026-03-11T00:00:00.000Z' })));
@@ -80,6 +80,10 @@ describeBackends('coach', ({ signUp, connect }) => {
     for (const fault of faults)
       await assert.rejects(backend.askCoach(asked('Sleep', fault)), { code: 'invalid_input' });
     assert.deepEqual(await messagesOf(backend), []);
-    await assert.rejects(connect({ token: 'none' }).askCoach(asked('Sleep')), { code: 'unauthorized' });
   });
+});
+
+describeServer('coach without a sign-in', ({ connect }) => {
+  test('a stranger is refused', () =>
+    assert.rejects(connect({ token: 'none' }).askCoach(asked('Sleep')), { code: 'unauthorized' }));
 });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { mealItem } from '../../src/core/records/schemas.js';
 import { png } from '../support/media.js';
 import { startModelServer } from '../support/modelServer.js';
-import { describeBackends } from './backends.js';
+import { describeBackends, describeServer } from './backends.js';
 
 const model = await startModelServer();
 after(model.close);
@@ -12,7 +12,7 @@ const PHOTO = { inputType: 'photo', media: png().toString('base64'), language: '
 
 describeBackends(
   'meals',
-  ({ connect, signUp }) => {
+  ({ signUp }) => {
     test('a photo gives items that a meal can hold, and stores nothing', async () => {
       const { backend } = await signUp();
       assert.equal((await backend.mealAnalysisOffered()).photo, true);
@@ -21,10 +21,19 @@ describeBackends(
       assert.deepEqual([rest, (await backend.changesSince('')).records], [{}, []]);
     });
 
-    test('empty media, an unknown kind and a stranger are refused', async () => {
+    test('empty media and an unknown kind are refused', async () => {
       const { backend } = await signUp();
       await assert.rejects(backend.analyseMeal({ ...PHOTO, media: '' }), { code: 'bad_media', status: 422 });
       await assert.rejects(backend.analyseMeal({ ...PHOTO, inputType: 'video' }), { code: 'invalid_input' });
+    });
+  },
+  model.env,
+);
+
+describeServer(
+  'meals without a sign-in',
+  ({ connect }) => {
+    test('a stranger is refused', async () => {
       await assert.rejects(connect().analyseMeal(PHOTO), { code: 'unauthorized' });
       await assert.rejects(connect().mealAnalysisOffered(), { code: 'unauthorized' });
     });

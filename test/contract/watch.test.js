@@ -4,13 +4,13 @@ import { test } from 'node:test';
 import { FIRST_DAY, localDay, shiftDay } from '../../src/core/days.js';
 import { STARTING_GOALS } from '../../src/core/goals.js';
 import { PAIRING_CODE_MS } from '../../src/core/watch/pairing.js';
-import { describeBackends } from './backends.js';
+import { describeServer } from './backends.js';
 
 const today = localDay();
 const record = (type, id, data) => ({ type, id, data, updatedAt: new Date().toISOString() });
 const sample = (metric, date, value) => record('healthSample', metric, { metric, date, value, source: 'Test' });
 
-describeBackends('watch', ({ connect, signUp, moveClock }) => {
+describeServer('watch', ({ connect, signUp, moveClock }) => {
   function newWatch() {
     const secret = randomUUID();
     const ask = () => connect().watchToken(secret);

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { createFake } from '../../src/services/backend/fake.js';
 import { packRecords, unpackRecords } from '../../src/storage/packing.js';
-import { drink, fakeAccount, openDevice } from '../support/device.js';
+import { drink, openDevice } from '../support/device.js';
 
 const keyOf = ({ storage }, part) => [...storage.items.keys()].find((key) => key.includes(part));
 const ids = async (device) => Object.keys(await device.shown()).sort();
 
 async function syncedDevice() {
-  const account = await fakeAccount();
+  const account = createFake();
   const device = await openDevice(account);
   await device.store.save([
     drink('march'),
@@ -42,15 +43,15 @@ test('any records survive packing, in their order', () => {
 });
 
 test('a write made offline survives a restart and is sent afterwards', async () => {
-  const { server, backend } = await fakeAccount();
+  const { backend, failWith } = createFake();
   const device = await openDevice({ backend });
-  server.failWith({ code: 'unreachable' });
+  failWith({ code: 'unreachable' });
   await device.store.save([drink('a')]);
   assert.deepEqual(await device.sync(), { problem: 'unreachable' });
 
   const restarted = await device.restart();
   assert.deepEqual(await ids(restarted), ['a']);
-  server.failWith(null);
+  failWith(null);
   await restarted.sync();
   assert.equal(restarted.store.status().unsent, 0);
   assert.equal((await backend.changesSince(null)).records.length, 1);
@@ -67,7 +68,7 @@ test('an edit beats the version it replaces even on a clock that runs behind', a
 });
 
 test('a refused write is parked, through a restart, and the queue goes on', async () => {
-  const device = await openDevice(await fakeAccount());
+  const device = await openDevice(createFake());
   await device.store.save([drink('bad', -1)]);
   await device.store.save([drink('good')]);
   await device.sync();
@@ -80,19 +81,19 @@ test('a refused write is parked, through a restart, and the queue goes on', asyn
 });
 
 test('after a 401 the queue waits for its own account, and no other sees or uploads it', async () => {
-  const { server, backend, device } = await syncedDevice();
-  server.failWith({ code: 'unauthorized', status: 401 });
+  const { failWith, backend, device } = await syncedDevice();
+  failWith({ code: 'unauthorized', status: 401 });
   await device.store.save([drink('unsent')]);
   await device.sync();
   await device.store.close({ erase: 'copy' });
   assert.equal(keyOf(device, 'shelf/'), undefined);
 
-  const stranger = await fakeAccount();
+  const stranger = createFake();
   const theirs = await device.restart({ accountId: 'stranger', backend: stranger.backend });
   await theirs.sync();
   assert.deepEqual([await ids(theirs), (await stranger.backend.changesSince(null)).records], [[], []]);
 
-  server.failWith(null);
+  failWith(null);
   const back = await device.restart({ backend });
   await back.sync();
   assert.deepEqual(await ids(back), ['april', 'march', 'units', 'unsent']);
@@ -135,7 +136,7 @@ test('with its settings damaged the device waits for the server instead of looki
 });
 
 test('an unreadable queue entry is set aside whole, and the others are sent', async () => {
-  const device = await openDevice(await fakeAccount());
+  const device = await openDevice(createFake());
   await device.store.save([drink('first')]);
   await device.store.save([drink('second')]);
   device.storage.items.set(keyOf(device, 'queue/'), 'garbled');
@@ -186,13 +187,13 @@ test('a record that another client moved to another month is not counted twice',
 
 test('a server that lost its data gets the device’s copy back', async () => {
   const { device } = await syncedDevice();
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   await (await device.restart({ backend })).sync();
   assert.equal((await backend.changesSince(null)).records.length, 3);
 });
 
 test('a sync keeps the very objects of unchanged records, so that their readers are not drawn again', async () => {
-  const { store, sync } = await openDevice(await fakeAccount());
+  const { store, sync } = await openDevice(createFake());
   await store.save([drink('first')]);
   await sync();
   const [first] = store.shelf('2025-03');

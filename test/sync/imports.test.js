@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { dailyReadings } from '../../src/core/dailyValues.js';
+import { createFake } from '../../src/services/backend/fake.js';
 import { createFileHealthStore } from '../../src/services/health/healthStore.js';
 import { planHealthRead, planImport, planUndo } from '../../src/services/health/takeIn.js';
 import { createFixtureHealthStore } from '../../src/services/sample/fixtureHealthStore.js';
-import { fakeAccount, openDevice } from '../support/device.js';
+import { openDevice } from '../support/device.js';
 
 const SPAN = { from: '2025-01-30', to: '2025-02-02' };
 const DATES = ['2025-01-30', '2025-01-31', '2025-02-01', '2025-02-02'];
@@ -33,7 +34,7 @@ async function syncAll(devices) {
 const stepsOf = async ({ store }) => dailyReadings(await store.read(['2025-01', '2025-02'])).steps;
 
 test('importing again writes nothing, and a newer export keeps corrections', async () => {
-  const device = await openDevice(await fakeAccount());
+  const device = await openDevice(createFake());
   const [first, second] = DATES;
   await importSteps(device, 'one', { [first]: 1000 });
   await device.store.save([
@@ -46,7 +47,7 @@ test('importing again writes nothing, and a newer export keeps corrections', asy
 });
 
 test('the day of the import is partial until a later export completes it, and an older one does not undo that', async () => {
-  const device = await openDevice(await fakeAccount());
+  const device = await openDevice(createFake());
   const [first, second] = DATES;
   await importSteps(device, 'noon', { [first]: 3000 }, first);
   assert.equal((await stepsOf(device))[first].partial, true);
@@ -56,7 +57,7 @@ test('the day of the import is partial until a later export completes it, and an
 });
 
 test('two devices that import one file end with one copy', async () => {
-  const account = await fakeAccount();
+  const account = createFake();
   for (const id of ['phone', 'tablet']) {
     const device = await openDevice(account);
     await importSteps(device, id, { [DATES[0]]: 1000 });
@@ -67,7 +68,7 @@ test('two devices that import one file end with one copy', async () => {
 });
 
 test('undoing an import leaves the days that another device imported meanwhile', async () => {
-  const account = await fakeAccount();
+  const account = createFake();
   const devices = [await openDevice(account), await openDevice(account)];
   await importSteps(devices[0], 'three days', onDays(3, 1000));
   await importSteps(devices[1], 'four days', onDays(4, 1000));
@@ -97,7 +98,7 @@ for (const [stored, fill] of Object.entries({
   },
 })) {
   test(`an undone value does not come back through another device’s undo, as stored by ${stored}`, async () => {
-    const account = await fakeAccount();
+    const account = createFake();
     const devices = [await openDevice(account), await openDevice(account)];
     await fill(devices[0]);
     await syncAll(devices);
@@ -113,7 +114,7 @@ for (const [stored, fill] of Object.entries({
 test('undoing imports newest first passes back through every earlier state', async () => {
   const file = fc.dictionary(fc.constantFrom(...DATES), fc.constantFrom(1000, 2000, 3000));
   const property = fc.asyncProperty(fc.array(file, { maxLength: 5 }), async (files) => {
-    const device = await openDevice(await fakeAccount());
+    const device = await openDevice(createFake());
     const states = [];
     for (const [index, steps] of files.entries()) {
       states.push(await stepsOf(device));
@@ -130,7 +131,7 @@ test('undoing imports newest first passes back through every earlier state', asy
 });
 
 test('the fixture health store gives valid records once, and nothing when access is refused', async () => {
-  const { store, sync } = await openDevice(await fakeAccount());
+  const { store, sync } = await openDevice(createFake());
   const plan = (options) =>
     planHealthRead({ healthStore: createFixtureHealthStore(options), store, from: '2025-01-01', to: '2025-03-31' });
   assert.deepEqual(await plan({ permission: 'refused' }), []);

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { mealWrites } from '../../src/core/meals.js';
 import { BackendError } from '../../src/services/backend/BackendError.js';
-import { fakeAccount, openDevice } from '../support/device.js';
+import { createFake } from '../../src/services/backend/fake.js';
+import { openDevice } from '../support/device.js';
 
 const DAYS = ['2025-01-31', '2025-02-01', '2025-02-02', '2025-03-01'];
 const MEAL = {
@@ -24,7 +25,7 @@ test('a meal that two devices move and edit, online or not, is never doubled or 
   const property = fc.asyncProperty(fc.array(step, { maxLength: 8 }), fc.tuple(skew, skew), async (steps, skews) => {
     let time = Date.UTC(2025, 3, 1);
     let losesReply = false;
-    const { backend: server } = await fakeAccount({ now: () => time });
+    const { backend: server } = createFake({ now: () => time });
     const putRecords = (records) =>
       server
         .putRecords(records)

@@ -3,14 +3,15 @@ import { test } from 'node:test';
 import { FIRST_DAY } from '../../src/core/days.js';
 import { STARTING_GOALS } from '../../src/core/goals.js';
 import { editWrite } from '../../src/core/records/edits.js';
+import { createFake } from '../../src/services/backend/fake.js';
 import { exportAccount } from '../../src/services/session/exportAccount.js';
 import { planAccountImport } from '../../src/services/session/importAccount.js';
 import { EVERY_RECORD } from '../released/everyRecord.js';
-import { drink, fakeAccount, openDevice } from '../support/device.js';
+import { drink, openDevice } from '../support/device.js';
 import { experimentWrite } from '../support/records.js';
 
 async function openAccount(writes, { sample, now } = {}) {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const { store, sync, shown } = await openDevice({ backend, now });
   await store.save(writes);
   await sync();

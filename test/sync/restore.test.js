@@ -5,13 +5,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { BackendError } from '../../src/services/backend/BackendError.js';
 import { createBackend } from '../../src/services/backend/client.js';
+import { createFake } from '../../src/services/backend/fake.js';
 import { exportAccount } from '../../src/services/session/exportAccount.js';
 import { noteOwner, reviewKeptAccounts } from '../../src/services/session/keptAccounts.js';
 import { askStanding, closeRefusedStore } from '../../src/services/session/standing.js';
 import { storedAccountIds } from '../../src/storage/accountSpace.js';
 import { openRecordStore } from '../../src/storage/recordStore.js';
 import { createLinkKeeper } from '../../src/watch/linkKeeper.js';
-import { drink, fakeAccount, openDevice } from '../support/device.js';
+import { drink, openDevice } from '../support/device.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { idsOf, waterWrite } from '../support/records.js';
 import { backUpServer, signInAgain, startRestored } from '../support/restore.js';
@@ -190,7 +191,7 @@ test('a watch sends again what no phone had fetched, once it is paired again', a
 });
 
 test('a batch that is too large goes in halves, and only a record that is so alone is refused', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const putRecords = (records) =>
     records.length > 2 || idsOf(records).includes('huge')
       ? Promise.reject(new BackendError('too_large'))
@@ -202,7 +203,7 @@ test('a batch that is too large goes in halves, and only a record that is so alo
 });
 
 test('the export is whole on a device with no room, and without the family links if only they fail', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const first = await openDevice({ backend });
   await first.store.save([drink('march'), drink('april', 250, '2025-04-01')]);
   await first.sync();

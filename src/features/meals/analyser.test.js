@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fakeAccount, openDevice } from '../../../test/support/device.js';
+import { openDevice } from '../../../test/support/device.js';
 import { editOf, mealWrites } from '../../core/meals.js';
 import { BackendError } from '../../services/backend/BackendError.js';
+import { createFake } from '../../services/backend/fake.js';
 import { createAnalyser } from './analyser.js';
 
 const date = '2025-03-10';
@@ -27,15 +28,15 @@ function analyserOn(device, backend, files = new Map(), write = async (name, bas
 }
 
 test('a meal waits offline through a restart, and its recording goes once it is analysed', async () => {
-  const { server, backend } = await fakeAccount();
+  const { backend, failWith } = createFake();
   const device = await openDevice({ backend });
   const first = analyserOn(device, backend);
-  server.failWith({ code: 'unreachable' });
+  failWith({ code: 'unreachable' });
   await first.add(PENDING, 'c291bmQ=');
   await first.run();
   assert.deepEqual([(await mealOn(device)).data.status, first.status().waiting], ['pending_analysis', true]);
 
-  server.failWith(null);
+  failWith(null);
   const restarted = await device.restart();
   await analyserOn(restarted, backend, first.files).run();
   const { status, items } = (await mealOn(restarted)).data;
@@ -44,7 +45,7 @@ test('a meal waits offline through a restart, and its recording goes once it is 
 
 test('a failure leaves an empty draft and the media, after three tries if the model is busy', async () => {
   for (const [code, expectedTries] of Object.entries({ analysis_failed: 1, no_analysis: 1, model_busy: 3 })) {
-    const { backend } = await fakeAccount();
+    const { backend } = createFake();
     const device = await openDevice({ backend });
     let tries = 0;
     const analyseMeal = () => Promise.reject(new BackendError(code, { status: ++tries }));
@@ -57,7 +58,7 @@ test('a failure leaves an empty draft and the media, after three tries if the mo
 });
 
 test('a meal whose media cannot be kept is not saved', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const device = await openDevice({ backend });
   const analyser = analyserOn(device, backend, new Map(), () => Promise.reject(new Error('full')));
   await assert.rejects(analyser.add(PENDING, 'c291bmQ='), { code: 'storage_failed' });
@@ -65,14 +66,14 @@ test('a meal whose media cannot be kept is not saved', async () => {
 });
 
 test('media stays while its meal has not yet reached this tab', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const analyser = analyserOn(await openDevice({ backend }), backend, new Map([[`${date}_other`, 'c291bmQ=']]));
   await analyser.run();
   assert.equal(analyser.files.size, 1);
 });
 
 test('a discard breaks its analysis off, so the next meal does not wait for it', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const device = await openDevice({ backend });
   function analyseMeal(request, signal) {
     if (request.media !== 'slow') return backend.analyseMeal(request);
@@ -88,7 +89,7 @@ test('a discard breaks its analysis off, so the next meal does not wait for it',
 });
 
 test('a discarded meal keeps its media while the discard can be undone, and no longer', async () => {
-  const { backend } = await fakeAccount();
+  const { backend } = createFake();
   const device = await openDevice({ backend });
   const analyser = analyserOn(device, backend, new Map([[`${date}_a_b`, 'c291bmQ=']]));
   await device.store.save([{ ...PENDING, deleted: true }]);
@@ -102,7 +103,7 @@ test('a discarded meal keeps its media while the discard can be undone, and no l
 
 test('media goes when another device approves its meal on another day', async () => {
   for (const day of ['2025-03-09', '2025-02-28']) {
-    const { backend } = await fakeAccount();
+    const { backend } = createFake();
     const [device, other] = [await openDevice({ backend }), await openDevice({ backend })];
     await other.store.save([PENDING]);
     await other.store.save(mealWrites(await mealOn(other), { date: day, status: 'approved' }));
@@ -122,7 +123,7 @@ test('an edit or a discard beats a late analysis, on any device, with any clock,
     deleted: fc.boolean(),
   });
   const property = fc.asyncProperty(cases, async ({ skews, here, syncsFirst, deleted }) => {
-    const { backend } = await fakeAccount();
+    const { backend } = createFake();
     const devices = await Promise.all(skews.map((ms) => openDevice({ backend, now: () => Date.now() + ms })));
     const editor = devices[here ? 0 : 1];
     async function analyseMeal(request) {

@@ -1,12 +1,6 @@
-// The app's calls to its own server. The in-memory fake has those that the sample account makes.
+// Carries the app's calls to its own server, and turns every failure into a BackendError.
 import { BackendError } from './BackendError.js';
-import { accountCalls } from './calls/account.js';
-import { careCalls } from './calls/care.js';
-import { coachCalls } from './calls/coach.js';
-import { feedCalls } from './calls/feed.js';
-import { mealCalls } from './calls/meals.js';
-import { recordCalls } from './calls/records.js';
-import { watchCalls } from './calls/watch.js';
+import { callsThrough } from './calls.js';
 
 const TIMEOUT_MS = 20_000;
 
@@ -38,6 +32,5 @@ export function createBackend({ address, token, onUnauthorized }) {
     return response.data;
   }
 
-  const groups = [accountCalls, recordCalls, mealCalls, coachCalls, careCalls, watchCalls, feedCalls];
-  return Object.assign({}, ...groups.map((calls) => calls(request)));
+  return callsThrough(request);
 }

@@ -2,7 +2,7 @@
 import i18next from 'i18next';
 import { FIRST_DAY, localDay, shiftDay } from '../../core/days.js';
 import { STARTING_GOALS } from '../../core/goals.js';
-import { createFakeServer } from '../backend/fake/index.js';
+import { createFake } from '../backend/fake.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { planHealthRead } from '../health/takeIn.js';
 import { createFixtureHealthStore } from './fixtureHealthStore.js';
@@ -25,7 +25,5 @@ export async function openSampleAccount({ store, madeOn }) {
       : []),
   ]);
 
-  const server = createFakeServer();
-  const { token } = await server.connect().signUp({ email: 'sample@example.invalid', password: 'sample account' });
-  return { backend: server.connect({ token }), healthStore };
+  return { backend: createFake().backend, healthStore };
 }
