@@ -2,7 +2,7 @@ import { Article } from '../../../shared/components/Article.js';
 
 export const MethodScreen = () => (
   <Article
-    strings="experiments.method"
+    strings="results.method"
     topics={['windows', 'validDays', 'verdict', 'sureness', 'coinFlip', 'rounds', 'limits']}
   />
 );
