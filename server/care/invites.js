@@ -7,8 +7,7 @@ import { hashCode, newCode } from '../auth/secrets.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { limitRate } from '../http/rateLimit.js';
 import { deleteLink, findLink, findLinks, insertLink, lockLink, saveLink } from './linkTable.js';
-import { careError } from './refusal.js';
-import { REPLIES, described } from './replies.js';
+import { REPLIES, careError, described } from './replies.js';
 
 const CODE_GROUPS = 4;
 const CHECKS_AN_HOUR = 600;

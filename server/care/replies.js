@@ -1,6 +1,8 @@
 // A reply holds only what its schema names, which is a second guard against leaking a member's data.
 import { z } from 'zod';
+import { CARE_REFUSALS } from '../../src/core/care/links.js';
 import { SHAREABLE } from '../../src/core/care/shareable.js';
+import { apiError } from '../http/errors.js';
 
 const choice = z.enum(SHAREABLE);
 const asked = z.array(choice);
@@ -39,3 +41,8 @@ export const REPLIES = {
 };
 
 export const described = (summary, reply, inputs) => ({ schema: { summary, ...inputs, response: { 200: reply } } });
+
+export function careError(code) {
+  const [status, message] = CARE_REFUSALS[code];
+  return apiError(status, code, message);
+}

@@ -6,8 +6,7 @@ import { recordId } from '../../src/core/records/schemas.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { inviteRoutes } from './invites.js';
 import { findLink, findLinks, lockLink, saveLink, setMemberClock } from './linkTable.js';
-import { careError } from './refusal.js';
-import { REPLIES, described } from './replies.js';
+import { REPLIES, careError, described } from './replies.js';
 
 const READING = new URL('reading.js', import.meta.url);
 

@@ -4,7 +4,7 @@ import { METRICS, METRIC_NAMES, describeMetric, isValidValue } from './metrics.j
 
 export const SCORE_WEIGHTS = { sleep: 25, steps: 15, calories: 15, daylight: 10, water: 10, sugar: 10, spo2: 15 };
 export const MIN_COMPONENTS = 3;
-export const DAYLIGHT_GOAL_MIN = 30;
+const DAYLIGHT_GOAL_MIN = 30;
 
 // Keeps a total of exactly x.5 from rounding down through floating-point error.
 const ROUNDING_SLACK = 1e-9;
@@ -58,7 +58,7 @@ export function scoreDay({ goals, totals }) {
 export const readingDate = (metric, day) => (describeMetric(metric)?.night ? shiftDay(day, -1) : day);
 
 /** metric → number for one day, from `dailyReadings` that reach back to the day before. */
-export const totalsOn = (day, readings) =>
+const totalsOn = (day, readings) =>
   Object.fromEntries(METRIC_NAMES.map((metric) => [metric, readings[metric][readingDate(metric, day)]?.value]));
 
 export const scoreOn = (day, readings, goalRecords) =>

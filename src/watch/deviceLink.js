@@ -9,7 +9,15 @@ import { onOtherTabWrite, withTabLock } from '../storage/browserTabs';
 import { deviceStoreNames, deviceValue, openDeviceStore } from '../storage/deviceStore.js';
 import { readSecret, writeSecret } from '../storage/secrets';
 import { createLinkKeeper } from './linkKeeper.js';
-import { parseStored } from './parseStored.js';
+
+/** Stored JSON, or null when there is none or it is damaged. */
+export function parseStored(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
 
 const LINK_KEY = 'hsc-watch-link';
 const SIGNED_IN_POLL_MS = 5000;

@@ -17,7 +17,10 @@ function calendarSpans({ unknown, language }, today) {
   };
   for (let back = 0; back < 7; back++) tryName('weekday', pastDays(1, shiftDay(today, -back)));
   let month = { from: `${today.slice(0, 8)}01`, to: today };
-  for (let back = 0; back < 12; back++, month = monthBefore(month.from)) tryName('month', month);
+  for (let back = 0; back < 12; back++) {
+    tryName('month', month);
+    month = monthBefore(month.from);
+  }
   return spans;
 }
 

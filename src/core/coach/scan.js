@@ -38,7 +38,8 @@ function compile(language) {
 const compiled = {};
 
 function scanIn(language, whole, text) {
-  const { entries, pattern, urgent, clinician } = (compiled[language] ??= compile(language));
+  compiled[language] ??= compile(language);
+  const { entries, pattern, urgent, clinician } = compiled[language];
   const found = [...text.matchAll(pattern)].map(([said, ...groups]) => ({
     meaning: entries[groups.findIndex(Boolean)].meaning,
     said: said.trim(),

@@ -128,5 +128,3 @@ export function assessExperiment({ experiment, records, today, readings = dailyR
     withEveryDay: readsDifferently(result, withEveryDay) ? withEveryDay : null,
   };
 }
-
-export const resultOf = (experiment, records, today) => assessExperiment({ experiment, records, today }).result;

@@ -3,7 +3,7 @@ import { daySpan } from '../days.js';
 import { SIDE_DAYS, designOf } from './design.js';
 import { marginOf } from './effect.js';
 import { learnUsual, variationBetween } from './usualVariation.js';
-import { checkMap, isFilled, meanOf, validDays } from './validDays.js';
+import { checkMap, hasEnoughDays, meanOf, validDays } from './validDays.js';
 
 // A baseline need not be extreme for the return to normal to look like an effect.
 const UNUSUAL_BASELINE_RATE = 0.1;
@@ -30,7 +30,7 @@ const halvesOf = (days) => [days.slice(0, days.length >> 1), days.slice(days.len
 // A slow trend hides in the baseline's own noise, but shows as four weeks that each go further.
 function fourWeekShift(usual, days) {
   const earlier = days.history.filter(({ offset }) => offset >= -SIDE_DAYS);
-  if (!isFilled(earlier)) return 0;
+  if (!hasEnoughDays(earlier)) return 0;
   const shift = shiftBetween(usual, earlier, days.baseline);
   const weeks = [earlier, days.baseline].flatMap(halvesOf).map(meanOf);
   return weeks.slice(1).every((mean, index) => (mean - weeks[index]) * shift > 0) ? shift : 0;
@@ -43,7 +43,7 @@ function priorTrend(usual, days) {
 
 // Chance spreads a coin-flip round's two sides over the same weeks, so what led up to them favours neither.
 function leadUp(design, metric, days) {
-  if (design.kind === 'coin_flip' || !isFilled(days.baseline)) return [];
+  if (design.kind === 'coin_flip' || !hasEnoughDays(days.baseline)) return [];
   const usual = learnUsual(metric, { ...days, habit: [] });
   return [...unusualBaseline(usual, days), ...priorTrend(usual, days)];
 }

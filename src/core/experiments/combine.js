@@ -17,7 +17,7 @@ export function poolVariations(variations) {
   if (variations.length === 1) return variations[0];
   const shares = sharesOf(variations);
   let variance = 0;
-  let doubt = 0;
+  let inverseDegrees = 0;
   let sharedByLast = 0;
   variations.forEach(({ standardError, degreesOfFreedom, recurrence }, index) => {
     const error = shares[index] * standardError;
@@ -25,9 +25,9 @@ export function poolVariations(variations) {
     variance += error ** 2 + 2 * shared * sharedByLast;
     sharedByLast = shared;
     // Welch–Satterthwaite.
-    doubt += shares[index] ** 2 / degreesOfFreedom;
+    inverseDegrees += shares[index] ** 2 / degreesOfFreedom;
   });
-  return { ...variations.at(-1), standardError: Math.sqrt(variance), degreesOfFreedom: 1 / doubt };
+  return { ...variations.at(-1), standardError: Math.sqrt(variance), degreesOfFreedom: 1 / inverseDegrees };
 }
 
 function pool(rounds) {

@@ -4,7 +4,7 @@ import { dayOn, designOf, phaseOf } from './design.js';
 import { NO_EVIDENCE, weighEvidence } from './effect.js';
 import { nextRoundOf } from './forecast.js';
 import { learnUsual, variationOfRound } from './usualVariation.js';
-import { isFilled, validDays } from './validDays.js';
+import { hasEnoughDays, validDays } from './validDays.js';
 import { decideVerdict, resolveDirection } from './verdict.js';
 
 export { THRESHOLD_PCT } from './verdict.js';
@@ -37,7 +37,7 @@ export function evaluateExperiment({ metric, startDate, habitDays, lag, today, v
     ...NO_EVIDENCE,
   };
   if (phase !== 'completed') return soFar;
-  if (!isFilled(days.baseline) || !isFilled(days.habit)) {
+  if (!hasEnoughDays(days.baseline) || !hasEnoughDays(days.habit)) {
     return { ...soFar, verdict: 'no_clear_change', reason: 'too_few_days' };
   }
   const usual = learnUsual(metric, days, { repeat });

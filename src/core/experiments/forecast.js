@@ -5,7 +5,7 @@ import { planCoinFlips } from './coinFlips.js';
 import { SIDE_DAYS, designOf } from './design.js';
 import { marginOf, percentOf, usualLimit } from './effect.js';
 import { learnUsual, variationBetween } from './usualVariation.js';
-import { isFilled, meanOf, sumOf, validDays } from './validDays.js';
+import { hasEnoughDays, meanOf, sumOf, validDays } from './validDays.js';
 import { reachesThreshold, resolveDirection } from './verdict.js';
 
 const CHANCE_OF_FINDING = 0.8;
@@ -42,7 +42,7 @@ export function nextRoundOf(metric, usual) {
 /** The valid days before `date`, with the latest 14 standing in for a baseline that has too few. */
 function daysBefore(date, question) {
   const known = validDays(designOf({ startDate: date }), question);
-  if (isFilled(known.baseline)) return { history: known.history, baseline: known.baseline };
+  if (hasEnoughDays(known.baseline)) return { history: known.history, baseline: known.baseline };
   const past = [...known.history, ...known.baseline];
   return { history: past.slice(0, -SIDE_DAYS), baseline: past.slice(-SIDE_DAYS) };
 }
@@ -67,13 +67,13 @@ export function forecastExperiment({ metric, startDate, values, today = startDat
   const { baseline } = validDays(designOf({ startDate }), { metric, today, values });
   const wanted = resolveDirection(metric, direction);
   const past = daysBefore(today < startDate ? today : startDate, { metric, today, values });
-  const baselineMean = meanOf(isFilled(baseline) ? baseline : past.baseline);
+  const baselineMean = meanOf(hasEnoughDays(baseline) ? baseline : past.baseline);
   const level = {
     baselineDays: baseline.length,
     baselineMean,
     thresholdReachable: baselineMean === null ? null : isThresholdReachable(metric, wanted, baselineMean),
   };
-  if (!isFilled(past.baseline)) return { ...level, detectable: null, detectablePct: null, coinFlip: null };
+  if (!hasEnoughDays(past.baseline)) return { ...level, detectable: null, detectablePct: null, coinFlip: null };
 
   const usual = learnUsual(metric, past);
   function detectableIn(sides) {
@@ -86,7 +86,7 @@ export function forecastExperiment({ metric, startDate, values, today = startDat
   const withSameGaps = [baseline, baseline.map(({ offset }) => ({ offset: offset + SIDE_DAYS }))];
   return {
     ...level,
-    ...detectableIn(isFilled(baseline) && today >= startDate ? withSameGaps : WHOLE_ROUNDS.before_after),
+    ...detectableIn(hasEnoughDays(baseline) && today >= startDate ? withSameGaps : WHOLE_ROUNDS.before_after),
     coinFlip: followsSingleDays(metric, usual) ? detectableIn(WHOLE_ROUNDS.coin_flip) : null,
   };
 }

@@ -1,7 +1,7 @@
 import { describeMetric } from '../metrics.js';
 import { findMoves } from './compare.js';
 import { designOf } from './design.js';
-import { checkQuestion, isFilled, metricsIn, validDays } from './validDays.js';
+import { checkQuestion, hasEnoughDays, metricsIn, validDays } from './validDays.js';
 
 /** "What else moved": every other metric or own outcome with enough valid days on both sides. */
 export function findSideEffects({ metric, startDate, habitDays, today, valuesByMetric, setAside }) {
@@ -14,5 +14,5 @@ export function findSideEffects({ metric, startDate, habitDays, today, valuesByM
       const days = validDays(design, { metric: other, today, values: valuesByMetric[other], setAside });
       return { metric: other, kind: design.kind, days };
     });
-  return findMoves(others.filter(({ days }) => isFilled(days.baseline) && isFilled(days.habit)));
+  return findMoves(others.filter(({ days }) => hasEnoughDays(days.baseline) && hasEnoughDays(days.habit)));
 }

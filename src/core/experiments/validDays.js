@@ -43,7 +43,7 @@ export function validDays(design, { metric, today, values, setAside = [] }) {
   return days;
 }
 
-export const isFilled = (days) => days.length >= MIN_VALID_DAYS;
+export const hasEnoughDays = (days) => days.length >= MIN_VALID_DAYS;
 
 export const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
 

@@ -38,7 +38,7 @@ export class Pace {
     this.fraction = Math.max(this.fraction, this.stage.from + this.stage.share * fraction);
   }
 
-  get due() {
+  isDue() {
     return Date.now() - this.restedAt >= WORK_MS;
   }
 
@@ -61,7 +61,7 @@ export class Pace {
       work(item, count);
       count += 1;
       // Without a JIT, asking for the time costs as much as a light step.
-      if (count % 16 === 0 && this.due) await this.rest();
+      if (count % 16 === 0 && this.isDue()) await this.rest();
     }
   }
 

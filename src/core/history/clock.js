@@ -41,7 +41,10 @@ export function clockIn(timeZone) {
   return (instant) => {
     const index = Math.floor(instant / WEEK);
     let week = weeks.get(index);
-    if (!week) weeks.set(index, (week = studyWeek(index * WEEK)));
+    if (!week) {
+      week = studyWeek(index * WEEK);
+      weeks.set(index, week);
+    }
     return instant + (instant < week.change ? week.before : week.after);
   };
 }

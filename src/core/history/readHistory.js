@@ -41,7 +41,7 @@ async function runJobs(jobs, readers, { pace, findings }) {
     if (error instanceof HistoryError && PASSED_OVER.includes(error.code)) refusals.push(error);
     else if (error) throw error;
     done += size;
-    if (pace.due) await pace.rest();
+    if (pace.isDue()) await pace.rest();
   }
   findings.file = undefined;
   return refusals;

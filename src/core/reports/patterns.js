@@ -43,9 +43,10 @@ function weekendSteps(metric, days, firstWeekday) {
   for (const day of days) {
     // Weeks run from Wednesday, which puts the weekend in their middle, where a trend cancels.
     const position = day.offset + firstWeekday + 7 - WEDNESDAY;
-    const week = (weeks[Math.floor(position / 7)] ??= { weekend: [], weekdays: [] });
+    const week = Math.floor(position / 7);
+    weeks[week] ??= { weekend: [], weekdays: [] };
     const isWeekend = [weekendStart, weekendStart + 1].includes(position % 7);
-    week[isWeekend ? 'weekend' : 'weekdays'].push(day);
+    weeks[week][isWeekend ? 'weekend' : 'weekdays'].push(day);
   }
   return weeks
     .filter(({ weekend, weekdays }) => weekend.length >= 1 && weekdays.length >= 2)

@@ -5,7 +5,7 @@ export const PAIRING_CODE_MS = 10 * 60_000;
 export const NO_WATCH = { status: 'unpaired', changedAt: null };
 
 /** A typed code without its spaces and dashes, in capitals. */
-export const bareCode = (typed) =>
+const bareCode = (typed) =>
   typed
     .normalize('NFKC')
     .replace(/[^a-z\d]/gi, '')

@@ -2,7 +2,12 @@
 export function createBackoff(firstMs, longestMs) {
   let failures = 0;
   return {
-    next: () => Math.min(firstMs * 2 ** failures++, longestMs),
-    reset: () => void (failures = 0),
+    next() {
+      failures++;
+      return Math.min(firstMs * 2 ** (failures - 1), longestMs);
+    },
+    reset() {
+      failures = 0;
+    },
   };
 }

@@ -20,7 +20,7 @@ export async function openSampleAccount({ store, madeOn }) {
       ? [
           { type: 'goals', id: FIRST_DAY, data: { from: FIRST_DAY, ...STARTING_GOALS } },
           { type: 'setting', id: 'onboarded', data: { onboarded: true } },
-          ...storyWrites({ madeOn, wordsFor: i18next.t }),
+          ...storyWrites({ madeOn, t: i18next.t }),
         ]
       : []),
   ]);

@@ -57,9 +57,9 @@ function ratingWrites(madeOn) {
   });
 }
 
-function roundWrites(story, { madeOn, wordsFor }) {
+function roundWrites(story, { madeOn, t }) {
   const { starter, metric: targetMetric, direction } = story;
-  const habit = wordsFor(`experiments.starters.${starter}`);
+  const habit = t(`experiments.starters.${starter}`);
   return plansOf(story, madeOn).flatMap((plan, index) => {
     const seriesId = index > 0 ? seriesIdOf(story) : undefined;
     const id = seriesId ? `${seriesId}-${index + 1}` : seriesIdOf(story);
@@ -80,15 +80,15 @@ function roundWrites(story, { madeOn, wordsFor }) {
   });
 }
 
-function decisionWrites(story, { wordsFor }) {
-  const [id, note] = [seriesIdOf(story), wordsFor(`results.sampleNotes.${story.starter}`)];
+function decisionWrites(story, { t }) {
+  const [id, note] = [seriesIdOf(story), t(`results.sampleNotes.${story.starter}`)];
   return [
     { type: 'decision', id, data: { decision: story.decision } },
     { type: 'decisionNote', id, data: { note } },
   ];
 }
 
-/** The experiments with their check-ins, ratings and decisions. `wordsFor(key)` gives a string in the user's language. */
+/** The experiments with their check-ins, ratings and decisions. */
 export const storyWrites = (sample) => [
   presetWrite(RATING),
   ...ratingWrites(sample.madeOn),

@@ -16,7 +16,7 @@ async function sampleOn(today) {
   const measured = Object.entries(days).flatMap(([date, values]) =>
     Object.entries(values).map(([metric, value]) => ({ type: 'healthSample', data: { date, metric, value } })),
   );
-  const writes = storyWrites({ madeOn: today, wordsFor: (key) => key });
+  const writes = storyWrites({ madeOn: today, t: (key) => key });
   const experiments = writes.filter(({ type }) => type === 'experiment');
   const habitOf = (id) =>
     assessHabit({ experiments: roundsOf({ id, data: {} }, experiments), records: [...measured, ...writes], today });

@@ -2,11 +2,29 @@
 import { localDay, monthSpan, shiftDay } from '../../core/days.js';
 import { onOtherTabWrite } from '../../storage/browserTabs';
 import { openDeviceStore } from '../../storage/deviceStore.js';
+import { createListeners } from '../../storage/listeners.js';
 import { createBackend } from '../backend/client.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { createSync } from '../sync/createSync.js';
 import { onWake } from '../sync/wakeSignals';
-import { createPending } from './pending.js';
+
+/** What the server waits for the user to confirm: `status()` is `{ recoveryCode, sharing }`, as last heard. */
+function createPending(ask) {
+  const listeners = createListeners();
+  let status = {};
+  let latest = 0;
+  return {
+    status: () => status,
+    subscribe: listeners.subscribe,
+    async refresh() {
+      const turn = ++latest;
+      const answer = await ask?.().catch(() => null);
+      if (!answer || turn !== latest) return;
+      status = answer;
+      listeners.notify();
+    },
+  };
+}
 
 const UNDATED_SHELVES = [
   'setting',
@@ -33,7 +51,7 @@ export async function openAccount({ session, onUnauthorized }) {
   const { backend, healthStore } = await connect({ session, store, onUnauthorized });
   const sync = createSync({ store, backend });
   const pending = createPending(backend.pendingSteps);
-  const listeners = [onWake(sync.run), onWake(pending.refresh), onOtherTabWrite(store.noticeChange)];
+  const stops = [onWake(sync.run), onWake(pending.refresh), onOtherTabWrite(store.noticeChange)];
 
   return {
     account: session.account,
@@ -45,7 +63,7 @@ export async function openAccount({ session, onUnauthorized }) {
     pending,
     /** The store stays open, for whoever decides what it keeps. */
     stop() {
-      listeners.forEach((stop) => stop());
+      stops.forEach((stop) => stop());
       sync.stop();
     },
   };

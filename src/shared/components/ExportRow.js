@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDay } from '../../core/days.js';
 import { shareFile } from '../../services/files/files';
 import { useAccount } from '../hooks/useAccount.js';
-import { useAttempt } from '../hooks/useSave.js';
+import { useBusyAttempt } from '../hooks/useSave.js';
 import { Row } from './Rows.js';
 import { useToast } from './Toast.js';
 
@@ -11,24 +10,19 @@ import { useToast } from './Toast.js';
 export function ExportRow({ title, openSource }) {
   const { t } = useTranslation();
   const opened = useAccount();
-  const attempt = useAttempt();
+  const { busy, attempt } = useBusyAttempt();
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
 
   async function exportAll() {
-    setBusy(true);
-    await attempt(async () => {
-      const { exportAccount } = await import('../../services/session/exportAccount.js');
-      const everything = await exportAccount(openSource ? await openSource() : opened);
-      await shareFile({
-        name: `health-score-coach-${localDay()}.json`,
-        type: 'application/json',
-        text: JSON.stringify(everything),
-      });
-      if (openSource || everything.familyLinks) return;
-      toast({ text: t(everything.checkedWithServer ? 'settings.export.noLinks' : 'settings.export.offline') });
+    const { exportAccount } = await import('../../services/session/exportAccount.js');
+    const everything = await exportAccount(openSource ? await openSource() : opened);
+    await shareFile({
+      name: `health-score-coach-${localDay()}.json`,
+      type: 'application/json',
+      text: JSON.stringify(everything),
     });
-    setBusy(false);
+    if (openSource || everything.familyLinks) return;
+    toast({ text: t(everything.checkedWithServer ? 'settings.export.noLinks' : 'settings.export.offline') });
   }
 
   return (
@@ -38,7 +32,7 @@ export function ExportRow({ title, openSource }) {
       detail={t(busy ? 'common.loading' : 'settings.export.detail')}
       trailing={null}
       disabled={busy}
-      onPress={exportAll}
+      onPress={() => attempt(exportAll)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useErrorText } from '../hooks/useSave.js';
 import { colors, layout, space, surfaces, tinted } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -26,6 +27,12 @@ export function Notice({ tone = 'info', icon, title, text, children }) {
       {children ? <View style={layout.wrap}>{children}</View> : null}
     </View>
   );
+}
+
+/** Why some work failed, if it did. */
+export function Failure({ error, title }) {
+  const errorText = useErrorText();
+  return error ? <Notice tone="bad" title={title} text={errorText(error)} /> : null;
 }
 
 export function MedicalNotice() {

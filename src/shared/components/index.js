@@ -11,7 +11,7 @@ export { Icon } from './Icon.js';
 export { LanguageList } from './LanguageList.js';
 export { LeaveGuard } from './LeaveGuard.js';
 export { MetricChoices } from './MetricChoices.js';
-export { MedicalNotice, Notice } from './Notice.js';
+export { Failure, MedicalNotice, Notice } from './Notice.js';
 export { Meter, Ring } from './Progress.js';
 export { RadioRow, Row, Rows, SwitchRow } from './Rows.js';
 export { Screen } from './Screen.js';

@@ -1,12 +1,11 @@
 export { useAccount, useIsOffline, usePending, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
-export { useFormat } from './useFormat.js';
+export { useFormat, useWording } from './useFormat.js';
 export { useMetricTable, useOutcomes } from './useMetricTable.js';
 export { useOpenInTab } from './useOpenInTab.js';
 export { useReadings, useRecordsBetween, useRecordsOf } from './useRecords.js';
 export { useReducedMotion } from './useReducedMotion.js';
-export { useAttempt, useErrorText, useSave } from './useSave.js';
+export { useAttempt, useBusyAttempt, useErrorText, useSave } from './useSave.js';
 export { settingWrite, useSetting } from './useSetting.js';
-export { useSingleRun } from './useSingleRun.js';
-export { useSubmit } from './useSubmit.js';
+export { useSingleRun, useSubmit } from './useSubmit.js';
 export { useToday } from './useToday.js';
 export { useUndoable } from './useUndoable.js';

@@ -19,3 +19,8 @@ export function useFormat() {
     formats.set(key, createFormat({ t: i18n.getFixedT(language), locale: localeFor(language), units, table }));
   return formats.get(key);
 }
+
+/** @typedef {{ t: Function, format: import('../i18n/format.js').Format }} Wording What a text function needs. */
+
+/** @returns {Wording} */
+export const useWording = () => ({ t: useTranslation().t, format: useFormat() });

@@ -1,6 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
 import { useAccount } from './useAccount.js';
-import { useSubscribeInFront } from './useSubscribeInFront.js';
+import { useSubscribeInFront } from './useRecords.js';
 
 const monthsIn = async (store) => (await store.shelfNames()).filter((name) => /^\d/.test(name)).reverse();
 

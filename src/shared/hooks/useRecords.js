@@ -1,10 +1,25 @@
 // Each hook reads its own shelves of the device's copy, so a change redraws only its readers.
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { dailyReadings } from '../../core/dailyValues.js';
 import { monthSpan } from '../../core/days.js';
 import { useAccount } from './useAccount.js';
 import { useMetricTable } from './useMetricTable.js';
-import { useSubscribeInFront } from './useSubscribeInFront.js';
+
+// A screen that lies behind another keeps what it shows, and catches up when it comes to the front.
+export function useSubscribeInFront(store) {
+  const navigation = useContext(NavigationContext);
+  return useCallback(
+    (listener) => {
+      const stops = [
+        store.subscribe(() => (navigation?.isFocused() ?? true) && listener()),
+        navigation?.addListener('focus', listener),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [store, navigation],
+  );
+}
 
 const NONE = [];
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/Toast.js';
 import { useAccount } from './useAccount.js';
@@ -25,6 +25,18 @@ export function useAttempt() {
     },
     [toast, errorText],
   );
+}
+
+/** `attempt(work)` as above, and whether it is `busy` at work. */
+export function useBusyAttempt() {
+  const attemptNow = useAttempt();
+  const [busy, setBusy] = useState(false);
+  async function attempt(work) {
+    setBusy(true);
+    await attemptNow(work);
+    setBusy(false);
+  }
+  return { busy, attempt };
 }
 
 /** `save(write or writes)`, each `{ type, id, data, deleted? }`. A failure is shown, and resolves to false. */

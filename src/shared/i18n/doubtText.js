@@ -1,12 +1,12 @@
-import { habitText, resultWords } from './resultWords.js';
+import { habitText, resultTexts } from './resultText.js';
 import { sourceText } from './sourceText.js';
 
-function sentence(words, metric, doubt) {
-  const { t, format } = words;
+function sentence(wording, metric, doubt) {
+  const { t, format } = wording;
   const key = `results.cautions.${doubt.kind}`;
   switch (doubt.kind) {
     case 'every_day':
-      return t('results.withEveryDay', { count: doubt.count, ...resultWords(words, metric, doubt.result) });
+      return t('results.withEveryDay', { count: doubt.count, ...resultTexts(wording, metric, doubt.result) });
     case 'unusual_baseline':
       return t(`${key}_${doubt.side}`, { usual: format.value(metric, doubt.usualMean) });
     case 'prior_trend':
@@ -23,8 +23,11 @@ function sentence(words, metric, doubt) {
 }
 
 /** One of `doubtsAbout` in words. Null for a kind from a later version. */
-export function doubtText(words, metric, doubt) {
-  const text = sentence(words, metric, doubt);
+export function doubtText(wording, metric, doubt) {
+  const text = sentence(wording, metric, doubt);
   if (!text || !doubt.round) return text;
-  return words.t('experiments.pair', { first: words.t('results.rounds.round', { number: doubt.round }), second: text });
+  return wording.t('experiments.pair', {
+    first: wording.t('results.rounds.round', { number: doubt.round }),
+    second: text,
+  });
 }

@@ -117,7 +117,7 @@ export function createFormat({ t, locale, units, table = {} }) {
         to: day(to),
       }),
     time: (instant) => formatter(Intl.DateTimeFormat, { hour: 'numeric', minute: '2-digit' }).format(new Date(instant)),
-    list: (words) => words.join(t('units.listSeparator')),
+    list: (texts) => texts.join(t('units.listSeparator')),
 
     /** Reads a typed amount of a metric into `{ value }` in stored units, or `{ error }` in words. */
     readTyped(metric, text, range = entryRange(metric)) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../components/index.js';
 import { useFormat } from '../hooks/index.js';
-import { isPattern, patternWords } from '../i18n/summaryWords.js';
+import { isPattern, patternTexts } from '../i18n/summaryText.js';
 import { layout, space } from '../theme/index.js';
 
 /** What `findPatterns` found. A link offers an experiment on the later of its two metrics. */
@@ -12,7 +12,7 @@ export function Patterns({ patterns }) {
   const format = useFormat();
   const navigation = useNavigation();
   return patterns.filter(isPattern).map((pattern) => {
-    const { title, lines } = patternWords({ t, format }, pattern);
+    const { title, lines } = patternTexts({ t, format }, pattern);
     const metric = pattern.metrics.at(-1);
     return (
       <View key={pattern.metrics.join()} style={layout.tight} testID="pattern">

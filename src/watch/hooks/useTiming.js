@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isTiming } from '../../core/watch/stopwatch.js';
-import { storedWorkout } from '../deviceLink.js';
-import { parseStored } from '../parseStored.js';
+import { onWake } from '../../services/sync/wakeSignals';
+import { parseStored, storedWorkout } from '../deviceLink.js';
 import { useLink } from './useLink.js';
 
 /** `[timing, keep]`: the account's workout in progress, which outlasts a reload. Null without one, undefined while it loads. */
@@ -24,4 +24,21 @@ export function useTiming() {
     setTiming(next);
   }
   return [timing, keep];
+}
+
+const TICK_MS = 200;
+
+/** The clock, read often enough for a display of seconds and at once when the screen wakes. */
+export function useNow() {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const read = () => setNow(Date.now());
+    const timer = setInterval(read, TICK_MS);
+    const stopListening = onWake(read);
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, []);
+  return now;
 }

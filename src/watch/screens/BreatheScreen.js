@@ -11,8 +11,8 @@ import { Key } from '../components/Key.js';
 import { Message } from '../components/Message.js';
 import { Outcome, Picker } from '../components/Panel.js';
 import { useHealthStore, useWatchFormat } from '../hooks/useLink.js';
-import { useNow } from '../hooks/useNow.js';
 import { useSaving } from '../hooks/useSaving.js';
+import { useNow } from '../hooks/useTiming.js';
 
 /** `onGone` runs however the guide leaves the screen: by its end, by going back or by a disconnect. */
 function Guide({ session, onEnd, onGone }) {

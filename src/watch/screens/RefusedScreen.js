@@ -1,11 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../shared/theme/index.js';
-import { DiscardQuestion } from '../components/DiscardQuestion.js';
 import { Key } from '../components/Key.js';
+import { Message } from '../components/Message.js';
 import { Panel } from '../components/Panel.js';
 import { useLink, useQueueCounts } from '../hooks/useLink.js';
 import { useSaving } from '../hooks/useSaving.js';
+
+function DiscardQuestion({ text, onDiscard, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Message text={text}>
+      <Key icon="close" label={t('watch.cancel')} onPress={onClose} />
+      <Key icon="trash" label={t('watch.discard')} accent={colors.bad} onPress={() => onDiscard().then(onClose)} />
+    </Message>
+  );
+}
 
 /** Entries that the server did not accept wait here for the user's say. */
 export function RefusedScreen({ navigation }) {

@@ -15,9 +15,8 @@ import { Face } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';
 import { useHealthStore } from '../hooks/useLink.js';
-import { useNow } from '../hooks/useNow.js';
 import { useSaving } from '../hooks/useSaving.js';
-import { useTiming } from '../hooks/useTiming.js';
+import { useNow, useTiming } from '../hooks/useTiming.js';
 
 const ACCENT = accents.steps;
 

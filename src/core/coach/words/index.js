@@ -21,7 +21,8 @@ export function phrasesOf(language) {
   const table = {};
   for (const entry of (WORDS[language] + shared).trim().split(/\n+(?=\S)|; /)) {
     const [meaning, list] = entry.split(':');
-    (table[meaning] ??= []).push(...list.trim().split(/,\s+/));
+    table[meaning] ??= [];
+    table[meaning].push(...list.trim().split(/,\s+/));
   }
   return table;
 }

@@ -18,7 +18,10 @@ export class Sources {
   /** A small number that stands for a record's source until `resolve`. */
   idOf({ sourceName, device }) {
     let ids = this.idsByName.get(sourceName);
-    if (!ids) this.idsByName.set(sourceName, (ids = []));
+    if (!ids) {
+      ids = [];
+      this.idsByName.set(sourceName, ids);
+    }
     const kind = device === '' ? OTHER : kindIn(device);
     if (ids[kind] === undefined) {
       ids[kind] = this.seen.push({ sourceName, kind }) - 1;

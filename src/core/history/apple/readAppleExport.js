@@ -86,7 +86,7 @@ export async function readAppleExport(file, reading) {
       scanner.write(decoder.decode(piece, { stream: true }));
       done += piece.length;
       pace.reach((SHARE_OF_WORK * done) / file.size);
-      if (pace.due) await pace.rest();
+      if (pace.isDue()) await pace.rest();
     }
   });
   scanner.finish();

@@ -44,7 +44,10 @@ function countYears(dates) {
   const trend = steps.reduce((sum, step) => sum + Math.sign(step) * (Math.abs(step) > HALF_YEAR ? -1 : 1), 0);
   const direction = trend < 0 ? -1 : 1;
   let year = 0;
-  return steps.map((step) => (year += step * direction < -HALF_YEAR ? direction : 0));
+  return steps.map((step) => {
+    if (step * direction < -HALF_YEAR) year += direction;
+    return year;
+  });
 }
 
 function yearlessIn(list) {

@@ -41,8 +41,10 @@ export async function findTables(rows, pace) {
       const title = titles.pop()?.cells().find(Boolean) ?? '';
       table = tables.find((earlier) => earlier.header === header && (title === '' || title === earlier.title));
       if (!table) {
-        enforceLimit('csvColumnsInAll', (columnCount += cells.length));
-        tables.push((table = { header, title, names: cells, rows: [] }));
+        columnCount += cells.length;
+        enforceLimit('csvColumnsInAll', columnCount);
+        table = { header, title, names: cells, rows: [] };
+        tables.push(table);
       }
       titles = [];
     } else if (isTitle(cells)) {

@@ -35,7 +35,7 @@ export async function textOf({ size, stream }, pace) {
   await stream((piece) => {
     bytes.set(piece, length);
     length += piece.length;
-    return pace?.due ? pace.rest() : undefined;
+    return pace?.isDue() ? pace.rest() : undefined;
   });
   return decode(bytes.subarray(0, length));
 }

@@ -17,7 +17,7 @@ const JSON_ROWS_TRIED = 500;
 const keysByList = new Map();
 
 /** The names of a comma-separated list, as `nameKey` gives them. */
-export function keysOf(list) {
+function keysOf(list) {
   if (!keysByList.has(list))
     keysByList.set(
       list,

@@ -38,7 +38,10 @@ export class DaySamples {
     for (let at = 0; at < this.length; at += FIELDS) {
       const source = sourcesById[numbers[at + 3]];
       let group = groups.get(source);
-      if (!group) groups.set(source, (group = []));
+      if (!group) {
+        group = [];
+        groups.set(source, group);
+      }
       group.push({ start: numbers[at], end: numbers[at + 1], value: numbers[at + 2] });
     }
     enforceLimit('sourcesInDay', groups.size);

@@ -144,7 +144,10 @@ export class Tally {
     enforceLimit('samples', this.sampleCount);
     const days = daysOf(this.timed, metric);
     let samples = days.get(day);
-    if (!samples) days.set(day, (samples = new DaySamples(day)));
+    if (!samples) {
+      samples = new DaySamples(day);
+      days.set(day, samples);
+    }
     return samples;
   }
 

@@ -4,8 +4,7 @@ import { PASTED_LENGTH, readInviteCode } from '../../../core/care/shareable.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { createBackend } from '../../../services/backend/client.js';
 import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
-import { Button, Field, Notice } from '../../../shared/components/index.js';
-import { useErrorText } from '../../../shared/hooks/index.js';
+import { Button, Failure, Field } from '../../../shared/components/index.js';
 import { openedInvite } from './OpenedInvite.js';
 import { PasswordField } from './PasswordField.js';
 
@@ -29,7 +28,6 @@ function findProblems(mode, { address, email, [mode]: password, recoveryCode }) 
 /** `mode` is signIn, signUp or reset. `onAccepted` gets the server's reply with its `address`. */
 export function CredentialsForm({ mode, onAccepted }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const [typed, setTyped] = useState(NOTHING_TYPED);
   const [attempt, setAttempt] = useState({});
   // Only a server that is closed to strangers asks for a code, and an invite's link brings its own.
@@ -92,7 +90,7 @@ export function CredentialsForm({ mode, onAccepted }) {
         label={t(mode === 'reset' ? 'account.newPassword' : 'account.password')}
         {...field(mode)}
       />
-      {tried && attempt.failure && <Notice tone="bad" text={errorText(attempt.failure)} />}
+      {tried && <Failure error={attempt.failure} />}
       {mode === 'signUp' && asksInvite && (
         <Field label={t('account.inviteCode')} autoComplete="off" maxLength={PASTED_LENGTH} {...field('invite')} />
       )}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Screen, Text } from '../../../shared/components/index.js';
-import { useAttempt } from '../../../shared/hooks/index.js';
+import { useBusyAttempt } from '../../../shared/hooks/index.js';
 import { useCopy } from '../../../shared/hooks/useCopy.js';
 import { colors } from '../../../shared/theme/index.js';
 
@@ -9,14 +8,9 @@ import { colors } from '../../../shared/theme/index.js';
 export function NewCode({ code, leave, onSaved }) {
   const { t } = useTranslation();
   const copy = useCopy();
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
+  const { busy, attempt } = useBusyAttempt();
 
-  async function confirm() {
-    setBusy(true);
-    await attempt(onSaved);
-    setBusy(false);
-  }
+  const confirm = () => attempt(onSaved);
 
   return (
     <Screen

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { isSubject } from '../../../core/coach/suggestions.js';
 import { Notice, Tag, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
 import { Patterns } from '../../../shared/outcomes/Patterns.js';
 import { corners, layout, space, surfaces } from '../../../shared/theme/index.js';
 import { Offers } from './Offers.js';
-import { NO_ANSWERS, factWords } from './factWords.js';
+import { NO_ANSWERS, factTexts } from './factText.js';
 
 function Fact({ fact }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const worded = factWords({ t, format }, fact);
+  const worded = factTexts({ t, format }, fact);
   if (!worded) return null;
   const { title, when, lines, cautions = [] } = worded;
   if (fact.kind === 'urgent') return <Notice tone="caution" title={lines[0]} />;

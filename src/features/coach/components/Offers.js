@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { queryText } from './factWords.js';
+import { queryText } from './factText.js';
 
 /** The nearest questions that have an answer, and the way to any other. */
 export function Offers({ offers, disabled, onAsk, onPick }) {

@@ -4,15 +4,15 @@ import { ALL_DAYS, lengthInDays, pastDays } from '../../../core/coach/periods.js
 import { SUBJECTS_BESIDE_METRICS } from '../../../core/coach/suggestions.js';
 import { Button, Choices, ClockField, MetricChoices, Sheet, Text } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryWords.js';
-import { queryText } from './factWords.js';
+import { subjectName } from '../../../shared/i18n/summaryText.js';
+import { queryText } from './factText.js';
 
 const USUAL_LENGTHS = [7, 30, 365, ALL_DAYS];
 
 /** Any subject over any span of days. */
 export function PickSheet({ firstSubject = 'score', disabled, onAsk, onClose }) {
   const { t } = useTranslation();
-  const words = { t, format: useFormat() };
+  const wording = { t, format: useFormat() };
   const today = useToday();
   const [subject, setSubject] = useState(firstSubject);
   const [span, setSpan] = useState(() => pastDays(USUAL_LENGTHS[0], today));
@@ -21,14 +21,14 @@ export function PickSheet({ firstSubject = 'score', disabled, onAsk, onClose }) 
   function ask() {
     const query = { about: 'figures', subject, ...span };
     onClose();
-    onAsk({ query, question: queryText(words, query) });
+    onAsk({ query, question: queryText(wording, query) });
   }
 
   return (
     <Sheet title={t('coach.picker.title')} onClose={onClose}>
       <MetricChoices
         label={t('coach.picker.subject')}
-        extra={SUBJECTS_BESIDE_METRICS.map((value) => ({ value, label: subjectName(words, value) }))}
+        extra={SUBJECTS_BESIDE_METRICS.map((value) => ({ value, label: subjectName(wording, value) }))}
         value={subject}
         onChange={setSubject}
       />

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { adviseNext, showsCause } from '../../../core/experiments/advice.js';
 import { suitsCoinFlips } from '../../../core/experiments/forecast.js';
 import { Button, Card, Section, Text } from '../../../shared/components/index.js';
-import { adviceWords } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { adviceTexts } from '../../../shared/i18n/resultText.js';
 import { layout } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
-import { useWords } from '../hooks/useWords.js';
 
 function NextRound({ habit, advice }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const { open, startNextRound } = useExperimentActions();
   const { experiment, design, result, values } = habit.rounds.at(-1);
   if (!result.verdict) {
@@ -34,11 +34,11 @@ function NextRound({ habit, advice }) {
 }
 
 export function Advice({ habit }) {
-  const words = useWords();
+  const wording = useWording();
   const advice = adviseNext(habit.result);
-  const { title, text } = adviceWords(words, advice);
+  const { title, text } = adviceTexts(wording, advice);
   return (
-    <Section title={words.t('results.advice.title')}>
+    <Section title={wording.t('results.advice.title')}>
       <Card testID="advice">
         <View style={layout.tight}>
           <Text variant="heading" level={3}>

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { Notice, Section } from '../../../shared/components/index.js';
-import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { useWords } from '../hooks/useWords.js';
-import { cautionLines } from './doubtWords.js';
+import { useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
+import { cautionLines } from './experimentText.js';
 
 /** What could mislead about the open `round`, and once that has a verdict, about every round behind the result. */
 export function Cautions({ habit, round }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const experiments = useRecordsOf('experiment');
   const lines = useMemo(() => {

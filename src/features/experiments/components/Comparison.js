@@ -2,11 +2,11 @@
 import { View } from 'react-native';
 import { DayChart } from '../../../shared/charts/DayChart.js';
 import { Button, Card, Figure, Text } from '../../../shared/components/index.js';
-import { effectText } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { effectText } from '../../../shared/i18n/resultText.js';
 import { colors, layout, tint } from '../../../shared/theme/index.js';
-import { useWords } from '../hooks/useWords.js';
 import { Legend } from './Legend.js';
-import { sidesOf } from './habitWords.js';
+import { sidesOf } from './experimentText.js';
 import { daysPlot } from './plots.js';
 
 const MARKED_DAYS = [2, 14, 24];
@@ -14,7 +14,7 @@ const TOP = { alignItems: 'flex-start' };
 const BOTTOM = { alignItems: 'flex-end' };
 
 function Chart({ assessment, sides, colorOf }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { experiment, design } = assessment;
   const metric = experiment.data.targetMetric;
   const plot = daysPlot(assessment);
@@ -55,11 +55,11 @@ function Chart({ assessment, sides, colorOf }) {
 }
 
 export function Comparison({ assessment, onOpenDays }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const { experiment, design, result } = assessment;
   const { targetMetric: metric, status } = experiment.data;
-  const sides = sidesOf(words, assessment);
+  const sides = sidesOf(wording, assessment);
   const colorOf = { baseline: colors.soft, habit: format.accent(metric) };
   const effect = !result.verdict && status === 'active' && effectText(format, metric, result);
 

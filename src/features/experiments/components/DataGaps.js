@@ -7,16 +7,15 @@ import { answeredDates, hasValue } from '../../../core/experiments/progress.js';
 import { suggestedStart } from '../../../core/experiments/startDates.js';
 import { FeedSilence, useSilentFeed } from '../../../shared/components/FeedSilence.js';
 import { Button, Notice } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { space } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
-import { useWords } from '../hooks/useWords.js';
 
 const Offer = (button) => <Button small kind="secondary" style={styles.offer} {...button} />;
 
 /** The two ways to add days that the user already has. `date` is the one to open on. */
 export function AddDays({ metric, date }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const navigation = useNavigation();
   return (
     <>
@@ -27,7 +26,7 @@ export function AddDays({ metric, date }) {
 }
 
 export function DataEnds({ metric, endsOn }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   return (
     <Notice
       icon="file"
@@ -40,7 +39,7 @@ export function DataEnds({ metric, endsOn }) {
 }
 
 function OutOfReach({ experiment, progress }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const { moveStart, startNextRound } = useExperimentActions();
   const { metric, design, readings, shortSide } = progress;

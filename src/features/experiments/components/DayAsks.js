@@ -5,23 +5,22 @@ import { asksOn } from '../../../core/experiments/dayAsks.js';
 import { answerWrite } from '../../../core/records/dayNotes.js';
 import { INTAKE_RANGES } from '../../../core/records/limits.js';
 import { Button, Card, Labelled } from '../../../shared/components/index.js';
-import { useOpenInTab, useSave, useToday } from '../../../shared/hooks/index.js';
+import { useOpenInTab, useSave, useToday, useWording } from '../../../shared/hooks/index.js';
 import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { CheckIn } from './CheckIn.js';
 
 const keyOf = ({ kind, date }) => `${kind} ${date}`;
 
 function ValueAsk({ metric, date }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const past = format.describe(metric).night ? 'lastNight' : 'yesterday';
   const label = t(`experiments.ask.${date === useToday() ? 'today' : past}`, { outcome: format.name(metric) });
   return <DayEntry metric={metric} date={date} label={label} />;
 }
 
 function LogAsk({ metric }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const navigation = useNavigation();
   const openInTab = useOpenInTab();
   return (
@@ -75,7 +74,7 @@ export function DayAsks(props) {
 
 /** On the day of the verdict, the last day's value if it is still missing. A verdict that waits for a night asks itself. */
 export function LastDayAsk({ experiment }) {
-  const { format } = useWords();
+  const { format } = useWording();
   const progress = useProgress(experiment);
   const today = useToday();
   if (!progress || format.describe(progress.metric).night) return null;

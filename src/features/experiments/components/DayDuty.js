@@ -4,16 +4,15 @@ import { shiftDay } from '../../../core/days.js';
 import { MIN_VALID_DAYS, dayOn } from '../../../core/experiments/design.js';
 import { baselineBefore } from '../../../core/experiments/startDates.js';
 import { Button, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { colors, space, surfaces } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useSlidingStart } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { DataGaps } from './DataGaps.js';
 import { DayAsks } from './DayAsks.js';
 
 function SideOfDay({ progress: { metric, design } }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const [day, next] = [dayOn(design, today), dayOn(design, shiftDay(today, 1))];
   const tomorrow = t(`experiments.tomorrow.${next?.side ?? 'none'}`);
@@ -34,7 +33,7 @@ function SideOfDay({ progress: { metric, design } }) {
 }
 
 function BaselineSoFar({ experiment, progress: { design, sides } }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   if (today < design.firstDate) {
     return (
@@ -60,12 +59,12 @@ function BaselineSoFar({ experiment, progress: { design, sides } }) {
 
 // A later round also waits for the habit to wear off, so only a first one may begin early.
 function StartEarly({ experiment, progress: { metric, readings } }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const { moveStart } = useExperimentActions();
   const { slides, seriesId } = experiment.data;
-  const isFilled = baselineBefore(today, { metric, readings, today }).have >= MIN_VALID_DAYS;
-  if (!slides || seriesId || !isFilled) return null;
+  const hasEnoughDays = baselineBefore(today, { metric, readings, today }).have >= MIN_VALID_DAYS;
+  if (!slides || seriesId || !hasEnoughDays) return null;
   return (
     <Button
       small

@@ -6,18 +6,17 @@ import { dayOn } from '../../../core/experiments/design.js';
 import { answerWrite, noteWrites, setAsideWrite } from '../../../core/records/dayNotes.js';
 import { LIMITS, SET_ASIDE_REASONS } from '../../../core/records/limits.js';
 import { readingDate } from '../../../core/score.js';
-import { Button, Choices, Field, Labelled, Notice, Row, Rows, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useToday } from '../../../shared/hooks/index.js';
+import { Button, Choices, Failure, Field, Labelled, Row, Rows, Sheet } from '../../../shared/components/index.js';
+import { useAccount, useToday, useWording } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { CheckIn } from './CheckIn.js';
 
 const COUNTED = 'counted';
 
 function DayValue({ metric, date, reading, onEdit }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { night, typedAs } = format.describe(metric);
   const day = format.day(date, 'weekday');
   const label = t('experiments.pair', {
@@ -42,10 +41,9 @@ function DayValue({ metric, date, reading, onEdit }) {
 }
 
 function OpenDay({ experiment, progress: { metric, design, readings, notes }, day, onClose }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const navigation = useNavigation();
   const { store } = useAccount();
-  const errorText = useErrorText();
   const today = useToday();
   const [edits, setEdits] = useState({});
   const [failure, setFailure] = useState(null);
@@ -116,7 +114,7 @@ function OpenDay({ experiment, progress: { metric, design, readings, notes }, da
           onChange={(value) => edit({ reason: value === COUNTED ? undefined : value })}
         />
       </Labelled>
-      {failure && <Notice tone="bad" text={errorText(failure)} />}
+      <Failure error={failure} />
       <Button label={t('common.done')} onPress={() => leave()} />
     </Sheet>
   );

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DECISIONS, LIMITS } from '../../../core/records/limits.js';
-import { Button, Choices, Field, Notice, Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useSave } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { Button, Choices, Failure, Field, Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
+import { useAccount, useSave } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { decisionNoteWrite, decisionWrite, useDecisions } from '../hooks/useDecisions.js';
 
 function DecisionChoices({ value, onChange }) {
@@ -18,7 +18,6 @@ function DecisionChoices({ value, onChange }) {
 export function DecisionSheet({ experiment, onClose }) {
   const { t } = useTranslation();
   const { store } = useAccount();
-  const errorText = useErrorText();
   const [edits, setEdits] = useState({});
   const [failure, setFailure] = useState(null);
   const shown = { ...useDecisions()(experiment), ...edits };
@@ -42,7 +41,7 @@ export function DecisionSheet({ experiment, onClose }) {
         value={shown.note ?? ''}
         onChangeText={(note) => setEdits({ ...edits, note })}
       />
-      {failure && <Notice tone="bad" text={errorText(failure)} />}
+      <Failure error={failure} />
       <Button label={t('common.done')} onPress={leave} />
     </Sheet>
   );

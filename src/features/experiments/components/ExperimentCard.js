@@ -1,22 +1,22 @@
 import { View } from 'react-native';
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { Card, Icon, Tag, Text, Touch } from '../../../shared/components/index.js';
-import { habitText, resultWords } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { habitText, resultTexts } from '../../../shared/i18n/resultText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useHabit } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useRevisedFrom } from '../hooks/useRevisedFrom.js';
-import { useWords } from '../hooks/useWords.js';
 import { LastNight } from './LastNight.js';
-import { basisText, experimentsOf, subjectLine } from './habitWords.js';
+import { basisText, experimentsOf, subjectLine } from './experimentText.js';
 import { verdictLook } from './looks.js';
 
 function Summary({ experiment, spanned = [experiment], look, headline, detail, tags = [], children, ...touch }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const { open } = useExperimentActions();
   const habit = habitText(t, experiment.data);
-  const subject = subjectLine(words, spanned);
+  const subject = subjectLine(wording, spanned);
   const shownTags = [...tags, spanned.some(isLookBack) && t('results.lookBack')].filter(Boolean);
   return (
     <Card>
@@ -58,8 +58,8 @@ function Summary({ experiment, spanned = [experiment], look, headline, detail, t
 
 /** A finished round, with the result of its whole habit. `renderMore(habit)` adds to the card. */
 export function HabitCard({ renderMore, ...card }) {
-  const words = useWords();
-  const { t } = words;
+  const wording = useWording();
+  const { t } = wording;
   const habit = useHabit(card.experiment);
   const awaited = habit?.rounds.find(({ awaitsLastNight }) => awaitsLastNight);
   const isRevised = useRevisedFrom(!awaited && habit?.counted.length === 1 ? habit.counted[0] : null);
@@ -71,7 +71,7 @@ export function HabitCard({ renderMore, ...card }) {
     );
   }
   if (!habit?.result) return <Summary {...card} look={{ icon: 'level' }} headline={t('common.loading')} detail=" " />;
-  const { headline, sureness } = resultWords(words, card.experiment.data.targetMetric, habit.result);
+  const { headline, sureness } = resultTexts(wording, card.experiment.data.targetMetric, habit.result);
   return (
     <Summary
       {...card}
@@ -88,7 +88,7 @@ export function HabitCard({ renderMore, ...card }) {
 
 /** An experiment that is over: finished or abandoned. */
 export function ExperimentCard(card) {
-  const { t } = useWords();
+  const { t } = useWording();
   const { status, lostConflict } = card.experiment.data;
   if (status !== 'abandoned') return <HabitCard {...card} />;
   return (

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { takesCheckIn } from '../../../core/experiments/dayAsks.js';
 import { CHECK_IN_ANSWERS } from '../../../core/records/limits.js';
 import { Icon, Section, Text, Touch } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { colors, corners, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { answerText } from './CheckIn.js';
 import { DaySheet } from './DaySheet.js';
 import { ANSWER_LOOKS } from './looks.js';
@@ -24,10 +23,10 @@ function tallyText(t, design, days) {
 }
 
 function DayCell({ design, day, accent, onPress }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const isPlan = design.kind === 'coin_flip';
-  const isFilled = isPlan && day.side === 'habit';
+  const isSolid = isPlan && day.side === 'habit';
   const look = ANSWER_LOOKS[day.answer];
   const spoken = [
     t('experiments.dayOf', { day: day.number, total: design.length }),
@@ -37,7 +36,7 @@ function DayCell({ design, day, accent, onPress }) {
     day.reason && t(`experiments.reasons.${day.reason}`),
     day.note,
   ];
-  const ink = isFilled ? colors.ground : colors.soft;
+  const ink = isSolid ? colors.ground : colors.soft;
   return (
     <Touch label={format.list(spoken.filter(Boolean))} onPress={onPress} style={styles.slot}>
       <View style={[styles.frame, day.date === today && styles.today]}>
@@ -48,13 +47,13 @@ function DayCell({ design, day, accent, onPress }) {
             styles.cell,
             (isPlan || day.date > today) && styles.empty,
             !isPlan && look && tinted(look.accent),
-            isFilled && { backgroundColor: accent, borderColor: accent },
+            isSolid && { backgroundColor: accent, borderColor: accent },
           ]}
         >
           <Text variant="label" color={ink} maxFontSizeMultiplier={1.3} style={day.reason && styles.setAside}>
             {Number(day.date.slice(8))}
           </Text>
-          {look && <Icon name={look.icon} color={isFilled ? ink : look.accent} size={14} weight={2.8} />}
+          {look && <Icon name={look.icon} color={isSolid ? ink : look.accent} size={14} weight={2.8} />}
           {day.note ? <View style={[styles.noted, { backgroundColor: ink }]} /> : null}
         </View>
       </View>
@@ -63,7 +62,7 @@ function DayCell({ design, day, accent, onPress }) {
 }
 
 function PlanLegend({ accent }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const swatches = { habit: { backgroundColor: accent, borderColor: accent }, baseline: null };
   return (
     <View style={[layout.wrap, styles.legend]} aria-hidden>
@@ -78,7 +77,7 @@ function PlanLegend({ accent }) {
 }
 
 export function HabitStrip({ experiment }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const progress = useProgress(experiment);
   const [openDate, setOpenDate] = useState(null);

@@ -1,24 +1,24 @@
 import { View } from 'react-native';
 import { Text } from '../../../shared/components/index.js';
+import { useWording } from '../../../shared/hooks/index.js';
 import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
 import { layout } from '../../../shared/theme/index.js';
-import { useWords } from '../hooks/useWords.js';
-import { dayTitle } from './dayWords.js';
+import { dayTitle } from './experimentText.js';
 
 /** Asks for the night that a verdict waits for. */
 export function LastNight({ assessment: { experiment, design } }) {
-  const words = useWords();
+  const wording = useWording();
   const metric = experiment.data.targetMetric;
   const date = design.lastValueDate;
   return (
     <>
       <View style={layout.tight}>
         <Text variant="strong" level={2}>
-          {words.t('results.lastNight.title')}
+          {wording.t('results.lastNight.title')}
         </Text>
-        <Text variant="soft">{words.t('results.lastNight.text')}</Text>
+        <Text variant="soft">{wording.t('results.lastNight.text')}</Text>
       </View>
-      <DayEntry metric={metric} date={date} label={dayTitle(words, metric, { date })} />
+      <DayEntry metric={metric} date={date} label={dayTitle(wording, metric, { date })} />
     </>
   );
 }

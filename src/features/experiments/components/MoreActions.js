@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { shareFile } from '../../../services/files/files';
 import { Confirm, Row, Rows } from '../../../shared/components/index.js';
-import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { useAccount, useAttempt, useWording } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
-import { useWords } from '../hooks/useWords.js';
 
 export function MoreActions({ assessment, isOver }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { experiment } = assessment;
   const navigation = useNavigation();
   const attempt = useAttempt();

@@ -2,12 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysFrom } from '../../../core/days.js';
 import { Button, Card, Notice, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
 import { useRevisedFrom } from '../hooks/useRevisedFrom.js';
-import { useWords } from '../hooks/useWords.js';
-import { dayTitle } from './dayWords.js';
-import { everyDayText } from './doubtWords.js';
+import { dayTitle, everyDayText } from './experimentText.js';
 
 // After a week, days that have not arrived are no longer on their way.
 const LATE_DATA_DAYS = 7;
@@ -15,8 +13,8 @@ const LATE_DATA_DAYS = 7;
 const lacksData = ({ state }) => state === 'missing' || state === 'partial';
 
 function MissingDays({ assessment: { experiment, design, result, days } }) {
-  const words = useWords();
-  const { t } = words;
+  const wording = useWording();
+  const { t } = wording;
   const navigation = useNavigation();
   const isFresh = daysFrom(design.verdictDate, useToday()) < LATE_DATA_DAYS;
   const atTheEnd = isFresh ? days.length - 1 - days.findLastIndex((day) => !lacksData(day)) : 0;
@@ -27,7 +25,7 @@ function MissingDays({ assessment: { experiment, design, result, days } }) {
     return (
       <Card>
         <Text variant="strong">{t('results.lastDaysMissing', { count: 1 })}</Text>
-        <DayEntry metric={metric} date={date} label={dayTitle(words, metric, { date })} />
+        <DayEntry metric={metric} date={date} label={dayTitle(wording, metric, { date })} />
       </Card>
     );
   }
@@ -52,8 +50,8 @@ function MissingDays({ assessment: { experiment, design, result, days } }) {
 }
 
 export function ResultNotes({ assessment }) {
-  const words = useWords();
-  const { t } = words;
+  const wording = useWording();
+  const { t } = wording;
   const revisedFrom = useRevisedFrom(assessment);
   return (
     <>
@@ -65,7 +63,7 @@ export function ResultNotes({ assessment }) {
         />
       )}
       {assessment.withEveryDay && (
-        <Notice tone="caution" title={t('results.withEveryDayTitle')} text={everyDayText(words, assessment)} />
+        <Notice tone="caution" title={t('results.withEveryDayTitle')} text={everyDayText(wording, assessment)} />
       )}
       <MissingDays assessment={assessment} />
     </>

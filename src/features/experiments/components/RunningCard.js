@@ -1,18 +1,17 @@
 import { View } from 'react-native';
 import { designOf } from '../../../core/experiments/design.js';
 import { Card, Icon, Text, Touch } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { DayDuty } from './DayDuty.js';
 import { DayRing, counterText } from './DayRing.js';
 
 /** A scheduled or running experiment with all that today asks. `onLongPress` is for a list that can be rearranged. */
 export function RunningCard({ experiment, ...touch }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { open } = useExperimentActions();
   const progress = useProgress(experiment);
   const metric = experiment.data.targetMetric;

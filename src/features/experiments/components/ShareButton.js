@@ -2,35 +2,43 @@ import { adviseNext } from '../../../core/experiments/advice.js';
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { shareText } from '../../../services/files/files';
 import { RoundButton, useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { adviceWords, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
-import { useWords } from '../hooks/useWords.js';
-import { adherenceText } from './dayWords.js';
-import { cautionLines, offPlanText } from './doubtWords.js';
-import { basisText, experimentsOf, pair, roundTitle, roundVerdict, sidesOf, subjectLine } from './habitWords.js';
+import { useAccount, useAttempt, useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
+import { adviceTexts, habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import {
+  adherenceText,
+  basisText,
+  cautionLines,
+  experimentsOf,
+  offPlanText,
+  pair,
+  roundTitle,
+  roundVerdict,
+  sidesOf,
+  subjectLine,
+} from './experimentText.js';
 
-function roundLines(words, habit, round) {
-  const { t } = words;
+function roundLines(wording, habit, round) {
+  const { t } = wording;
   return [
-    ...(habit.rounds.length > 1 ? [roundTitle(t, habit, round), pair(t, ...roundVerdict(words, round))] : []),
+    ...(habit.rounds.length > 1 ? [roundTitle(t, habit, round), pair(t, ...roundVerdict(wording, round))] : []),
     isLookBack(round.experiment) && t('results.lookBack'),
-    ...sidesOf(words, round).map(({ line }) => line),
+    ...sidesOf(wording, round).map(({ line }) => line),
     round.design.lag > 0 && t('results.nextDay'),
-    adherenceText(words, round),
+    adherenceText(wording, round),
   ];
 }
 
 // The shared text carries every doubt that the screen shows, and none of the private notes.
-function habitAsText(words, { habit, experiments, today, sample }) {
-  const { t } = words;
+function habitAsText(wording, { habit, experiments, today, sample }) {
+  const { t } = wording;
   const { data } = habit.judged.at(-1).experiment;
-  const said = resultWords(words, data.targetMetric, habit.result);
+  const said = resultTexts(wording, data.targetMetric, habit.result);
   const paragraphs = [
-    [sample && t('account.strip.sample'), habitText(t, data), subjectLine(words, experimentsOf(habit.counted))],
+    [sample && t('account.strip.sample'), habitText(t, data), subjectLine(wording, experimentsOf(habit.counted))],
     [basisText(t, habit), said.headline, said.sureness, said.explanation, said.range],
-    ...habit.judged.map((round) => roundLines(words, habit, round)),
-    [offPlanText(t, habit), ...cautionLines(words, { habit, rounds: habit.counted, experiments, today }), said.limit],
-    [t('results.advice.title'), adviceWords(words, adviseNext(habit.result)).title],
+    ...habit.judged.map((round) => roundLines(wording, habit, round)),
+    [offPlanText(t, habit), ...cautionLines(wording, { habit, rounds: habit.counted, experiments, today }), said.limit],
+    [t('results.advice.title'), adviceTexts(wording, adviseNext(habit.result)).title],
     [t('common.notMedicalAdvice')],
   ];
   return paragraphs
@@ -40,7 +48,7 @@ function habitAsText(words, { habit, experiments, today, sample }) {
 }
 
 export function ShareButton({ habit }) {
-  const words = useWords();
+  const wording = useWording();
   const toast = useToast();
   const attempt = useAttempt();
   const today = useToday();
@@ -48,8 +56,8 @@ export function ShareButton({ habit }) {
   const experiments = useRecordsOf('experiment');
   const share = () =>
     attempt(async () => {
-      const outcome = await shareText(habitAsText(words, { habit, experiments, today, sample }));
-      if (outcome === 'copied') toast({ text: words.t('common.copied') });
+      const outcome = await shareText(habitAsText(wording, { habit, experiments, today, sample }));
+      if (outcome === 'copied') toast({ text: wording.t('common.copied') });
     });
-  return <RoundButton icon="share" label={words.t('results.share')} onPress={share} />;
+  return <RoundButton icon="share" label={wording.t('results.share')} onPress={share} />;
 }

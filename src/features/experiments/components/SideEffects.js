@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { whatElseMoved } from '../../../core/experiments/surroundings.js';
 import { Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { effectText } from '../../../shared/i18n/resultWords.js';
-import { useWords } from '../hooks/useWords.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
+import { effectText } from '../../../shared/i18n/resultText.js';
 
 // Only what stood out is shown: a list of percentages would invite reading chance as an effect.
 export function SideEffects({ assessment }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const moved = useMemo(() => whatElseMoved(assessment, today), [assessment, today]);
   if (moved.length === 0) return null;

@@ -2,10 +2,9 @@
 import { View } from 'react-native';
 import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
 import { Card, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { DayDuty } from './DayDuty.js';
 import { DayRing, counterText } from './DayRing.js';
 
@@ -18,7 +17,7 @@ function spareDays({ design, phase, sides }) {
 }
 
 export function StatusCard({ experiment }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const progress = useProgress(experiment);
   if (!progress) return null;

@@ -1,22 +1,21 @@
 // A habit's result. Only a change beyond the usual gets colour and a big figure; otherwise the doubt is what stands out.
 import { StyleSheet, View } from 'react-native';
 import { Card, Figure, Icon, Text } from '../../../shared/components/index.js';
-import { resultWords } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { resultTexts } from '../../../shared/i18n/resultText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
-import { useWords } from '../hooks/useWords.js';
 import { RangeBar } from './RangeBar.js';
-import { offPlanText } from './doubtWords.js';
-import { basisText } from './habitWords.js';
+import { basisText, offPlanText } from './experimentText.js';
 import { verdictLook } from './looks.js';
 
 export function VerdictCard({ metric, habit }) {
-  const words = useWords();
+  const wording = useWording();
   const { result } = habit;
-  const said = resultWords(words, metric, result);
+  const said = resultTexts(wording, metric, result);
   const { icon, accent } = verdictLook(result);
   const smallFigures = [!accent && said.effect, said.otherFigure].filter(Boolean).join(' · ');
-  const basis = basisText(words.t, habit);
-  const offPlan = offPlanText(words.t, habit);
+  const basis = basisText(wording.t, habit);
+  const offPlan = offPlanText(wording.t, habit);
   return (
     <Card accent={accent} testID="verdict">
       <View style={layout.tight}>

@@ -1,9 +1,16 @@
 // What works for me as a page of HTML for paper, for a reader who has never seen the app.
 import { isLookBack } from '../../../core/experiments/assess.js';
-import { habitText, resultWords } from '../../../shared/i18n/resultWords.js';
-import { adherenceText } from '../components/dayWords.js';
-import { cautionLines, offPlanText } from '../components/doubtWords.js';
-import { basisText, pair, roundTitle, roundVerdict, sidesOf } from '../components/habitWords.js';
+import { habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import {
+  adherenceText,
+  basisText,
+  cautionLines,
+  offPlanText,
+  pair,
+  roundTitle,
+  roundVerdict,
+  sidesOf,
+} from '../components/experimentText.js';
 import { toneOf } from '../components/looks.js';
 import { daysSvg, rangeSvg } from './charts.js';
 import { markup } from './markup.js';
@@ -38,28 +45,28 @@ const STYLE = markup`<style>
 
 const SIDE_MARKS = { baseline: '○', habit: '●' };
 
-function roundFigure(words, habit, round) {
-  const { t } = words;
+function roundFigure(wording, habit, round) {
+  const { t } = wording;
   const title = habit.rounds.length > 1 ? roundTitle(t, habit, round) : t(`results.designs.${round.design.kind}`);
   const lines = [
-    habit.rounds.length > 1 && pair(t, ...roundVerdict(words, round)),
-    ...sidesOf(words, round).map(({ side, line }) => `${SIDE_MARKS[side]} ${line}`),
+    habit.rounds.length > 1 && pair(t, ...roundVerdict(wording, round)),
+    ...sidesOf(wording, round).map(({ side, line }) => `${SIDE_MARKS[side]} ${line}`),
     round.design.lag > 0 && t('results.nextDay'),
-    adherenceText(words, round),
+    adherenceText(wording, round),
   ];
   return markup`<figure>
     <small><b>${isLookBack(round.experiment) ? pair(t, title, t('results.lookBack')) : title}</b></small>
-    ${daysSvg(words, round)}
+    ${daysSvg(wording, round)}
     <figcaption>${lines.map((line) => line && markup`<p>${line}</p>`)}</figcaption>
   </figure>`;
 }
 
-export function habitSection(words, { habit, decision, note, experiments, today }) {
-  const { t, format } = words;
+export function habitSection(wording, { habit, decision, note, experiments, today }) {
+  const { t, format } = wording;
   const { result } = habit;
   const { data } = habit.judged.at(-1).experiment;
-  const said = resultWords(words, data.targetMetric, result);
-  const cautions = cautionLines(words, { habit, rounds: habit.counted, experiments, today });
+  const said = resultTexts(wording, data.targetMetric, result);
+  const cautions = cautionLines(wording, { habit, rounds: habit.counted, experiments, today });
   const doubts = [offPlanText(t, habit), ...cautions, said.limit].filter(Boolean);
   return markup`<section>
     <div class="title">
@@ -74,9 +81,9 @@ export function habitSection(words, { habit, decision, note, experiments, today 
         <p><b>${said.sureness}</b></p>
         <p><small>${said.explanation}</small></p>
         <p>${said.range}</p>
-        <div class="${toneOf(result)}">${result.range && rangeSvg(words, result)}</div>
+        <div class="${toneOf(result)}">${result.range && rangeSvg(wording, result)}</div>
       </div>
-      ${habit.judged.map((round) => roundFigure(words, habit, round))}
+      ${habit.judged.map((round) => roundFigure(wording, habit, round))}
     </div>
     <p><small>${doubts.join(' ')}</small></p>
   </section>`;

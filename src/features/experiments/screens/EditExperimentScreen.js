@@ -6,18 +6,17 @@ import { answeredDates } from '../../../core/experiments/progress.js';
 import { canMoveStart, startWrite, startingOn } from '../../../core/experiments/startDates.js';
 import { editWrite } from '../../../core/records/edits.js';
 import { Button, LeaveGuard, Notice, Screen, Text } from '../../../shared/components/index.js';
-import { useRecordsOf, useSave, useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { useRecordsOf, useSave, useToday, useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { Missing } from '../components/Missing.js';
 import { useExperiment } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useProgress } from '../hooks/useProgress.js';
-import { useWords } from '../hooks/useWords.js';
 import { HabitField } from '../setup/HabitStep.js';
 import { StartField, rivalText } from '../setup/StartField.js';
 
 function ShortBaseline({ experiment }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const progress = useProgress(experiment);
   if (progress?.shortSide !== 'baseline') return null;
   const days = MIN_VALID_DAYS + progress.sides.baseline.spare;
@@ -25,8 +24,8 @@ function ShortBaseline({ experiment }) {
 }
 
 function EditForm({ experiment }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const today = useToday();
   const save = useSave();
   const { open } = useExperimentActions();
@@ -66,7 +65,7 @@ function EditForm({ experiment }) {
       {canMove && (
         <StartField
           data={moved.data}
-          error={rival ? rivalText(words, rival) : undefined}
+          error={rival ? rivalText(wording, rival) : undefined}
           onPick={(pick) => edit({ picked: pick })}
         />
       )}

@@ -1,21 +1,20 @@
 // The chart as a list: each side's days, which can be checked in, corrected or set aside.
 import { useState } from 'react';
 import { Row, Rows, Screen, Section, Text } from '../../../shared/components/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { DaySheet } from '../components/DaySheet.js';
 import { Missing } from '../components/Missing.js';
-import { dayRemarks, dayTitle } from '../components/dayWords.js';
-import { sidesOf } from '../components/habitWords.js';
+import { dayRemarks, dayTitle, sidesOf } from '../components/experimentText.js';
 import { useAssessment, useExperiment } from '../hooks/useExperiment.js';
-import { useWords } from '../hooks/useWords.js';
 
 function Sides({ assessment }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const { experiment, design, days } = assessment;
   const metric = experiment.data.targetMetric;
   const [openDate, setOpenDate] = useState(null);
-  const sides = sidesOf(words, assessment).map(({ side, name }) => [name, days.filter((day) => day.side === side)]);
+  const sides = sidesOf(wording, assessment).map(({ side, name }) => [name, days.filter((day) => day.side === side)]);
   return (
     <>
       {design.lag > 0 && <Text variant="soft">{t('results.nextDay')}</Text>}
@@ -27,8 +26,8 @@ function Sides({ assessment }) {
               {ownDays.map((day) => (
                 <Row
                   key={day.date}
-                  title={dayTitle(words, metric, day)}
-                  detail={dayRemarks(words, day, design).join(' · ')}
+                  title={dayTitle(wording, metric, day)}
+                  detail={dayRemarks(wording, day, design).join(' · ')}
                   value={day.value === undefined ? undefined : format.value(metric, day.value)}
                   onPress={() => setOpenDate(day.date)}
                 />
@@ -42,7 +41,7 @@ function Sides({ assessment }) {
 }
 
 function Days({ experiment }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const assessment = useAssessment(experiment);
   return (
     <Screen

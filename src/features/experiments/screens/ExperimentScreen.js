@@ -2,7 +2,8 @@ import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { Card, MedicalNotice, Notice, Screen, Section, Tag } from '../../../shared/components/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { layout } from '../../../shared/theme/index.js';
 import { Advice } from '../components/Advice.js';
 import { Cautions } from '../components/Cautions.js';
@@ -18,14 +19,13 @@ import { ShareButton } from '../components/ShareButton.js';
 import { SideEffects } from '../components/SideEffects.js';
 import { StatusCard } from '../components/StatusCard.js';
 import { VerdictCard } from '../components/VerdictCard.js';
-import { experimentsOf, pair, roundName, subjectLine } from '../components/habitWords.js';
+import { experimentsOf, pair, roundName, subjectLine } from '../components/experimentText.js';
 import { useExperiment, useHabit } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
-import { useWords } from '../hooks/useWords.js';
 
 /** What the screen leads with: the habit's result once the open round has a verdict, else where that round stands. */
 function Lead({ habit, round }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const { experiment, result, awaitsLastNight } = round;
   const { targetMetric, status, lostConflict } = experiment.data;
   if (result.verdict) return <VerdictCard metric={targetMetric} habit={habit} />;
@@ -42,7 +42,7 @@ function Lead({ habit, round }) {
 }
 
 function Findings({ habit, round, navigation }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { open } = useExperimentActions();
   const { experiment, design, result, days } = round;
   const [isJudged, isAbandoned] = [Boolean(result.verdict), experiment.data.status === 'abandoned'];
@@ -91,8 +91,8 @@ function Findings({ habit, round, navigation }) {
 }
 
 function Experiment({ experiment, navigation }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const habit = useHabit(experiment);
   const round = habit?.rounds.find((one) => one.experiment.id === experiment.id);
   const isJudged = Boolean(round?.result.verdict);
@@ -108,7 +108,7 @@ function Experiment({ experiment, navigation }) {
     <Screen
       leave="back"
       accent={format.accent(metric)}
-      overline={subjectLine(words, isJudged ? experimentsOf(habit.counted) : [experiment])}
+      overline={subjectLine(wording, isJudged ? experimentsOf(habit.counted) : [experiment])}
       title={habitText(t, experiment.data)}
       action={isJudged && <ShareButton habit={habit} />}
     >

@@ -5,12 +5,12 @@ import { latestFinishedRounds } from '../../../core/experiments/habits.js';
 import { DECISIONS } from '../../../core/records/limits.js';
 import { Blank, Button, Screen, Section, Text } from '../../../shared/components/index.js';
 import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { DecisionSheet } from '../components/Decision.js';
 import { HabitCard } from '../components/ExperimentCard.js';
 import { PrintButton } from '../components/PrintButton.js';
 import { RangeBar } from '../components/RangeBar.js';
-import { pair } from '../components/habitWords.js';
+import { pair } from '../components/experimentText.js';
 import { useDecisions } from '../hooks/useDecisions.js';
 
 const GROUPS = [...DECISIONS, 'undecided'];

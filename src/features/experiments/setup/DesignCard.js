@@ -4,9 +4,8 @@ import { MIN_VALID_DAYS, designOf } from '../../../core/experiments/design.js';
 import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
 import { hasValue } from '../../../core/experiments/progress.js';
 import { Card, Icon, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
 import { colors, corners, layout, space } from '../../../shared/theme/index.js';
-import { useWords } from '../hooks/useWords.js';
 
 function DayPips({ data, readings, accent }) {
   const today = useToday();
@@ -34,14 +33,14 @@ function summaryText({ t, format }, proposal, today) {
 
 /** `detectable` is in the metric's units. With `onChoose` it is one of a radio group. */
 export function DesignCard({ proposal, readings, detectable, chosen, onChoose }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const { data, baseline } = proposal;
   const metric = data.targetMetric;
   const accent = format.accent(metric);
   const title = t(`experiments.plan.${data.habitDays ? 'coinFlip' : 'beforeAfter'}.title`);
   const today = useToday();
-  const summary = summaryText(words, proposal, today);
+  const summary = summaryText(wording, proposal, today);
   const baselineText =
     chosen &&
     baseline &&

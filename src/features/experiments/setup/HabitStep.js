@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { IDEAS } from '../../../core/experiments/starters.js';
 import { LIMITS } from '../../../core/records/limits.js';
 import { Button, Choices, Field, Labelled, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useWords } from '../hooks/useWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
 import { IdeaRows } from './IdeaSheet.js';
 
 export function HabitField({ error, ...field }) {
-  const { t } = useWords();
+  const { t } = useWording();
   return (
     <Field
       label={t('experiments.new.habit')}
@@ -21,7 +21,7 @@ export function HabitField({ error, ...field }) {
 
 /** `onNext(fields?)` takes the fields in, and moves on if nothing is `missing` then. */
 export function HabitStep({ form: { metric, habit, direction }, missing, onChange, onNext }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const [tried, setTried] = useState(false);
   function next(fields) {
     setTried(true);

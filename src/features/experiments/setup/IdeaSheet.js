@@ -1,10 +1,10 @@
 import { IDEAS } from '../../../core/experiments/starters.js';
 import { Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
-import { useWords } from '../hooks/useWords.js';
+import { useWording } from '../../../shared/hooks/index.js';
 
 /** One outcome's ideas. `onChoose` gets `{ metric, starter, habit }`. */
 export function IdeaRows({ metric, onChoose }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   return (
     <Rows>
       {IDEAS[metric].map((starter) => {
@@ -24,7 +24,7 @@ export function IdeaRows({ metric, onChoose }) {
 
 /** The ideas for all of `metrics`, for someone who has no question yet. */
 export function IdeaSheet({ metrics, onChoose, onClose }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   return (
     <Sheet title={t('experiments.new.ideas')} onClose={onClose}>
       {metrics

@@ -4,12 +4,11 @@ import { shiftDay } from '../../../core/days.js';
 import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
 import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
 import { Button, Choices, Labelled, Notice, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 import { layout } from '../../../shared/theme/index.js';
 import { AddDays, DataEnds } from '../components/DataGaps.js';
 import { ReminderSwitches } from '../components/ReminderSwitches.js';
-import { useWords } from '../hooks/useWords.js';
 import { DesignCard } from './DesignCard.js';
 import { StartField, rivalText, timingOf } from './StartField.js';
 import { usePlan } from './usePlan.js';
@@ -26,8 +25,8 @@ function startLabel({ t, format }, proposal, today) {
 
 // The main button is always a start that can work. What stands against the user's own date is said right above it.
 function StartButtons({ plan: { chosen, suggested }, onStart }) {
-  const words = useWords();
-  const { t } = words;
+  const wording = useWording();
+  const { t } = wording;
   const today = useToday();
   const isShort = chosen.baseline?.spare < 0;
   const main = chosen.rival || isShort ? suggested : chosen;
@@ -39,12 +38,12 @@ function StartButtons({ plan: { chosen, suggested }, onStart }) {
           tone="caution"
           text={
             chosen.rival
-              ? rivalText(words, chosen.rival)
+              ? rivalText(wording, chosen.rival)
               : t('experiments.plan.tooFew', { days, needed: MIN_VALID_DAYS })
           }
         />
       )}
-      <Button label={startLabel(words, main, today)} onPress={() => onStart(main.data)} />
+      <Button label={startLabel(wording, main, today)} onPress={() => onStart(main.data)} />
       {isShort && !chosen.rival && (
         <Button small kind="quiet" label={t('experiments.plan.anyway')} onPress={() => onStart(chosen.data)} />
       )}
@@ -53,7 +52,7 @@ function StartButtons({ plan: { chosen, suggested }, onStart }) {
 }
 
 function Designs({ plan: { kind, byKind, forecast, readings }, onChoose }) {
-  const { t } = useWords();
+  const { t } = useWording();
   const isChoice = Object.keys(byKind).length > 1;
   return (
     <View {...(isChoice && { role: 'radiogroup', 'aria-label': t('experiments.plan.how') })} style={layout.stack}>
@@ -72,7 +71,7 @@ function Designs({ plan: { kind, byKind, forecast, readings }, onChoose }) {
 }
 
 function LagChoice({ metric, lag, onChange }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const unit = format.describe(metric).night ? 'night' : 'day';
   const label = t('experiments.plan.lag.question');
   return (
@@ -90,8 +89,8 @@ function LagChoice({ metric, lag, onChange }) {
 }
 
 function PlanForm({ plan, choices, choose, isRepeat }) {
-  const words = useWords();
-  const { t, format } = words;
+  const wording = useWording();
+  const { t, format } = wording;
   const today = useToday();
   const { chosen, suggested, delayedBy, forecast, keeping, kind } = plan;
   const { targetMetric: metric, direction = format.describe(metric).better, startDate, lag } = chosen.data;
@@ -100,7 +99,7 @@ function PlanForm({ plan, choices, choose, isRepeat }) {
   const isWaitingForImport = wantsPastDays && keeping.endsOn;
   return (
     <>
-      {delayedBy && chosen === suggested && <Notice tone="caution" text={rivalText(words, delayedBy)} />}
+      {delayedBy && chosen === suggested && <Notice tone="caution" text={rivalText(wording, delayedBy)} />}
       {forecast.thresholdReachable === false && (
         <Notice
           tone="caution"
@@ -140,7 +139,7 @@ function PlanForm({ plan, choices, choose, isRepeat }) {
 
 /** `round` is what `usePlan` takes. `onStart` gets the data of the experiment to store. */
 export function PlanStep({ leave, onStart, ...round }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const { plan, ...choosing } = usePlan(round);
   const metric = round.question.targetMetric;
   return (

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { IDEAS } from '../../../core/experiments/starters.js';
 import { METRIC_NAMES, PRESETS } from '../../../core/metrics.js';
 import { Button, Icon, Screen, Section, Text, Touch } from '../../../shared/components/index.js';
-import { useMetricTable, useOutcomes } from '../../../shared/hooks/index.js';
+import { useMetricTable, useOutcomes, useWording } from '../../../shared/hooks/index.js';
 import { NewOutcomeSheet } from '../../../shared/outcomes/NewOutcomeSheet.js';
 import { keyNamed } from '../../../shared/outcomes/keyNamed.js';
 import { colors, layout, space, surfaces, useFontScale } from '../../../shared/theme/index.js';
-import { useWords } from '../hooks/useWords.js';
 import { IdeaSheet } from './IdeaSheet.js';
 
 const NARROWEST_TILE = 159;
@@ -35,7 +34,7 @@ function useOwnKeys(format) {
 }
 
 export function QuestionStep({ onChoose, onIdea }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const ownKeys = useOwnKeys(format);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);

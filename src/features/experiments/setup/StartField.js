@@ -2,9 +2,8 @@ import { shiftDay } from '../../../core/days.js';
 import { isLookBack } from '../../../core/experiments/assess.js';
 import { designOf } from '../../../core/experiments/design.js';
 import { ClockField } from '../../../shared/components/index.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultWords.js';
-import { useWords } from '../hooks/useWords.js';
+import { useToday, useWording } from '../../../shared/hooks/index.js';
+import { habitText } from '../../../shared/i18n/resultText.js';
 
 const EARLIEST_START = '2000-01-01';
 const FURTHEST_START_DAYS = 365;
@@ -17,7 +16,7 @@ export const rivalText = ({ t, format }, { data }) =>
 
 /** The start of the experiment in `data`. A coin-flip plan cannot be laid over days that have passed. */
 export function StartField({ data, onPick, ...frame }) {
-  const { t, format } = useWords();
+  const { t, format } = useWording();
   const today = useToday();
   const { startDate, endDate } = designOf(data);
   const range = format.dayRange(startDate, endDate);

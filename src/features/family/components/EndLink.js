@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Confirm, useToast } from '../../../shared/components/index.js';
+import { Confirm, Failure, useToast } from '../../../shared/components/index.js';
 import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
-import { Failure } from './Failure.js';
 
 /** Asks, then ends link `id` on the server. `kind` is revoke, unfollow or cancel. Nothing is queued for later. */
 export function EndLink({ id, kind, name, onEnded, onClose }) {
@@ -9,26 +8,26 @@ export function EndLink({ id, kind, name, onEnded, onClose }) {
   const toast = useToast();
   const { backend } = useAccount();
   const { busy, error, submit } = useSubmit();
-  const words = (part) => t(`family.${kind}.${part}`, { name });
+  const say = (part) => t(`family.${kind}.${part}`, { name });
 
   async function end() {
     // A link that went with the other side's account has ended too.
     await backend.revokeCare(id).catch((failure) => failure.code === 'not_found' || Promise.reject(failure));
-    toast({ text: words('done') });
+    toast({ text: say('done') });
     onClose();
     onEnded();
   }
 
   return (
     <Confirm
-      title={words('title')}
-      message={words('text')}
-      action={words('action')}
+      title={say('title')}
+      message={say('text')}
+      action={say('action')}
       busy={busy}
       onConfirm={() => submit(end)}
       onClose={onClose}
     >
-      <Failure error={error} title={kind === 'revoke' && words('failed')} />
+      <Failure error={error} title={kind === 'revoke' && say('failed')} />
     </Confirm>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
 import { useErrorText } from '../../../shared/hooks/index.js';
 
-/** The loading and failed states of `useFetched`. `offlineText` says what cannot be done without the server. */
+/** The loading and failed states of `useCareData`. `offlineText` says what cannot be done without the server. */
 export function FetchState({ fetched: { data, error, busy, refresh }, offlineText }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -16,7 +16,7 @@ export function FetchState({ fetched: { data, error, busy, refresh }, offlineTex
   );
 }
 
-/** A screen of what `useFetched` holds, refreshed by a pull or, where there is no pull, by its button. */
+/** A screen of what `useCareData` holds, refreshed by a pull or, where there is no pull, by its button. */
 export function FetchedScreen({ fetched, offlineText, children, ...screen }) {
   const { t } = useTranslation();
   const refresh = refreshControl({ label: t('family.refresh'), refreshing: fetched.busy, onRefresh: fetched.refresh });

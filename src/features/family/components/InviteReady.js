@@ -4,13 +4,13 @@ import { Button, Card, Notice, Screen, Text, useToast } from '../../../shared/co
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
 import { useCopy } from '../../../shared/hooks/useCopy.js';
 import { colors, layout } from '../../../shared/theme/index.js';
-import { useCareWords } from '../hooks/useCareWords.js';
+import { useCareWording } from '../hooks/useCareWording.js';
 import { appLink } from './appLink';
 
 const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/i;
 
 function Copyable({ title, text, variant, testID }) {
-  const { t } = useCareWords();
+  const { t } = useCareWording();
   const copy = useCopy();
   return (
     <View style={layout.tight}>
@@ -35,7 +35,7 @@ function Copyable({ title, text, variant, testID }) {
 
 /** The one time that an invite's code is shown. The server's own link opens for a relative who has no app. */
 export function InviteReady({ invite: { code, expiresAt }, name, onDone }) {
-  const { t, moment } = useCareWords();
+  const { t, moment } = useCareWording();
   const toast = useToast();
   const attempt = useAttempt();
   const { address } = useAccount();

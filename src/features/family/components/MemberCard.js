@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { Card, Icon, Ring, Tag, Text } from '../../../shared/components/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
-import { useCareWords } from '../hooks/useCareWords.js';
-import { memberName, seriesOf } from './member.js';
+import { useCareWording } from '../hooks/useCareWording.js';
+import { memberName, seriesOf } from './sharedData.js';
 
 const NO_SCORE = '—';
 
 export function MemberCard({ member, onPress }) {
-  const { t, format, syncLine, unscoredLine } = useCareWords();
+  const { t, format, syncLine, unscoredLine } = useCareWording();
   const { shared, alert, stale } = member;
   const latest = seriesOf(member, 'score').at(-1);
   const score = latest && format.number(latest.value);

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Row, Rows, RoundButton, Section } from '../../../shared/components/index.js';
 import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
-import { useCareWords } from '../hooks/useCareWords.js';
+import { useCareWording } from '../hooks/useCareWording.js';
 import { EndLink } from './EndLink.js';
 
 const ENDINGS = { invited: 'cancel', paused: 'unfollow' };
 
 /** The links that wait for a relative's answer, or never got one. A live one ends after a question; the rest just go. */
 export function SentInvites({ invites, onChanged }) {
-  const { t, moment } = useCareWords();
+  const { t, moment } = useCareWording();
   const { backend } = useAccount();
   const attempt = useAttempt();
   const [cancelling, setCancelling] = useState(null);

@@ -1,11 +1,11 @@
 import { SHAREABLE } from '../../../core/care/shareable.js';
 import { Rows, SwitchRow } from '../../../shared/components/index.js';
-import { useCareWords } from '../hooks/useCareWords.js';
-import { lookOf } from './looks.js';
+import { useCareWording } from '../hooks/useCareWording.js';
+import { lookOf } from './sharedData.js';
 
 /** A switch for each of `offered`. `chosen` lists those that are on. */
 export function SharePicker({ offered = SHAREABLE, chosen, onChange }) {
-  const { t, nameOf, alertRule } = useCareWords();
+  const { t, nameOf, alertRule } = useCareWording();
   const reveals = { score: t('family.reveals.score'), alert: t('family.reveals.alert', alertRule) };
   if (offered.length === 0) return null;
   return (

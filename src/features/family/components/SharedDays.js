@@ -3,13 +3,12 @@ import { daySpan } from '../../../core/days.js';
 import { METRICS } from '../../../core/metrics.js';
 import { DayChart } from '../../../shared/charts/DayChart.js';
 import { Row, Rows, Sheet, Text } from '../../../shared/components/index.js';
-import { useCareWords } from '../hooks/useCareWords.js';
-import { lookOf } from './looks.js';
-import { seriesOf } from './member.js';
+import { useCareWording } from '../hooks/useCareWording.js';
+import { lookOf, seriesOf } from './sharedData.js';
 
 /** The chart of one shared metric or the score. A single day makes none. */
 export function SharedChart({ member, choice }) {
-  const { t, format, nameOf } = useCareWords();
+  const { t, format, nameOf } = useCareWording();
   const series = seriesOf(member, choice);
   if (series.length < 2) return null;
   const dates = daySpan(series[0].date, series.at(-1).date);
@@ -34,18 +33,18 @@ export function dayLabel({ t, format }, member, choice, date) {
 }
 
 export function DaysSheet({ member, choice, onClose }) {
-  const words = useCareWords();
+  const wording = useCareWording();
   const newestFirst = seriesOf(member, choice).reverse();
   return (
-    <Sheet title={words.nameOf(choice)} onClose={onClose}>
+    <Sheet title={wording.nameOf(choice)} onClose={onClose}>
       <SharedChart member={member} choice={choice} />
       <Rows tabIndex={0}>
         {newestFirst.map(({ date, value }) => (
-          <Row key={date} title={dayLabel(words, member, choice, date)} value={words.amountOf(choice, value)} />
+          <Row key={date} title={dayLabel(wording, member, choice, date)} value={wording.amountOf(choice, value)} />
         ))}
       </Rows>
       <Text variant="caption">
-        {words.t('family.member.span', { date: words.format.day(member.shared[choice]), count: SHOWN_DAYS })}
+        {wording.t('family.member.span', { date: wording.format.day(member.shared[choice]), count: SHOWN_DAYS })}
       </Text>
     </Sheet>
   );

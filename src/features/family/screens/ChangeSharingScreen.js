@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isStanding } from '../../../core/care/links.js';
-import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
+import { Button, Failure, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
 import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
 import { deviceClock } from '../components/CareClock.js';
-import { Failure } from '../components/Failure.js';
 import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';
-import { useFetched } from '../hooks/useFetched.js';
+import { useCareData } from '../hooks/useCareData.js';
 
 function ChangeSharing({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const { backend, pending } = useAccount();
-  const fetched = useFetched(backend.careLinks);
+  const fetched = useCareData(backend.careLinks);
   const { busy, error, submit } = useSubmit();
   const [changed, setChanged] = useState(null);
   const link = fetched.data?.asMember.find((own) => own.id === params.id && isStanding(own));

@@ -7,7 +7,7 @@ import { FetchedScreen } from '../components/FetchedScreen.js';
 import { MemberCard } from '../components/MemberCard.js';
 import { SentInvites } from '../components/SentInvites.js';
 import { unlessSample } from '../components/unlessSample.js';
-import { useFetched } from '../hooks/useFetched.js';
+import { useCareData } from '../hooks/useCareData.js';
 
 const UNACCEPTED = ['invited', 'paused', 'declined', 'expired'];
 
@@ -20,7 +20,7 @@ function Family({ navigation }) {
   const { t } = useTranslation();
   const { backend } = useAccount();
   const openInTab = useOpenInTab();
-  const fetched = useFetched(useCallback(() => loadFamily(backend), [backend]));
+  const fetched = useCareData(useCallback(() => loadFamily(backend), [backend]));
   const [typing, setTyping] = useState(false);
   const [typed, setTyped] = useState('');
   const { members, invites } = fetched.data ?? {};

@@ -1,15 +1,14 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Blank, Button, Card, Notice, Screen, Section, Text } from '../../../shared/components/index.js';
+import { Blank, Button, Card, Failure, Notice, Screen, Section, Text } from '../../../shared/components/index.js';
 import { useAccount, useErrorText, useSubmit } from '../../../shared/hooks/index.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { deviceClock } from '../components/CareClock.js';
-import { Failure } from '../components/Failure.js';
 import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';
-import { useFetched } from '../hooks/useFetched.js';
+import { useCareData } from '../hooks/useCareData.js';
 
 const isDeadInvite = (error) => error?.code?.startsWith('invite_');
 
@@ -50,7 +49,7 @@ function Question({ code, onAnswered, onDone }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { backend } = useAccount();
-  const fetched = useFetched(useCallback(() => backend.previewInvite(code), [backend, code]));
+  const fetched = useCareData(useCallback(() => backend.previewInvite(code), [backend, code]));
   const { busy, error, submit } = useSubmit();
   const [metrics, setMetrics] = useState([]);
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ALIAS_LENGTH } from '../../../core/care/shareable.js';
-import { Button, Field, LeaveGuard, Screen, Section, Text } from '../../../shared/components/index.js';
+import { Button, Failure, Field, LeaveGuard, Screen, Section, Text } from '../../../shared/components/index.js';
 import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
-import { Failure } from '../components/Failure.js';
 import { InviteReady } from '../components/InviteReady.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';

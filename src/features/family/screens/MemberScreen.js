@@ -17,14 +17,13 @@ import { useAccount } from '../../../shared/hooks/index.js';
 import { EndLink } from '../components/EndLink.js';
 import { FetchedScreen } from '../components/FetchedScreen.js';
 import { DaysSheet, SharedChart, dayLabel } from '../components/SharedDays.js';
-import { lookOf } from '../components/looks.js';
-import { memberName, seriesOf } from '../components/member.js';
+import { lookOf, memberName, seriesOf } from '../components/sharedData.js';
 import { unlessSample } from '../components/unlessSample.js';
-import { useCareWords } from '../hooks/useCareWords.js';
-import { useFetched } from '../hooks/useFetched.js';
+import { useCareData } from '../hooks/useCareData.js';
+import { useCareWording } from '../hooks/useCareWording.js';
 
 function Standing({ member }) {
-  const { t, alertRule, syncLine, unscoredLine } = useCareWords();
+  const { t, alertRule, syncLine, unscoredLine } = useCareWording();
   const { alert, stale } = member;
   const unscored = unscoredLine(member);
   return (
@@ -39,8 +38,8 @@ function Standing({ member }) {
 }
 
 function Values({ member }) {
-  const words = useCareWords();
-  const { t } = words;
+  const wording = useCareWording();
+  const { t } = wording;
   const [open, setOpen] = useState(null);
   const choices = SHAREABLE.filter((choice) => choice !== 'alert' && member.shared[choice]);
   if (choices.length === 0) return null;
@@ -48,20 +47,20 @@ function Values({ member }) {
   function rowOf(choice) {
     const latest = seriesOf(member, choice).at(-1);
     const filled = latest && {
-      value: words.amountOf(choice, latest.value),
-      detail: dayLabel(words, member, choice, latest.date),
+      value: wording.amountOf(choice, latest.value),
+      detail: dayLabel(wording, member, choice, latest.date),
       onPress: () => setOpen(choice),
     };
     const startsTonight = METRICS[choice]?.night && member.shared[choice] >= member.today;
     const empty = startsTonight ? { detail: t('family.member.fromTonight') } : { value: t('common.noData') };
-    return <Row key={choice} {...lookOf(choice)} title={words.nameOf(choice)} {...(filled ?? empty)} />;
+    return <Row key={choice} {...lookOf(choice)} title={wording.nameOf(choice)} {...(filled ?? empty)} />;
   }
 
   return (
     <>
       {seriesOf(member, 'score').length > 1 && (
         <Card>
-          <Text variant="overline">{words.nameOf('score')}</Text>
+          <Text variant="overline">{wording.nameOf('score')}</Text>
           <SharedChart member={member} choice="score" />
         </Card>
       )}
@@ -74,9 +73,9 @@ function Values({ member }) {
 }
 
 function Member({ route: { params }, navigation }) {
-  const { t } = useCareWords();
+  const { t } = useCareWording();
   const { backend } = useAccount();
-  const fetched = useFetched(useCallback(() => backend.careMember(params.id), [backend, params.id]));
+  const fetched = useCareData(useCallback(() => backend.careMember(params.id), [backend, params.id]));
   const [leaving, setLeaving] = useState(false);
   const member = fetched.data;
 

@@ -7,15 +7,15 @@ import { useAccount } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
 import { EndLink } from '../components/EndLink.js';
 import { FetchedScreen } from '../components/FetchedScreen.js';
-import { lookOf } from '../components/looks.js';
+import { lookOf } from '../components/sharedData.js';
 import { unlessSample } from '../components/unlessSample.js';
-import { useCareWords } from '../hooks/useCareWords.js';
-import { useFetched } from '../hooks/useFetched.js';
+import { useCareData } from '../hooks/useCareData.js';
+import { useCareWording } from '../hooks/useCareWording.js';
 
 const GROW = { flexGrow: 1 };
 
 function CarerCard({ link: { carerEmail: name, status, shared, acceptedAt }, onChange, onRevoke }) {
-  const { t, moment, nameOf } = useCareWords();
+  const { t, moment, nameOf } = useCareWording();
   const paused = status === 'paused';
   const choices = SHAREABLE.filter((choice) => shared[choice]);
   const action = (label) => ({ small: true, style: GROW, label, spoken: t('family.sharing.spoken', { label, name }) });
@@ -48,9 +48,9 @@ function CarerCard({ link: { carerEmail: name, status, shared, acceptedAt }, onC
 }
 
 function Sharing({ navigation }) {
-  const { t } = useCareWords();
+  const { t } = useCareWording();
   const { backend, pending } = useAccount();
-  const fetched = useFetched(backend.careLinks);
+  const fetched = useCareData(backend.careLinks);
   const [revoking, setRevoking] = useState(null);
   const links = fetched.data?.asMember.filter(isStanding);
   const refresh = () => Promise.all([fetched.refresh(), pending.refresh()]);

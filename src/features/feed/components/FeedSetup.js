@@ -1,5 +1,5 @@
 // Connecting a phone's health data, for onboarding and Settings: choose the sender, get a key, wait for a post.
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { addressProblem } from '../../../core/feed/address.js';
@@ -16,6 +16,7 @@ import {
   Waiting,
 } from '../../../shared/components/index.js';
 import { useAccount, useErrorText, useSetting, useSubmit } from '../../../shared/hooks/index.js';
+import { useFetched } from '../../../shared/hooks/useFetched.js';
 import { Arrival } from './Arrival.js';
 import { SenderSteps } from './SenderSteps.js';
 
@@ -28,24 +29,11 @@ const PHONES = {
 /** `{ connected, lastPost }` from the server, or its `error`. It is asked again at once when `version` changes. */
 function useStanding(version) {
   const { backend, sync } = useAccount();
-  const [standing, setStanding] = useState({});
-  useEffect(() => {
-    let [isWanted, timer] = [true, undefined];
-    async function ask() {
-      const answer = await backend.feedStanding().catch((error) => ({ error }));
-      if (!isWanted) return;
-      setStanding({ ...answer, version });
-      timer = setTimeout(ask, POLL_MS);
-    }
-    ask();
-    return () => {
-      isWanted = false;
-      clearTimeout(timer);
-    };
-  }, [backend, version]);
-  const lastPostAt = standing.lastPost?.at;
-  useEffect(() => void sync.run(), [sync, lastPostAt, standing.connected]);
-  return standing.version === version ? standing : {};
+  const load = useCallback(async () => ({ ...(await backend.feedStanding()), version }), [backend, version]);
+  const { data, error } = useFetched(load, { pollMs: POLL_MS });
+  const { connected, lastPost } = data ?? {};
+  useEffect(() => void sync.run(), [sync, lastPost?.at, connected]);
+  return { connected, lastPost, error };
 }
 
 function SenderChoice({ sender, onChange }) {

@@ -6,7 +6,13 @@ import { useDayLabel } from '../hooks/useDayLabel.js';
 
 export const IGNORE = 'ignore';
 
-const WORDS_OF_OPTIONS = { unit: 'units', date_order: 'dateOrders', rows: 'ways', hours: 'hours', decimal: 'decimals' };
+const STRINGS_OF_OPTIONS = {
+  unit: 'units',
+  date_order: 'dateOrders',
+  rows: 'ways',
+  hours: 'hours',
+  decimal: 'decimals',
+};
 
 function Question({ question, answer, onAnswer }) {
   const { t } = useTranslation();
@@ -19,7 +25,7 @@ function Question({ question, answer, onAnswer }) {
     if (about === 'date_column') return option.split('\t')[0];
     if (about === 'year') return String(option);
     if (option === IGNORE) return t('data.import.ignore');
-    return about === 'column' ? format.name(option) : t(`history.${WORDS_OF_OPTIONS[about]}.${option}`);
+    return about === 'column' ? format.name(option) : t(`history.${STRINGS_OF_OPTIONS[about]}.${option}`);
   }
 
   function previewOf(option) {

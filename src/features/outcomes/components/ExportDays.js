@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dailyReadings } from '../../../core/dailyValues.js';
 import { localDay } from '../../../core/days.js';
 import { shareFile } from '../../../services/files/files';
 import { Row } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useFormat } from '../../../shared/hooks/index.js';
+import { useAccount, useBusyAttempt, useFormat } from '../../../shared/hooks/index.js';
 
 async function everyDayOf(metric, store) {
   const days = {};
@@ -22,22 +21,17 @@ export function ExportDays({ metric }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useAccount();
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
+  const { busy, attempt } = useBusyAttempt();
 
   async function exportDays() {
-    setBusy(true);
-    await attempt(async () => {
-      const { metricAsCsv } = await import('../../../services/files/formats.js');
-      const [name, unitName] = [format.name(metric), format.typedUnit(metric)];
-      const days = await everyDayOf(metric, store);
-      await shareFile({
-        name: `${name.replace(/[^\p{L}\p{N}]+/gu, '-')}-${localDay()}.csv`,
-        type: 'text/csv',
-        text: metricAsCsv({ metric: format.describe(metric), name, unitName, units: format.units, days }),
-      });
+    const { metricAsCsv } = await import('../../../services/files/formats.js');
+    const [name, unitName] = [format.name(metric), format.typedUnit(metric)];
+    const days = await everyDayOf(metric, store);
+    await shareFile({
+      name: `${name.replace(/[^\p{L}\p{N}]+/gu, '-')}-${localDay()}.csv`,
+      type: 'text/csv',
+      text: metricAsCsv({ metric: format.describe(metric), name, unitName, units: format.units, days }),
     });
-    setBusy(false);
   }
 
   return (
@@ -47,7 +41,7 @@ export function ExportDays({ metric }) {
       detail={busy && t('common.loading')}
       trailing={null}
       disabled={busy}
-      onPress={exportDays}
+      onPress={() => attempt(exportDays)}
     />
   );
 }

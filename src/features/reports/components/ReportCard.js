@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { weekOf } from '../../../core/reports/weekReport.js';
 import { Card, Icon, Text } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryWords.js';
+import { subjectName } from '../../../shared/i18n/summaryText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
-import { findingWords } from './findingWords.js';
+import { findingTexts } from './findingText.js';
 
 const FINDINGS_SHOWN = 2;
 
@@ -17,10 +17,10 @@ export function ReportCard({ report: { weekStart, avgScore, discoveries } }) {
   const dates = format.dayRange(weekStart, weekOf(weekStart).to);
   const scoreName = t(avgScore === null ? 'reports.noScore' : 'reports.average');
   const score = avgScore === null ? null : format.number(avgScore);
-  const words = { t, format };
-  const findings = findingWords(words, discoveries)
+  const wording = { t, format };
+  const findings = findingTexts(wording, discoveries)
     .slice(0, FINDINGS_SHOWN)
-    .map(({ subject, lines }) => t('reports.finding', { subject: subjectName(words, subject), text: lines[0] }));
+    .map(({ subject, lines }) => t('reports.finding', { subject: subjectName(wording, subject), text: lines[0] }));
   return (
     <Card
       label={format.list([dates, scoreName, score, ...findings].filter(Boolean))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shiftDay } from '../../../core/days.js';
 import { DayChart } from '../../../shared/charts/DayChart.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { amountText, dayText, subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { amountText, dayText, subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
 
 export function WeekChart({ weekStart, chart: { subject, values } }) {
   const { t } = useTranslation();

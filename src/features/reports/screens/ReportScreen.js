@@ -13,11 +13,11 @@ import {
   Waiting,
 } from '../../../shared/components/index.js';
 import { useFormat } from '../../../shared/hooks/index.js';
-import { isPattern, subjectAccent, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { isPattern, subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
 import { Patterns } from '../../../shared/outcomes/Patterns.js';
 import { colors } from '../../../shared/theme/index.js';
 import { WeekChart } from '../components/WeekChart.js';
-import { findingWords } from '../components/findingWords.js';
+import { findingTexts } from '../components/findingText.js';
 import { useReport } from '../hooks/useReports.js';
 
 function Overview({ report: { weekStart, avgScore, scoredDays, chart } }) {
@@ -55,7 +55,7 @@ function Findings({ discoveries }) {
   return (
     <Section title={t('reports.findings')}>
       <Card>
-        {findingWords({ t, format }, discoveries).map(({ subject, lines }) => (
+        {findingTexts({ t, format }, discoveries).map(({ subject, lines }) => (
           <View key={subject}>
             <Text variant="strong" color={subjectAccent(format, subject)}>
               {subjectName({ t, format }, subject)}

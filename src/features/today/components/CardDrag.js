@@ -7,8 +7,8 @@ import { liftHaptic } from '../../../shared/components/haptics';
 import { Icon, Text } from '../../../shared/components/index.js';
 import { accents, colors, corners, layout, sizes, space, surfaces, tinted } from '../../../shared/theme/index.js';
 import { withCardAt } from '../cardOrder.js';
+import { cardName } from '../cardText.js';
 import { useFinger } from '../hooks/useFinger';
-import { cardName } from '../words.js';
 
 const ROW_HEIGHT = 52;
 // A finger that is only held down wavers by less.

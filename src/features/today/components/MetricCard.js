@@ -6,7 +6,7 @@ import { Figure, Icon, Meter, Text, Touch } from '../../../shared/components/ind
 import { useFormat, useSetting } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
-import { figureText, sessionLength, targetText } from '../words.js';
+import { figureText, sessionLength, targetText } from '../cardText.js';
 import { QuickAdd } from './QuickAdd.js';
 
 const UNREVIEWED = ['draft', 'pending_analysis'];

@@ -4,7 +4,7 @@ import { Card, Figure, Tag, Text } from '../../../shared/components/index.js';
 import { useFormat, useToday } from '../../../shared/hooks/index.js';
 import { sourceText } from '../../../shared/i18n/sourceText.js';
 import { accents, layout } from '../../../shared/theme/index.js';
-import { figureText, targetText } from '../words.js';
+import { figureText, targetText } from '../cardText.js';
 
 /** A day's value of a metric, where it came from, and what it is held against. */
 export function ReadingCard({ metric, facts, children }) {

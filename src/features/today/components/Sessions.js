@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
 import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
-import { sessionLength } from '../words.js';
+import { sessionLength } from '../cardText.js';
 
-const WORDS = {
+const STRING_KEYS = {
   workout: { title: 'today.detail.workouts', none: 'today.detail.noWorkouts' },
   mindfulSession: { title: 'today.detail.breathing', none: 'today.detail.noBreathing' },
 };
@@ -13,7 +13,7 @@ export function Sessions({ type, records }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { remove } = useUndoable();
-  const title = t(WORDS[type].title);
+  const title = t(STRING_KEYS[type].title);
   const sessions = records
     .filter((record) => record.type === type)
     .sort((a, b) => Date.parse(b.data.start) - Date.parse(a.data.start));
@@ -35,7 +35,11 @@ export function Sessions({ type, records }) {
   }
   return (
     <Section title={title}>
-      {sessions.length > 0 ? <Rows>{sessions.map(rowOf)}</Rows> : <Text variant="soft">{t(WORDS[type].none)}</Text>}
+      {sessions.length > 0 ? (
+        <Rows>{sessions.map(rowOf)}</Rows>
+      ) : (
+        <Text variant="soft">{t(STRING_KEYS[type].none)}</Text>
+      )}
     </Section>
   );
 }

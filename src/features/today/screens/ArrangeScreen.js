@@ -5,9 +5,9 @@ import { liftHaptic } from '../../../shared/components/haptics';
 import { RoundButton, Screen, Text, loadLater } from '../../../shared/components/index.js';
 import { colors } from '../../../shared/theme/index.js';
 import { withCardAt } from '../cardOrder.js';
+import { cardName } from '../cardText.js';
 import { ARROWS_WIDTH, ArrangeRow } from '../components/ArrangeRow.js';
 import { useCardOrder } from '../hooks/useCardOrder.js';
-import { cardName } from '../words.js';
 
 const Sorter = loadLater(() => import('../components/Sorter.js'), 'Sorter');
 

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDay } from '../../../core/days.js';
-import { Button, Confirm, Notice, Row, Rows, Text } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useFormat, useSubmit } from '../../../shared/hooks/index.js';
+import { Button, Confirm, Failure, Row, Rows, Text } from '../../../shared/components/index.js';
+import { useAccount, useFormat, useSubmit } from '../../../shared/hooks/index.js';
 import { colors } from '../../../shared/theme/index.js';
 
 export function PairedWatch({ link: { status, changedAt }, change }) {
   const { t } = useTranslation();
   const { backend } = useAccount();
   const format = useFormat();
-  const errorText = useErrorText();
   const { busy, error, submit } = useSubmit();
   const send = (call) => submit(() => change(call));
   const [removing, setRemoving] = useState(false);
@@ -25,7 +24,7 @@ export function PairedWatch({ link: { status, changedAt }, change }) {
         />
       </Rows>
       <Text variant="soft">{t(`watchLink.${status}.text`)}</Text>
-      {error && <Notice tone="bad" text={errorText(error)} />}
+      <Failure error={error} />
       <Button
         kind={connected ? 'secondary' : 'primary'}
         label={t(`watchLink.${status}.action`)}

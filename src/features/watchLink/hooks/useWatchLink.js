@@ -1,14 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
+import { useAccount } from '../../../shared/hooks/index.js';
+import { useFetched } from '../../../shared/hooks/useFetched.js';
 
 /** The server's word on the account's watch, or the `error` of asking for it. `change(call)` rejects if nothing changed. */
 export function useWatchLink() {
   const { backend } = useAccount();
   const [link, setLink] = useState(null);
-  const { error, submit } = useSubmit();
-  const reload = useCallback(() => void submit(() => backend.watchStatus().then(setLink)), [backend, submit]);
-  useFocusEffect(reload);
+  const load = useCallback(() => backend.watchStatus().then(setLink), [backend]);
+  const { error, busy, refresh } = useFetched(load, { isWanted: useIsFocused() });
 
   const change = (call) =>
     call().then(setLink, async (failure) => {
@@ -18,5 +18,5 @@ export function useWatchLink() {
       setLink(found);
     });
 
-  return { link, error, reload, change };
+  return { link, error: busy ? null : error, reload: refresh, change };
 }

@@ -5,7 +5,7 @@ import { METRICS } from '../../../core/metrics.js';
 import { useFormat } from '../../../shared/hooks/index.js';
 
 /** `t` and `format`, with the phrases that several family screens share. */
-export function useCareWords() {
+export function useCareWording() {
   const { t } = useTranslation();
   const format = useFormat();
   const moment = (instant) => ({ date: format.day(localDay(instant)), time: format.time(instant) });

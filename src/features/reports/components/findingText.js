@@ -1,4 +1,4 @@
-import { amountText, extremesText, sessionsText } from '../../../shared/i18n/summaryWords.js';
+import { amountText, extremesText, sessionsText } from '../../../shared/i18n/summaryText.js';
 
 const WORDERS = {
   compared: ({ t, format }, { subject, mean, days, before, beforeDays }) =>
@@ -15,12 +15,12 @@ const WORDERS = {
 };
 
 /** The week's own findings in words, gathered by what they are about: `[{ subject, lines }]`. */
-export function findingWords(words, findings) {
+export function findingTexts(wording, findings) {
   const bySubject = new Map();
   for (const finding of findings.filter(({ kind }) => kind in WORDERS)) {
     const lines = [
-      WORDERS[finding.kind](words, finding),
-      finding.beyondUsual && words.t('results.sureness.beyond_usual'),
+      WORDERS[finding.kind](wording, finding),
+      finding.beyondUsual && wording.t('results.sureness.beyond_usual'),
     ];
     bySubject.set(finding.subject, [...(bySubject.get(finding.subject) ?? []), ...lines.filter(Boolean)]);
   }

@@ -29,7 +29,7 @@ export function effectText(format, metric, { effectPct, difference }) {
 }
 
 /** An end that lies off zero never reads as zero, since its side is the whole message. */
-export function rangeEnds(format, metric, { lowPct, highPct, low, high }) {
+function rangeEnds(format, metric, { lowPct, highPct, low, high }) {
   const amount = (end) =>
     amountText(format, metric, Math.sign(end) * Math.max(Math.abs(end), leastShown(format, metric)));
   if (leadsWithAmount(format, metric, lowPct)) return { low: amount(low), high: amount(high) };
@@ -63,8 +63,8 @@ function limitText(t, result) {
  * `explanation`; the `otherFigure`, the `range` and the design's `limit`. Too few days leave the figures out.
  * One round of several claims no cause: that is for all of them together to show.
  */
-export function resultWords(words, metric, result, { isOneOfSeveral } = {}) {
-  const { t, format } = words;
+export function resultTexts(wording, metric, result, { isOneOfSeveral } = {}) {
+  const { t, format } = wording;
   if (result.reason === 'too_few_days') {
     const verdict = t('results.verdicts.too_few_days');
     const days = { needed: MIN_VALID_DAYS, baseline: result.baselineDays, test: result.testDays };
@@ -80,14 +80,14 @@ export function resultWords(words, metric, result, { isOneOfSeveral } = {}) {
     headline: t('results.headline', { verdict, effect }),
     sureness: t(`results.sureness.${!isOneOfSeveral && showsCause(result) ? 'cause' : result.evidence}`),
     explanation: reasons.filter(Boolean).join(' '),
-    otherFigure: otherFigure(words, metric, result),
+    otherFigure: otherFigure(wording, metric, result),
     range: t('results.range', rangeEnds(format, metric, result.range)),
     limit: limitText(t, result),
   };
 }
 
 /** `{ title, text }` for what `adviseNext` gives. */
-export function adviceWords({ t }, { kind, because, rounds, design }) {
+export function adviceTexts({ t }, { kind, because, rounds, design }) {
   const why = t(`results.advice.why.${because ?? kind}`);
   if (kind === 'test_more') return { title: t(`results.advice.${design}`, { count: rounds }), text: why };
   return {

@@ -3,8 +3,8 @@ import { nameOfSpan } from '../../../core/coach/periods.js';
 import { SUGGESTED, isSubject } from '../../../core/coach/suggestions.js';
 import { daysFrom } from '../../../core/days.js';
 import { doubtText } from '../../../shared/i18n/doubtText.js';
-import { adviceWords, effectText, habitText, resultWords } from '../../../shared/i18n/resultWords.js';
-import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryWords.js';
+import { adviceTexts, effectText, habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryText.js';
 
 /** The kinds of fact that say why there is no answer. */
 export const NO_ANSWERS = ['clinician', 'complaint', 'cannot_answer', 'no_experiment'];
@@ -41,19 +41,19 @@ function goalLine({ t, format }, { subject, goal, days }) {
   return days > 1 && goal.met !== undefined ? `${aim} ${t('coach.met', { met: goal.met, count: days })}` : aim;
 }
 
-function measureLines(words, fact) {
-  const { t, format } = words;
+function measureLines(wording, fact) {
+  const { t, format } = wording;
   const { subject, period, days, mean, unfinished, before } = fact;
-  const goal = fact.goal && goalLine(words, fact);
+  const goal = fact.goal && goalLine(wording, fact);
   if (days === 0 && !unfinished) return [t(subject === 'score' ? 'coach.noScore' : 'coach.noData'), goal];
   const amount = (value) => amountText(format, subject, value);
   const isOneDay = period.from === period.to;
   return [
     days > 0 && (isOneDay ? amount(mean) : t('coach.average', { amount: amount(mean), count: days })),
-    days > 0 && fact.losses && lossLine(words, fact),
+    days > 0 && fact.losses && lossLine(wording, fact),
     unfinished &&
       t('coach.soFar', { amount: amount(unfinished.value), day: dayText(format, subject, unfinished.date) }),
-    days === 0 && fact.losses && lossLine(words, fact),
+    days === 0 && fact.losses && lossLine(wording, fact),
     fact.total !== undefined &&
       days + Number(Boolean(unfinished)) > 1 &&
       t('coach.total', { amount: amount(fact.total) }),
@@ -64,18 +64,18 @@ function measureLines(words, fact) {
           ? datesText(format, subject, before)
           : format.list([datesText(format, subject, before), t('reports.days', { count: before.days })]),
       }),
-    fact.highest && extremesText(words, fact),
+    fact.highest && extremesText(wording, fact),
     goal,
   ];
 }
 
-function sessionLines(words, fact) {
-  const { t, format } = words;
+function sessionLines(wording, fact) {
+  const { t, format } = wording;
   if (fact.count === 0) return [t('coach.noSessions')];
   const kinds = Object.entries(fact.kinds ?? {}).map(([kind, count]) =>
     t('coach.entry', { name: t(`today.workouts.${kind}`), amount: format.number(count) }),
   );
-  return [sessionsText(words, fact), format.list(kinds)];
+  return [sessionsText(wording, fact), format.list(kinds)];
 }
 
 function sideLines({ t, format }, subject, result) {
@@ -103,22 +103,22 @@ function progressLines({ t, format }, { subject, state, from, to, result }) {
   ];
 }
 
-function verdictLines(words, { subject, result, advice, offPlan, isBrief }) {
-  const { t } = words;
-  const { headline, effect, sureness, explanation, range, limit } = resultWords(words, subject, result);
+function verdictLines(wording, { subject, result, advice, offPlan, isBrief }) {
+  const { t } = wording;
+  const { headline, effect, sureness, explanation, range, limit } = resultTexts(wording, subject, result);
   if (!effect) return [headline, explanation];
   return [
     headline,
     sureness,
-    ...(isBrief ? [] : [explanation, ...sideLines(words, subject, result), range]),
+    ...(isBrief ? [] : [explanation, ...sideLines(wording, subject, result), range]),
     limit,
     offPlan && t('results.offPlan', offPlan),
-    advice && pair(t, t('results.advice.title'), adviceWords(words, advice).title),
+    advice && pair(t, t('results.advice.title'), adviceTexts(wording, advice).title),
   ];
 }
 
-function experimentWords(words, fact) {
-  const { t, format } = words;
+function experimentTexts(wording, fact) {
+  const { t, format } = wording;
   const { subject, from, to, result, cautions = [] } = fact;
   const when = pair(t, format.name(subject), format.dayRange(from, to));
   const basis =
@@ -128,15 +128,15 @@ function experimentWords(words, fact) {
   return {
     title: habitText(t, fact),
     when: basis ? pair(t, when, basis) : when,
-    lines: result.verdict ? verdictLines(words, fact) : progressLines(words, fact),
-    cautions: cautions.map((caution) => doubtText(words, subject, caution)).filter(Boolean),
+    lines: result.verdict ? verdictLines(wording, fact) : progressLines(wording, fact),
+    cautions: cautions.map((caution) => doubtText(wording, subject, caution)).filter(Boolean),
   };
 }
 
 const WORDERS = {
-  measure: (words, fact) => ({ ...headingOf(words, fact), lines: measureLines(words, fact) }),
-  sessions: (words, fact) => ({ ...headingOf(words, fact), lines: sessionLines(words, fact) }),
-  experiment: experimentWords,
+  measure: (wording, fact) => ({ ...headingOf(wording, fact), lines: measureLines(wording, fact) }),
+  sessions: (wording, fact) => ({ ...headingOf(wording, fact), lines: sessionLines(wording, fact) }),
+  experiment: experimentTexts,
   patterns: ({ t, format }, { from, to, patterns }) => ({
     title: t('reports.patterns.title'),
     when: format.dayRange(from, to),
@@ -145,11 +145,11 @@ const WORDERS = {
 };
 
 /** Null for a fact from a later version: one of an unknown kind, about an unknown subject, or in a shape that is new. */
-export function factWords(words, fact) {
-  if (REMARKS.includes(fact.kind)) return { lines: [words.t(`coach.remarks.${fact.kind}`)] };
+export function factTexts(wording, fact) {
+  if (REMARKS.includes(fact.kind)) return { lines: [wording.t(`coach.remarks.${fact.kind}`)] };
   if (!Object.hasOwn(WORDERS, fact.kind) || (fact.subject && !isSubject(fact.subject))) return null;
   try {
-    const { lines, ...rest } = WORDERS[fact.kind](words, fact);
+    const { lines, ...rest } = WORDERS[fact.kind](wording, fact);
     return { ...rest, lines: lines.filter(Boolean) };
   } catch {
     return null;
@@ -157,13 +157,13 @@ export function factWords(words, fact) {
 }
 
 /** An entry of the catalogue as the question that it answers. Null for one from a later version. */
-export function queryText(words, query) {
-  const { t, format } = words;
+export function queryText(wording, query) {
+  const { t, format } = wording;
   const { about, subject, from, to } = query;
   if (about === 'experiment') {
     return t('coach.offers.experiment', { habit: habitText(t, query), dates: format.dayRange(from, to) });
   }
   if (about !== 'figures') return about in SUGGESTED ? t(`coach.suggested.${about}`) : null;
   const dates = nameOfSpan(query) === 'all' ? t('coach.picker.all') : datesText(format, subject, query);
-  return t('coach.offers.figures', { subject: subjectName(words, subject), dates });
+  return t('coach.offers.figures', { subject: subjectName(wording, subject), dates });
 }

@@ -26,7 +26,7 @@ export function extremesText({ t, format }, { subject, highest, lowest }) {
 }
 
 /** One of `findPatterns` as `{ title, lines }`. */
-export function patternWords({ t, format }, pattern) {
+export function patternTexts({ t, format }, pattern) {
   const [earlier, later] = pattern.metrics;
   if (pattern.kind === 'weekend') {
     const [weekend, weekday] = [pattern.weekendMean, pattern.weekdayMean].map((mean) => format.value(earlier, mean));
