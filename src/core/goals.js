@@ -1,3 +1,5 @@
+/** @typedef {{ steps: number, waterMl: number, kcalTarget: number, sleepHours: number, sugarMaxG: number }} Goals */
+
 export const STARTING_GOALS = { steps: 8000, waterMl: 2000, kcalTarget: 2000, sleepHours: 8, sugarMaxG: 50 };
 
 export const GOAL_RANGES = {
@@ -13,7 +15,10 @@ const GOAL_NAMES = Object.keys(STARTING_GOALS);
 const isLater = (one, other) =>
   one.data.from === other.data.from ? one.updatedAt > other.updatedAt : one.data.from > other.data.from;
 
-/** The goals in force on a day. Each `goals` record holds from its own date, so a change leaves past scores alone. */
+/**
+ * The goals in force on a day. Each `goals` record holds from its own date, so a change leaves past scores alone.
+ * @returns {Goals}
+ */
 export function goalsOn(day, goalRecords) {
   const begun = goalRecords.filter(({ data }) => data.from <= day);
   const goals = { ...STARTING_GOALS };

@@ -1,6 +1,14 @@
+// The day's score: a weighted mean of the components that have a value. A missing one is left out, and never zero.
 import { shiftDay } from './days.js';
 import { STARTING_GOALS, goalsOn } from './goals.js';
 import { METRICS, METRIC_NAMES, describeMetric, isValidValue } from './metrics.js';
+
+/**
+ * @typedef {object} Score
+ * @property {?number} total from 0 to 100, or null under three components
+ * @property {Object<string, ?number>} components by metric, from 0 to 100, or null without a value
+ * @property {Object<string, number>} weightsUsed the weights of the components that have one
+ */
 
 export const SCORE_WEIGHTS = { sleep: 25, steps: 15, calories: 15, daylight: 10, water: 10, sugar: 10, spo2: 15 };
 export const MIN_COMPONENTS = 3;
@@ -41,7 +49,10 @@ function scoreComponent(metric, value, target) {
   return Number.isNaN(score) ? null : Math.min(100, Math.max(0, score));
 }
 
-/** The day's score. `total` is null under three components; `weightsUsed` are the weights of those present. */
+/**
+ * @param {{ goals: import('./goals.js').Goals, totals: Object<string, number> }} day `totals` by metric
+ * @returns {Score}
+ */
 export function scoreDay({ goals, totals }) {
   const names = Object.keys(SCORE_WEIGHTS);
   const targets = targetsOf(goals);

@@ -9,7 +9,31 @@ import { createListeners } from './listeners.js';
 import { groupByShelf, overlay, recordKey, reusingUnchanged, shelfOf } from './shelves.js';
 import { createWriteQueue } from './writeQueue.js';
 
-/** `lock(name, work)` keeps other tabs out while `work` runs. */
+/**
+ * @typedef {import('../core/records/schemas.js').StoredRecord} StoredRecord
+ * @typedef {import('../core/records/schemas.js').Write} Write
+ *
+ * @typedef {object} StoreStatus
+ * @property {number} unsent writes that wait for the server
+ * @property {number} parked writes that it refused, which wait for the user
+ * @property {string[]} damaged keys that could not be read and were set aside
+ * @property {boolean} caughtUp whether the copy has been fetched whole
+ * @property {boolean} owesCopy whether a restored server is still to be sent the copy
+ *
+ * @typedef {object} RecordStore  As screens use it. Its other calls, below, serve sync and signing out.
+ * @property {(listener: Function) => Function} subscribe
+ * @property {() => StoreStatus} status
+ * @property {(name: string) => ?StoredRecord[]} shelf
+ * @property {() => Promise<string[]>} shelfNames
+ * @property {(names: string[]) => Promise} load
+ * @property {(names: string[]) => Promise<StoredRecord[]>} read
+ * @property {(writes: Write[]) => Promise} save
+ */
+
+/**
+ * `lock(name, work)` keeps other tabs out while `work` runs.
+ * @returns {Promise<RecordStore>}
+ */
 export async function openRecordStore({ storage, accountId, now = Date.now, lock = (_, work) => work() }) {
   const space = openAccountSpace(storage, accountId);
   const confirmed = new Map();
@@ -122,8 +146,8 @@ export async function openRecordStore({ storage, accountId, now = Date.now, lock
     /** Whether a record on a loaded shelf was ever saved, even if it has been deleted since. */
     hasHeld: (record) => Boolean(view(shelfOf(record))?.byKey.has(recordKey(record))),
     /**
-     * Saves all of `writes` ({ type, id, data, deleted?, notBefore?, stampedAt? }) or, with a StorageError, none.
-     * A field is removed by naming it as undefined. A write with `stampedAt` keeps that time, and loses to later ones.
+     * Saves all of `writes` or, with a StorageError, none. A field is removed by naming it as undefined.
+     * @param {Write[]} writes
      */
     save: (writes) => step(() => enqueue(writes)),
 

@@ -1,8 +1,21 @@
 // A care link's life: invited, then active, declined or expired, and at last revoked. Times are in ms.
 // A restore from backup pauses an active link until its member chooses again.
-// `shared` maps each choice to the member's day on which it was switched on.
 import { DAY_MS } from '../days.js';
 import { INVITE_DAYS } from './shareable.js';
+
+/**
+ * @typedef {object} CareLink
+ * @property {string} id
+ * @property {string} carerId
+ * @property {?string} memberId null until someone accepts
+ * @property {?string} alias the carer's name for the member
+ * @property {string[]} asked the choices that the carer asked for
+ * @property {Object<string, string>} shared each shared choice, with the member's day on which it was switched on
+ * @property {number} utcOffsetMin of the member's clock
+ * @property {'invited' | 'active' | 'paused' | 'declined' | 'revoked'} status `statusOf` also tells 'expired'
+ * @property {number} expiresAt
+ * @property {?number} acceptedAt
+ */
 
 export const MAX_OPEN_LINKS = 50;
 const UNUSED_INVITE_KEPT_MS = 90 * DAY_MS;

@@ -1,3 +1,4 @@
+// Pools the rounds of one habit, each weighted by the inverse of its variance.
 import { NO_EVIDENCE, percentOf, weighEvidence } from './effect.js';
 import { sumOf } from './validDays.js';
 import { decideVerdict } from './verdict.js';

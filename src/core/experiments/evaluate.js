@@ -9,6 +9,27 @@ import { decideVerdict, resolveDirection } from './verdict.js';
 
 export { THRESHOLD_PCT } from './verdict.js';
 
+/**
+ * @typedef {object} Result  Of one round. What is not yet known is null.
+ * @property {'before_after' | 'coin_flip'} design
+ * @property {'scheduled' | 'running' | 'completed'} phase
+ * @property {?number} day
+ * @property {string} endDate
+ * @property {'up' | 'down'} direction the better one
+ * @property {number} baselineDays
+ * @property {number} testDays
+ * @property {?number} baselineMean
+ * @property {?number} testMean
+ * @property {?number} difference
+ * @property {?number} effectPct also null from a zero baseline
+ * @property {?string} verdict
+ * @property {?('too_few_days' | 'small_change')} reason
+ * @property {?{ low: number, high: number, lowPct: ?number, highPct: ?number }} range
+ * @property {?('beyond_usual' | 'within_usual')} evidence
+ * @property {?number} chance the two-sided p-value of the difference
+ * @property {?import('./usualVariation.js').Variation} variation
+ */
+
 function limitsOf(metric) {
   const { kind, valid } = describeMetric(metric);
   return kind === 'rating' ? valid : [0, valid[1]];
@@ -18,6 +39,7 @@ function limitsOf(metric) {
  * An experiment as it stands on `today`. Means and the effect are given as soon as they are known; the verdict once
  * the last day is over; `range`, `evidence`, `chance` and `variation` (which `combineRounds` and `adviseNext` read)
  * only with enough valid days. `repeat` says that the earlier weeks hold another round.
+ * @returns {Result}
  */
 export function evaluateExperiment({ metric, startDate, habitDays, lag, today, values, direction, setAside, repeat }) {
   const design = designOf({ startDate, habitDays, lag });

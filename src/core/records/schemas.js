@@ -18,6 +18,26 @@ import {
   WORKOUT_KINDS,
 } from './limits.js';
 
+/**
+ * @typedef {object} StoredRecord  One thing that an account holds, alike on its devices and on the server.
+ * @property {string} type a key of RECORD_SCHEMAS, or one from a newer app
+ * @property {string} id unique within its type, and chosen by the client
+ * @property {object} data a dated record has its `date` here
+ * @property {string} updatedAt the time of the edit, as ISO text. The latest wins
+ * @property {boolean} deleted a tombstone keeps only the `date` of its data
+ * @property {string[]} [movedFrom] months that it has left
+ *
+ * @typedef {object} Write  What a screen or rule saves. The device's store stamps it and queues it as a record.
+ * @property {string} type
+ * @property {string} id
+ * @property {object} data
+ * @property {boolean} [deleted]
+ * @property {number} [notBefore] the earliest time that it may be stamped with, in ms
+ * @property {string} [stampedAt] a time that it keeps instead, with which it loses to later edits
+ *
+ * @typedef {StoredRecord & { data: z.infer<typeof RECORD_SCHEMAS.experiment> }} Experiment  One round of a habit.
+ */
+
 export const day = z.string().refine(isDay, 'Expected a day as YYYY-MM-DD');
 export const instant = z
   .string()

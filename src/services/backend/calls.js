@@ -7,8 +7,9 @@ const ANSWER_TIMEOUT_MS = 75_000;
 
 const linkPath = (id, action) => `/care/${encodeURIComponent(id)}/${action}`;
 
-/** @typedef {ReturnType<typeof callsThrough>} Backend Each call resolves to its reply, or rejects with a BackendError. */
+/** @typedef {Object<string, Function>} Backend  Each call resolves to its reply, or rejects with a BackendError. */
 
+/** @returns {Backend} */
 export const callsThrough = (request) => ({
   signUp: (data) => request('post', '/auth/signup', { data }),
   signIn: (data) => request('post', '/auth/signin', { data }),

@@ -1,11 +1,15 @@
-// HealthStore is the one way that measured data enters the app:
-//
-//   requestPermission()  → 'granted', 'refused' or 'unavailable'
-//   permission()         → the answer so far, at once and without asking
-//   read({ from, to })   → { days, sources, workouts }; days and sources map date → metric, sleep by its evening
-//
-// and, where a device records them, writeWorkout(workout) and writeMindfulSession(session).
+// A HealthStore is the one way that measured data enters the app.
 import { localDay } from '../../core/days.js';
+
+/**
+ * @typedef {object} HealthStore
+ * @property {() => Promise<'granted' | 'refused' | 'unavailable'>} requestPermission
+ * @property {() => string} permission the answer so far, at once and without asking
+ * @property {(span: { from: string, to: string }) => Promise<{ days: object, sources: object, workouts: object[] }>} read
+ *   `days` and `sources` map date → metric, sleep by its evening
+ * @property {(workout: object) => Promise} [writeWorkout] where a device records them
+ * @property {(session: object) => Promise} [writeMindfulSession]
+ */
 
 export const NOTHING_READ = { days: {}, sources: {}, workouts: [] };
 

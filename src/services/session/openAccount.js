@@ -8,6 +8,18 @@ import { createDeviceHealthStore } from '../health/healthStore.js';
 import { createSync } from '../sync/createSync.js';
 import { onWake } from '../sync/wakeSignals';
 
+/**
+ * @typedef {object} OpenedAccount
+ * @property {import('./savedSession.js').Session['account']} account
+ * @property {string} [address]
+ * @property {import('../../storage/recordStore.js').RecordStore} store
+ * @property {import('../backend/calls.js').Backend} backend
+ * @property {import('../health/healthStore.js').HealthStore} healthStore
+ * @property {import('../sync/createSync.js').Sync} sync
+ * @property {{ status: Function, subscribe: Function, refresh: Function }} pending
+ * @property {Function} stop
+ */
+
 /** What the server waits for the user to confirm: `status()` is `{ recoveryCode, sharing }`, as last heard. */
 function createPending(ask) {
   const listeners = createListeners();
@@ -45,6 +57,7 @@ async function connect({ session, store, onUnauthorized }) {
   return { backend: createBackend({ ...session, onUnauthorized }), healthStore: createDeviceHealthStore(store) };
 }
 
+/** @returns {Promise<OpenedAccount>} */
 export async function openAccount({ session, onUnauthorized }) {
   const store = await openDeviceStore(session.account.id);
   await store.load([...UNDATED_SHELVES, ...monthSpan(shiftDay(localDay(), -1), localDay())]);

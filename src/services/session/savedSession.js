@@ -1,5 +1,13 @@
-// Who is signed in on this device: `{ address, token, account }`, or `{ account, madeOn }` for the sample.
+// Who is signed in on this device.
 import { readSecret, writeSecret } from '../../storage/secrets';
+
+/**
+ * @typedef {object} Session
+ * @property {{ id: string, email?: string, sample?: boolean }} account
+ * @property {string} [address] of the server. The sample has none
+ * @property {string} [token]
+ * @property {string} [madeOn] the day that the sample's stories count from
+ */
 
 export const SESSION_KEY = 'hsc-session';
 

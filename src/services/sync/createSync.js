@@ -6,7 +6,19 @@ import { pullChanges, pushQueue } from './exchange.js';
 const POLL_MS = 20_000;
 const FIRST_RETRY_MS = 1000;
 
-/** `status().problem` is null or an error code. `receive` is the half that a watch replaces. */
+/**
+ * @typedef {object} Sync
+ * @property {() => Promise<{ problem: ?string }>} run
+ * @property {() => { problem: ?string }} status `problem` is the code of what stopped the last sync
+ * @property {(listener: Function) => Function} subscribe
+ * @property {Function} start syncs by itself from then on, until `stop`
+ * @property {Function} stop
+ */
+
+/**
+ * `receive` is the half that a watch replaces.
+ * @returns {Sync}
+ */
 export function createSync({ store, backend, receive = pullChanges }) {
   const listeners = createListeners();
   const backoff = createBackoff(FIRST_RETRY_MS, POLL_MS);

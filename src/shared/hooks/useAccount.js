@@ -3,7 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 export const AccountContext = createContext(null);
 export const SessionContext = createContext(null);
 
-/** The open account: `{ account, address, store, backend, healthStore, sync, pending }`. */
+/** @returns {import('../../services/session/openAccount.js').OpenedAccount} */
 export const useAccount = () => useContext(AccountContext);
 
 /**

@@ -14,7 +14,21 @@ const DAY_STYLES = {
 
 const signOf = (number) => (number < 0 ? '−' : '+');
 
-/** `table` is the account's `metricTable`. Every call that takes a metric also takes an own outcome's key. */
+/**
+ * @typedef {object} Format  Its most used calls; the rest stand below. A metric may also be an own outcome's key.
+ * @property {(metric: string) => import('../../core/metrics.js').Metric} describe
+ * @property {(metric: string) => string} name
+ * @property {(metric: string, stored: number) => string} value with its unit
+ * @property {(value: number, decimals?: number) => string} number
+ * @property {(day: string, style?: string) => string} day in one of DAY_STYLES
+ * @property {(instant: string | number) => string} time
+ * @property {(metric: string, text: string) => { value?: number, error?: string }} readTyped
+ */
+
+/**
+ * `table` is the account's `metricTable`.
+ * @returns {Format}
+ */
 export function createFormat({ t, locale, units, table = {} }) {
   const made = new Map();
   function formatter(Kind, options) {

@@ -45,7 +45,9 @@ test('every key that the code spells out exists', () => {
   const used = readdirSync(SOURCE, { recursive: true })
     .filter((file) => /^(features|shared|shell|watch)\b.*(?<!\.test)\.js$/.test(file))
     .flatMap((file) => [
-      ...readFileSync(new URL(file, SOURCE), 'utf8').matchAll(new RegExp(`(t\\()?'((?:${groups})\\.[\\w.]+)'`, 'g')),
+      ...readFileSync(new URL(file, SOURCE), 'utf8').matchAll(
+        new RegExp(`(t\\()?['"]((?:${groups})\\.[\\w.]+)['"]`, 'g'),
+      ),
     ]);
   // Outside a call of `t`, it may also be the start of several keys.
   const startsKeys = (start) => [...known].some((key) => key.startsWith(`${start}.`));
