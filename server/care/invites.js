@@ -1,13 +1,12 @@
 // Codes travel in bodies, never in an API address, and only their hash is kept.
 import { randomUUID } from 'node:crypto';
 import * as links from '../../src/core/care/links.js';
-import { CARE_BODIES } from '../../src/core/care/schemas.js';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { hashCode, newCode } from '../auth/secrets.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { limitRate } from '../http/rateLimit.js';
 import { deleteLink, findLink, findLinks, insertLink, lockLink, saveLink } from './linkTable.js';
-import { REPLIES, careError, described } from './replies.js';
+import { CARE_BODIES, REPLIES, careError, described } from './schemas.js';
 
 const CODE_GROUPS = 4;
 const CHECKS_AN_HOUR = 600;

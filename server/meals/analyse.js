@@ -3,8 +3,7 @@ import { LANGUAGES } from '../../src/core/languages.js';
 import { ITEM_AMOUNTS, boundItems } from '../../src/core/meals.js';
 import { LIMITS } from '../../src/core/records/limits.js';
 import { apiError } from '../http/errors.js';
-import { readPhoto } from './photo.js';
-import { toWav } from './recording.js';
+import { readPhoto, toWav } from './media.js';
 
 // Ranges are applied afterwards, so that one wild or missing number does not cost the whole draft.
 const amount = z.preprocess((value) => (typeof value === 'number' ? value : null), z.number().nullable());

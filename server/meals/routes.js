@@ -8,7 +8,7 @@ import { limitRate } from '../http/rateLimit.js';
 import { ModelError } from '../model/ModelError.js';
 import { createModelClient } from '../model/client.js';
 import { ANALYSES } from './analyse.js';
-import { hasFfmpeg } from './recording.js';
+import { hasFfmpeg } from './media.js';
 
 const ANALYSES_AT_ONCE = 16;
 const ROOM_FOR_OTHER_FIELDS = 1000;

@@ -4,7 +4,7 @@ import { LIMITS } from '../../src/core/records/limits.js';
 import { RECORD_TYPES, instant, recordId } from '../../src/core/records/schemas.js';
 import { createPace } from '../fairness/pace.js';
 import { apiError, errorBody } from '../http/errors.js';
-import { checkReceipt, issueReceipt, receiptField } from '../sync/receipts.js';
+import { checkReceipt, issueReceipt, receiptField } from '../sync/cursor.js';
 import { storedRecord } from './schemas.js';
 import { writeOrRefuse, writeRecords } from './write.js';
 

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import { z } from 'zod';
 import { storedRecord } from '../records/schemas.js';
 import { readChanges } from './changes.js';
-import { checkReceipt, receiptField } from './receipts.js';
+import { checkReceipt, receiptField } from './cursor.js';
 
 // Only this route is compressed: the size of a compressed reply can give away a token or a code in it.
 const COMPRESSION = { encodings: ['gzip'], threshold: 8192, globalDecompression: false };

@@ -5,7 +5,7 @@ import { enlarged, type } from '../theme/index.js';
 // Big type is already large; letting it triple would push single words off the screen.
 const MAX_SCALE = { display: 1.2, title: 1.3, figure: 1.5, heading: 1.6 };
 
-/** `variant` is a role in theme/type.js. `level` makes it a heading for screen readers. */
+/** `variant` is a role in theme/styles.js. `level` makes it a heading for screen readers. */
 export function Text({
   variant = 'body',
   maxFontSizeMultiplier = MAX_SCALE[variant],

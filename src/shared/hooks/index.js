@@ -1,11 +1,10 @@
 export { useAccount, useIsOffline, usePending, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
 export { useFormat, useWording } from './useFormat.js';
-export { useMetricTable, useOutcomes } from './useMetricTable.js';
+export { settingWrite, useMetricTable, useOutcomes, useSetting } from './useSettings.js';
 export { useOpenInTab } from './useOpenInTab.js';
 export { useReadings, useRecordsBetween, useRecordsOf } from './useRecords.js';
 export { useReducedMotion } from './useReducedMotion.js';
 export { useAttempt, useBusyAttempt, useErrorText, useSave } from './useSave.js';
-export { settingWrite, useSetting } from './useSetting.js';
 export { useSingleRun, useSubmit } from './useSubmit.js';
 export { useToday } from './useToday.js';
 export { useUndoable } from './useUndoable.js';

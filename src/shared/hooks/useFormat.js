@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { localeFor } from '../i18n/deviceLanguage.js';
 import { createFormat } from '../i18n/format.js';
-import { useMetricTable } from './useMetricTable.js';
-import { useSetting } from './useSetting.js';
+import { useMetricTable, useSetting } from './useSettings.js';
 
 // Building Intl formatters is slow, so all readers share one set for each table, language and unit system.
 const formatsByTable = new WeakMap();

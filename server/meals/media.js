@@ -1,4 +1,6 @@
-// Model servers read neither m4a nor webm, so ffmpeg turns a recording into WAV.
+// Gets a meal's media ready for a model. Model servers read neither m4a nor webm, so ffmpeg turns a recording into WAV.
+import { JPG } from 'image-size/types/jpg';
+import { PNG } from 'image-size/types/png';
 import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -48,5 +50,20 @@ export async function toWav(bytes, env, signal) {
     return wav?.length >= SHORTEST_WAV_BYTES ? wav : null;
   } finally {
     await rm(folder, { recursive: true, force: true });
+  }
+}
+
+// llama.cpp and Ollama both read these two.
+const READERS = { 'image/jpeg': JPG, 'image/png': PNG };
+const MAX_PIXELS = 4096 ** 2;
+
+/** `{ type, bytes }` when the header is that of an image of a sane size, else null. */
+export function readPhoto(bytes) {
+  try {
+    const [type, reader] = Object.entries(READERS).find(([, { validate }]) => validate(bytes));
+    const { width, height } = reader.calculate(bytes);
+    return width * height > 0 && width * height <= MAX_PIXELS ? { type, bytes } : null;
+  } catch {
+    return null;
   }
 }

@@ -1,8 +1,30 @@
-// A reply holds only what its schema names, which is a second guard against leaking a member's data.
+// What the care calls take and give. A reply holds only what its schema names, which is a second guard
+// against leaking a member's data.
 import { z } from 'zod';
 import { CARE_REFUSALS } from '../../src/core/care/links.js';
-import { SHAREABLE } from '../../src/core/care/shareable.js';
+import { ALIAS_LENGTH, PASTED_LENGTH, SHAREABLE, readInviteCode } from '../../src/core/care/shareable.js';
 import { apiError } from '../http/errors.js';
+
+const metrics = z
+  .array(z.enum(SHAREABLE))
+  .max(100)
+  .overwrite((names) => SHAREABLE.filter((name) => names.includes(name)));
+const code = z.string().max(PASTED_LENGTH).overwrite(readInviteCode).describe('The code, or the link that holds it');
+const typedAlias = z
+  .string()
+  .trim()
+  .max(ALIAS_LENGTH)
+  .refine((text) => !/\p{Cc}/u.test(text), 'Expected one line of text')
+  .describe('What the carer calls the member, who never sees it');
+const utcOffsetMin = z.int().min(-720).max(840).describe("How far the member's clock is ahead of UTC");
+
+export const CARE_BODIES = {
+  invite: z.object({ metrics, alias: typedAlias.optional() }),
+  code: z.object({ code }),
+  accept: z.object({ code, metrics, utcOffsetMin: utcOffsetMin.default(0) }),
+  sharing: z.object({ metrics, utcOffsetMin: utcOffsetMin.optional() }),
+  clock: z.object({ utcOffsetMin }),
+};
 
 const choice = z.enum(SHAREABLE);
 const asked = z.array(choice);
