@@ -11,7 +11,7 @@ import { startI18n } from '../shared/i18n/startI18n.js';
 import { loadFonts } from '../shared/theme/fonts';
 import { colors } from '../shared/theme/index.js';
 import { SignedIn } from './SignedIn.js';
-import { Welcome } from './entrance.js';
+import { Welcome } from './later.js';
 import { keepAppOffline } from './offlineApp';
 import { createSessionKeeper } from './sessionKeeper.js';
 import { useSettled } from './warmUp.js';

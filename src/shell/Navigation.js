@@ -26,7 +26,7 @@ const THEME = {
 };
 
 const screensOf = (routes) =>
-  routes.map(({ name, screen }) => <Stack.Screen key={name} name={name} getComponent={screen} />);
+  routes.map(({ name, component }) => <Stack.Screen key={name} name={name} component={component} />);
 
 const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 

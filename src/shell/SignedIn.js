@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 import { useAccount, useAttempt, useIsOffline, useSetting, useStoreStatus } from '../shared/hooks/index.js';
 import { showLanguage } from '../shared/i18n/startI18n.js';
+import { Backgrounds } from './Backgrounds.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';
-import { CatchUp, Onboarding } from './entrance.js';
-import { FeedSetup } from './features/feed.js';
-import { FEATURES } from './features/index.js';
+import { CatchUp, later } from './later.js';
 import { useSettled } from './warmUp.js';
 
-function Backgrounds() {
-  return FEATURES.map(({ Background }, index) => Background && <Background key={index} />);
-}
+const Onboarding = later((app) => app.OnboardingScreen);
+const FeedSetup = later((app) => app.FeedSetup);
 
 function useAccountLanguage() {
   const locale = useSetting('locale');

@@ -10,12 +10,13 @@ import { onWake } from '../services/sync/wakeSignals';
 import { eraseAccountSpace } from '../storage/accountSpace.js';
 import { onOtherTabWrite } from '../storage/browserTabs';
 import { createListeners } from '../storage/listeners.js';
-import { FEATURES } from './features/index.js';
+import { eraseFeatures } from './Backgrounds.js';
+import { loadRestOfApp } from './later.js';
 import { forgetOpeningLink } from './openingLink';
 
 const SIGNED_OUT = { opened: null, farewell: null, orphans: [] };
 
-const eraseFeatures = (accountId) => Promise.all(FEATURES.map(({ onSignOut }) => onSignOut?.(accountId)));
+const openSample = async (options) => (await loadRestOfApp()).openSampleAccount(options);
 
 export function createSessionKeeper() {
   const listeners = createListeners();
@@ -66,6 +67,7 @@ export function createSessionKeeper() {
     let asking = null;
     const opened = await openAccount({
       session,
+      openSample,
       onUnauthorized: () => (asking ??= leaveRefused(opened, session).finally(() => (asking = null))),
     });
     latest = opened;

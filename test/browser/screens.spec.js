@@ -1,6 +1,6 @@
 // Every screen: scanned for access in English, and checked for fit in the longest texts, in Japanese and in large type.
 // FULL_TOUR=1 does both in every language. With SHOTS=folder it also keeps a picture of each.
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { LANGUAGES } from '../../src/core/languages.js';
 import { accessFaults, fitFaults, tourLanguages } from '../support/access.js';
 import { button, choice, expect, field, signIn, test as appTest } from '../support/app.js';
@@ -106,10 +106,10 @@ for (const { name: setUp, language, viewport, fontSize = 16, scanned = process.e
 }
 
 test('the tour leaves out no address', async ({ server }) => {
-  const folder = new URL('../../src/shell/features/', import.meta.url);
-  const addresses = readdirSync(folder)
-    .flatMap((file) => [...readFileSync(new URL(file, folder), 'utf8').matchAll(/path: '(.*?)'/g)])
-    .map(([, path]) => new RegExp(`^/${path.replace(/:\w+/g, '[^/]+')}$`));
+  const routes = readFileSync(new URL('../../src/shell/routes.js', import.meta.url), 'utf8');
+  const addresses = [...routes.matchAll(/path: '(.*?)'/g)].map(
+    ([, path]) => new RegExp(`^/${path.replace(/:\w+/g, '[^/]+')}$`),
+  );
   const visited = fullStops(wordsIn('en'), await fullAccount(server, 'en')).map(([, path]) => path);
   expect(addresses.length).toBeGreaterThan(30);
   expect(addresses.filter((address) => !visited.some((path) => address.test(path)))).toEqual([]);

@@ -49,19 +49,19 @@ const UNDATED_SHELVES = [
   'outcome',
 ];
 
-async function connect({ session, store, onUnauthorized }) {
-  if (session.account.sample) {
-    const { openSampleAccount } = await import('../withSchemas.js');
-    return openSampleAccount({ store, madeOn: session.madeOn });
-  }
+function connect({ session, store, onUnauthorized, openSample }) {
+  if (session.account.sample) return openSample({ store, madeOn: session.madeOn });
   return { backend: createBackend({ ...session, onUnauthorized }), healthStore: createDeviceHealthStore(store) };
 }
 
-/** @returns {Promise<OpenedAccount>} */
-export async function openAccount({ session, onUnauthorized }) {
+/**
+ * `openSample` stands in for the server and the health store of the sample account.
+ * @returns {Promise<OpenedAccount>}
+ */
+export async function openAccount({ session, onUnauthorized, openSample }) {
   const store = await openDeviceStore(session.account.id);
   await store.load([...UNDATED_SHELVES, ...monthSpan(shiftDay(localDay(), -1), localDay())]);
-  const { backend, healthStore } = await connect({ session, store, onUnauthorized });
+  const { backend, healthStore } = await connect({ session, store, onUnauthorized, openSample });
   const sync = createSync({ store, backend });
   const pending = createPending(backend.pendingSteps);
   const stops = [onWake(sync.run), onWake(pending.refresh), onOtherTabWrite(store.noticeChange)];

@@ -5,9 +5,10 @@ import { useFormat } from '../hooks/useFormat.js';
 import { metricTicks, ticksFor } from './ticks.js';
 
 // The only way to the chart library: imported from two places, it would land in the first bundle.
-const Plot = loadLater(() => import('./DayPlot.js'), 'DayPlot', View);
+const charts = loadLater(() => import('./DayPlot.js'));
+const Plot = charts.later((module) => module.DayPlot, View);
 
-export const preloadCharts = Plot.preload;
+export const preloadCharts = charts.load;
 
 /**
  * Values over `dayCount` days, where x counts days from 0 and a null y is a gap. `label` is its text alternative.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { localDay } from '../../core/days.js';
 import { shareFile } from '../../services/files/files';
+import { exportAccount } from '../../services/session/exportAccount.js';
 import { useAccount } from '../hooks/useAccount.js';
 import { useBusyAttempt } from '../hooks/useSave.js';
 import { Row } from './Rows.js';
@@ -14,7 +15,6 @@ export function ExportRow({ title, openSource }) {
   const toast = useToast();
 
   async function exportAll() {
-    const { exportAccount } = await import('../../services/session/exportAccount.js');
     const everything = await exportAccount(openSource ? await openSource() : opened);
     await shareFile({
       name: `health-score-coach-${localDay()}.json`,

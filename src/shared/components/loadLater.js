@@ -4,35 +4,43 @@ import { Waiting } from './Blank.js';
 import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
-// By loader, so that fetching a module once readies every component that comes from it.
-const modules = new WeakMap();
-
 /**
- * A component whose code arrives on first use: `loadLater(() => import('./Big.js'), 'Big')`.
- * Unlike Suspense it shows the component the moment that it is there, and can try again after a failed fetch.
+ * Components whose code arrives on first use, or earlier through `load()`:
+ * `loadLater(() => import('./Big.js')).later((module) => module.Big)`.
+ * Unlike Suspense it shows a component the moment that it is there, and can try again after a failed fetch.
+ * @template Module
+ * @param {() => Promise<Module>} importModule
  */
-export function loadLater(load, exportName, Placeholder = Waiting) {
-  const preload = async () => modules.set(load, await load()).get(load);
+export function loadLater(importModule) {
+  let loaded;
 
-  function Later(props) {
-    const { t } = useTranslation();
-    const [state, setState] = useState({ module: modules.get(load) });
-    useEffect(() => {
-      if (state.module || state.failed) return;
-      preload().then(
-        (module) => setState({ module }),
-        () => setState({ failed: true }),
-      );
-    }, [state]);
-
-    const Component = state.module?.[exportName];
-    if (Component) return <Component {...props} />;
-    if (!state.failed) return <Placeholder />;
-    return (
-      <Notice tone="caution" text={t('errors.unreachable')}>
-        <Button small kind="secondary" label={t('common.retry')} onPress={() => setState({})} />
-      </Notice>
-    );
+  async function load() {
+    loaded = await importModule();
+    return loaded;
   }
-  return Object.assign(Later, { preload });
+
+  /** @param {(module: Module) => Function} pick */
+  function later(pick, Placeholder = Waiting) {
+    return function Later(props) {
+      const { t } = useTranslation();
+      const [state, setState] = useState({ module: loaded });
+      useEffect(() => {
+        if (state.module || state.failed) return;
+        load().then(
+          (module) => setState({ module }),
+          () => setState({ failed: true }),
+        );
+      }, [state]);
+
+      const Component = state.module && pick(state.module);
+      if (Component) return <Component {...props} />;
+      if (!state.failed) return <Placeholder />;
+      return (
+        <Notice tone="caution" text={t('errors.unreachable')}>
+          <Button small kind="secondary" label={t('common.retry')} onPress={() => setState({})} />
+        </Notice>
+      );
+    };
+  }
+  return { load, later };
 }

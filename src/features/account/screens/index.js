@@ -1,5 +1,3 @@
-export { AccountScreen } from './AccountScreen.js';
+// The screens before the app proper, which arrive on their own so that signing in does not wait for the rest.
 export { CatchUpScreen } from './CatchUpScreen.js';
-export { PasswordScreen } from './PasswordScreen.js';
-export { RecoveryCodeScreen } from './RecoveryCodeScreen.js';
 export { WelcomeScreen } from './WelcomeScreen.js';

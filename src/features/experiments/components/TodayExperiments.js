@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Row, Rows } from '../../../shared/components/index.js';
 import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperiments.js';
 import { colors } from '../../../shared/theme/index.js';
+import { CurrentExperiments } from './CurrentExperiments.js';
 
-/** Today's experiment card. `Current` draws those that there are, and the other props go to each card's control. */
-export function TodayExperiments({ Current, ...touch }) {
+/** Today's experiment card. Its props go to each card's control. */
+export function TodayExperiments(touch) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const current = useCurrentExperiments();
-  if (current.length > 0) return <Current experiments={current} {...touch} />;
+  if (current.length > 0) return <CurrentExperiments experiments={current} {...touch} />;
   return (
     <Rows>
       <Row

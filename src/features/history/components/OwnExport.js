@@ -1,6 +1,7 @@
 // The step of an import for a file that this app exported: a whole account, and not only daily values.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { planAccountImport } from '../../../services/session/importAccount.js';
 import { Blank, Button, Notice, Row, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
 import { useAccount, useFormat, useSave } from '../../../shared/hooks/index.js';
 
@@ -38,12 +39,10 @@ export function OwnExport({ file, cancel, navigation }) {
   const [overrule, setOverrule] = useState(false);
   const [step, setStep] = useState('preview');
   useEffect(() => {
-    import('../../../services/withSchemas.js')
-      .then(({ planAccountImport }) => planAccountImport(file, opened))
-      .then(
-        (planned) => setOutcome({ plan: planned }),
-        (error) => setOutcome({ failure: error }),
-      );
+    planAccountImport(file, opened).then(
+      (planned) => setOutcome({ plan: planned }),
+      (error) => setOutcome({ failure: error }),
+    );
   }, [file, opened]);
 
   const writes = plan ? [...plan.writes, ...(overrule ? plan.overruling : [])] : [];

@@ -8,8 +8,8 @@ import { accents, layout } from '../../../shared/theme/index.js';
 import { useAnalyser } from '../hooks/useAnalysis.js';
 import { UNSAVED_ID, dayParam, newMeal } from '../newMeal.js';
 
-const loadCapture = () => import('../capture/index.js');
-const CAPTURES = { photo: loadLater(loadCapture, 'PhotoCapture'), voice: loadLater(loadCapture, 'VoiceCapture') };
+const { later } = loadLater(() => import('../capture/index.js'));
+const CAPTURES = { photo: later((module) => module.PhotoCapture), voice: later((module) => module.VoiceCapture) };
 const ICONS = { photo: 'camera', voice: 'microphone' };
 
 export const preloadCapture = CAPTURES.photo.preload;

@@ -9,7 +9,7 @@ import { cardName } from '../cardText.js';
 import { ARROWS_WIDTH, ArrangeRow } from '../components/ArrangeRow.js';
 import { useCardOrder } from '../hooks/useCardOrder.js';
 
-const Sorter = loadLater(() => import('../components/Sorter.js'), 'Sorter');
+const Sorter = loadLater(() => import('../components/Sorter.js')).later((module) => module.Sorter);
 
 const BESIDE_ARROWS = { right: -ARROWS_WIDTH };
 

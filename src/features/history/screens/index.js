@@ -1,2 +1,0 @@
-export { DataEntryScreen } from './DataEntryScreen.js';
-export { ImportScreen } from './ImportScreen.js';

@@ -1,3 +1,0 @@
-export { eraseMeals, startMeals } from '../accountMeals.js';
-export { MealLogScreen } from './MealLogScreen.js';
-export { MealScreen } from './MealScreen.js';

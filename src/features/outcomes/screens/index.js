@@ -1,2 +1,0 @@
-export { OutcomeScreen } from './OutcomeScreen.js';
-export { OutcomesScreen } from './OutcomesScreen.js';
