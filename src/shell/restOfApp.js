@@ -1,13 +1,9 @@
 // What Today does not need. It is one chunk, because Expo loads whatever two chunks share before the first screen.
-import i18next from 'i18next';
-import english from '../shared/locales/en/index.js';
-
-i18next.addResourceBundle('en', 'translation', english);
-
 export { AccountScreen } from '../features/account/screens/AccountScreen.js';
 export { PasswordScreen } from '../features/account/screens/PasswordScreen.js';
 export { RecoveryCodeScreen } from '../features/account/screens/RecoveryCodeScreen.js';
 export { AskScreen } from '../features/coach/screens/AskScreen.js';
+export { ExperimentCard } from '../features/experiments/components/ExperimentCard.js';
 export { ReminderScheduler } from '../features/experiments/components/ReminderScheduler.js';
 export { EditExperimentScreen } from '../features/experiments/screens/EditExperimentScreen.js';
 export { ExperimentDaysScreen } from '../features/experiments/screens/ExperimentDaysScreen.js';

@@ -1,10 +1,7 @@
 // Every screen, with its address. The first route of a tab is its home.
 import { getStateFromPath } from '@react-navigation/native';
-import { TodayExperiments } from '../features/experiments/components/TodayExperiments.js';
-import { TodayScreen } from '../features/today/screens/TodayScreen.js';
+import { Today } from './Today.js';
 import { later } from './later.js';
-
-const Today = () => <TodayScreen ExperimentCards={TodayExperiments} />;
 
 export const TABS = [
   {

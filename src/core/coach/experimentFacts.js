@@ -1,6 +1,6 @@
 // How a habit stands: the pooled result of its finished rounds and the round that is open, each with its cautions.
 import { adviseNext } from '../experiments/advice.js';
-import { roundsOf, stateOf } from '../experiments/assess.js';
+import { roundsOf, stateOf } from '../experiments/rounds.js';
 import { assessHabit, latestFinishedRounds, spanOfRounds } from '../experiments/habits.js';
 import { doubtsAbout } from '../experiments/surroundings.js';
 import { sumOf } from '../experiments/validDays.js';

@@ -4,7 +4,7 @@ import { shiftDay } from '../days.js';
 import { describeMetric, isValidValue } from '../metrics.js';
 import { dayNotesOf } from '../records/dayNotes.js';
 import { CHECK_IN_ANSWERS } from '../records/limits.js';
-import { designOf, phaseOf } from './design.js';
+import { designOf } from './design.js';
 import { evaluateExperiment } from './evaluate.js';
 
 /**
@@ -25,12 +25,6 @@ import { evaluateExperiment } from './evaluate.js';
  * @property {object | null} withEveryDay the result without setting days aside, where that reads differently
  */
 
-/** 'scheduled', 'running', 'completed' or 'abandoned'. */
-export const stateOf = ({ data }, today) =>
-  data.status === 'abandoned' ? 'abandoned' : phaseOf(designOf(data), today);
-
-export const isLookBack = ({ data }) => data.startDate < (data.createdOn ?? data.startDate);
-
 /** The first date whose value no longer counts; undefined unless it was abandoned. */
 function stopDateOf({ data }, design) {
   if (data.status !== 'abandoned') return undefined;
@@ -43,15 +37,6 @@ export function lastDayOf(experiment) {
   const stopDate = stopDateOf(experiment, design);
   return stopDate ? shiftDay(stopDate, -1) : design.endDate;
 }
-
-/** The id that all rounds of one habit share. */
-export const seriesOf = ({ id, data }) => data.seriesId ?? id;
-
-/** The rounds of an experiment's series that were not abandoned, in order. */
-export const roundsOf = (experiment, experiments) =>
-  experiments
-    .filter((other) => seriesOf(other) === seriesOf(experiment) && other.data.status === 'active')
-    .sort((a, b) => a.data.startDate.localeCompare(b.data.startDate));
 
 function dayState({ metric, valueDate, today, stopDate, reading, reason }) {
   if (valueDate >= stopDate) return 'stopped';

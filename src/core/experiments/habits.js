@@ -1,7 +1,8 @@
 // A habit is the rounds of one series. Where it has several, their pooled result is the one that counts.
 import { dailyReadings } from '../dailyValues.js';
 import { monthSpan } from '../days.js';
-import { assessExperiment, seriesOf, stateOf } from './assess.js';
+import { assessExperiment } from './assess.js';
+import { seriesOf, stateOf } from './rounds.js';
 import { combineRounds } from './combine.js';
 import { designOf } from './design.js';
 

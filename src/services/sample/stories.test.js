@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { localInstant, shiftDay } from '../../core/days.js';
 import { adviseNext, showsCause } from '../../core/experiments/advice.js';
-import { roundsOf } from '../../core/experiments/assess.js';
+import { roundsOf } from '../../core/experiments/rounds.js';
 import { assessHabit } from '../../core/experiments/habits.js';
 import { parseWrite } from '../../core/records/schemas.js';
 import { createFixtureHealthStore } from './fixtureHealthStore.js';

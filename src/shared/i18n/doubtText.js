@@ -1,4 +1,5 @@
-import { habitText, resultTexts } from './resultText.js';
+import { habitText } from './habitText.js';
+import { resultTexts } from './resultText.js';
 import { sourceText } from './sourceText.js';
 
 function sentence(wording, metric, doubt) {

@@ -4,10 +4,6 @@ import { MIN_VALID_DAYS } from '../../core/experiments/design.js';
 import { shownBound, shownChance, shownEffect } from '../../core/experiments/shownPercent.js';
 import { shownUnit } from '../../core/units.js';
 
-/** A starter habit follows the app's language; the user's own words stay as typed. */
-export const habitText = (t, { habit, starter }) =>
-  starter ? t(`experiments.starters.${starter}`, { defaultValue: habit }) : habit;
-
 const signedPercent = (format, { percent, decimals }) => format.percent(percent, { decimals, signed: true });
 
 // A rating is told in points, and a zero baseline has no percentage.

@@ -8,7 +8,7 @@ import { trendOf } from '../../core/trend.js';
 import { DayChart } from '../charts/DayChart.js';
 import { Card, Choices, Figure, Row, Rows, Section, Text, Waiting } from '../components/index.js';
 import { useFormat, useOpenInTab, useRecordsBetween, useRecordsOf, useToday } from '../hooks/index.js';
-import { habitText } from '../i18n/resultText.js';
+import { habitText } from '../i18n/habitText.js';
 import { colors, layout, tint } from '../theme/index.js';
 
 const SPANS = {

@@ -3,7 +3,8 @@ import { nameOfSpan } from '../../../core/coach/periods.js';
 import { SUGGESTED, isSubject } from '../../../core/coach/suggestions.js';
 import { daysFrom } from '../../../core/days.js';
 import { doubtText } from '../../../shared/i18n/doubtText.js';
-import { adviceTexts, effectText, habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
+import { adviceTexts, effectText, resultTexts } from '../../../shared/i18n/resultText.js';
 import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryText.js';
 
 /** The kinds of fact that say why there is no answer. */

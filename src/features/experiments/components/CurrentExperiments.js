@@ -1,11 +1,10 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { seriesOf } from '../../../core/experiments/assess.js';
+import { seriesOf } from '../../../core/experiments/rounds.js';
 import { designOf, phaseOf } from '../../../core/experiments/design.js';
 import { useToday } from '../../../shared/hooks/index.js';
 import { layout } from '../../../shared/theme/index.js';
 import { LastDayAsk } from './DayAsks.js';
-import { ExperimentCard } from './ExperimentCard.js';
 import { RunningCard } from './RunningCard.js';
 
 const PHASE_ORDER = ['running', 'completed', 'scheduled'];
@@ -19,7 +18,7 @@ function inShownOrder(experiments, today) {
   );
 }
 
-export function CurrentExperiments({ experiments, ...touch }) {
+export function CurrentExperiments({ experiments, FinishedCard, ...touch }) {
   const today = useToday();
   return (
     <View style={layout.stack}>
@@ -27,7 +26,7 @@ export function CurrentExperiments({ experiments, ...touch }) {
         phase === 'completed' ? (
           <Fragment key={experiment.id}>
             <LastDayAsk experiment={experiment} />
-            <ExperimentCard experiment={experiment} {...touch} />
+            <FinishedCard experiment={experiment} {...touch} />
           </Fragment>
         ) : (
           <RunningCard key={experiment.id} experiment={experiment} {...touch} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DECISIONS, LIMITS } from '../../../core/records/limits.js';
 import { Button, Choices, Failure, Field, Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
 import { useAccount, useSave } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { decisionNoteWrite, decisionWrite, useDecisions } from '../hooks/useDecisions.js';
 
 function DecisionChoices({ value, onChange }) {

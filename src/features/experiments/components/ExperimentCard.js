@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { isLookBack } from '../../../core/experiments/assess.js';
+import { isLookBack } from '../../../core/experiments/rounds.js';
 import { Card, Icon, Tag, Text, Touch } from '../../../shared/components/index.js';
 import { useWording } from '../../../shared/hooks/index.js';
-import { habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
+import { resultTexts } from '../../../shared/i18n/resultText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useHabit } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';

@@ -28,7 +28,7 @@ export function MoreActions({ assessment, isOver }) {
   function end() {
     setAsking(false);
     if (isOver) navigation.goBack();
-    return isOver ? remove(experiment) : abandon(experiment);
+    return isOver ? remove(experiment) : abandon(experiment, t('results.abandoned'));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { roundsOf } from '../../../core/experiments/assess.js';
+import { roundsOf } from '../../../core/experiments/rounds.js';
 import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
 import { printPage } from '../../../services/files/print';
 import { Button } from '../../../shared/components/index.js';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { designOf } from '../../../core/experiments/design.js';
 import { Card, Icon, Text, Touch } from '../../../shared/components/index.js';
 import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { colors, layout } from '../../../shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useProgress } from '../hooks/useProgress.js';

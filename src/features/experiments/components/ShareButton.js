@@ -1,9 +1,10 @@
 import { adviseNext } from '../../../core/experiments/advice.js';
-import { isLookBack } from '../../../core/experiments/assess.js';
+import { isLookBack } from '../../../core/experiments/rounds.js';
 import { shareText } from '../../../services/files/files';
 import { RoundButton, useToast } from '../../../shared/components/index.js';
 import { useAccount, useAttempt, useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
-import { adviceTexts, habitText, resultTexts } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
+import { adviceTexts, resultTexts } from '../../../shared/i18n/resultText.js';
 import {
   adherenceText,
   basisText,

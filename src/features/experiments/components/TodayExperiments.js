@@ -5,12 +5,12 @@ import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperimen
 import { colors } from '../../../shared/theme/index.js';
 import { CurrentExperiments } from './CurrentExperiments.js';
 
-/** Today's experiment card. Its props go to each card's control. */
-export function TodayExperiments(touch) {
+/** Today's experiment card. `FinishedCard` draws a result, and the other props go to each card's control. */
+export function TodayExperiments({ FinishedCard, ...touch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const current = useCurrentExperiments();
-  if (current.length > 0) return <CurrentExperiments experiments={current} {...touch} />;
+  if (current.length > 0) return <CurrentExperiments experiments={current} FinishedCard={FinishedCard} {...touch} />;
   return (
     <Rows>
       <Row

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { assessExperiment, roundsOf } from '../../../core/experiments/assess.js';
+import { assessExperiment } from '../../../core/experiments/assess.js';
+import { roundsOf } from '../../../core/experiments/rounds.js';
 import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
 import { useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { monthSpan } from '../../../core/days.js';
-import { seriesOf } from '../../../core/experiments/assess.js';
+import { seriesOf } from '../../../core/experiments/rounds.js';
 import { designOf } from '../../../core/experiments/design.js';
 import { findRival } from '../../../core/experiments/holding.js';
 import { startWrite, startingOn } from '../../../core/experiments/startDates.js';
@@ -24,7 +23,6 @@ function checkIsFree(candidate, experiments) {
 }
 
 export function useExperimentActions() {
-  const { t } = useTranslation();
   const { store } = useAccount();
   const navigation = useNavigation();
   const today = useToday();
@@ -77,12 +75,8 @@ export function useExperimentActions() {
         checkIsFree({ id: experiment.id, data }, store.shelf('experiment'));
         await store.save([startWrite(experiment, startDate, more)]);
       }),
-    abandon: (experiment) =>
-      undoable.change(
-        statusWrite(experiment, 'abandoned', today),
-        statusWrite(experiment, 'active'),
-        t('results.abandoned'),
-      ),
+    abandon: (experiment, doneText) =>
+      undoable.change(statusWrite(experiment, 'abandoned', today), statusWrite(experiment, 'active'), doneText),
     remove: (experiment) => attempt(async () => undoable.remove(await recordsOf(experiment))),
   };
 }

@@ -7,7 +7,7 @@ import { canMoveStart, startWrite, startingOn } from '../../../core/experiments/
 import { editWrite } from '../../../core/records/edits.js';
 import { Button, LeaveGuard, Notice, Screen, Text } from '../../../shared/components/index.js';
 import { useRecordsOf, useSave, useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { Missing } from '../components/Missing.js';
 import { useExperiment } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { Row, Rows, Screen, Section, Text } from '../../../shared/components/index.js';
 import { useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { DaySheet } from '../components/DaySheet.js';
 import { Missing } from '../components/Missing.js';
 import { dayRemarks, dayTitle, sidesOf } from '../components/experimentText.js';

@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { isLookBack } from '../../../core/experiments/assess.js';
+import { isLookBack } from '../../../core/experiments/rounds.js';
 import { Card, MedicalNotice, Notice, Screen, Section, Tag } from '../../../shared/components/index.js';
 import { useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { layout } from '../../../shared/theme/index.js';
 import { Advice } from '../components/Advice.js';
 import { Cautions } from '../components/Cautions.js';

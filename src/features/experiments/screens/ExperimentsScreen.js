@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { stateOf } from '../../../core/experiments/assess.js';
+import { stateOf } from '../../../core/experiments/rounds.js';
 import { latestFinishedRounds } from '../../../core/experiments/habits.js';
 import { Blank, Button, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
 import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';

@@ -5,7 +5,7 @@ import { latestFinishedRounds } from '../../../core/experiments/habits.js';
 import { DECISIONS } from '../../../core/records/limits.js';
 import { Blank, Button, Screen, Section, Text } from '../../../shared/components/index.js';
 import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { DecisionSheet } from '../components/Decision.js';
 import { HabitCard } from '../components/ExperimentCard.js';
 import { PrintButton } from '../components/PrintButton.js';

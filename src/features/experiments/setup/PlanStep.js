@@ -5,7 +5,7 @@ import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
 import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
 import { Button, Choices, Labelled, Notice, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
 import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/resultText.js';
+import { habitText } from '../../../shared/i18n/habitText.js';
 import { layout } from '../../../shared/theme/index.js';
 import { AddDays, DataEnds } from '../components/DataGaps.js';
 import { ReminderSwitches } from '../components/ReminderSwitches.js';
