@@ -6,7 +6,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 10_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

@@ -113,6 +113,7 @@ test('neither late days nor a device that was away makes a verdict revised', asy
   await user.putMany(steps.slice(23, 24));
   await openAt(away, server, user, '2026-02-12T09:00', '/experiments/walk');
   await expect(shown(away, '10 days with data')).toBeVisible();
+  await keptOffline(away);
   await away.context().setOffline(true);
 
   await user.putMany(steps.slice(24));

@@ -18,6 +18,7 @@ const SET_UPS = [
   ...tourLanguages().map((language) => ({ name: `${language}-320`, language, viewport: SMALLEST })),
 ];
 
+const PARTS = 2;
 const NOW = Date.parse(`${TODAY}T21:30:00Z`);
 
 const test = appTest.extend({
@@ -96,12 +97,18 @@ for (const { name: setUp, language, viewport, fontSize = 16, scanned = process.e
       await visit(page, server, emptyStops(t));
     });
 
-    test('a full account’s screens fit and are accessible', async ({ page, server }) => {
-      const account = await fullAccount(server, language);
-      await signIn(page, server, account.user);
-      await page.getByRole('tab', { name: t('common.tabs.today') }).waitFor();
-      await visit(page, server, fullStops(t, account));
-    });
+    for (let part = 0; part < PARTS; part += 1) {
+      test(`a full account’s screens fit and are accessible, part ${part + 1}`, async ({ page, server }) => {
+        const account = await fullAccount(server, language);
+        await signIn(page, server, account.user);
+        await page.getByRole('tab', { name: t('common.tabs.today') }).waitFor();
+        await visit(
+          page,
+          server,
+          fullStops(t, account).filter((stop, index) => index % PARTS === part),
+        );
+      });
+    }
   });
 }
 
@@ -110,7 +117,7 @@ test('the tour leaves out no address', async ({ server }) => {
   const addresses = [...routes.matchAll(/path: '(.*?)'/g)].map(
     ([, path]) => new RegExp(`^/${path.replace(/:\w+/g, '[^/]+')}$`),
   );
-  const visited = fullStops(wordsIn('en'), await fullAccount(server, 'en')).map(([, path]) => path);
+  const visited = fullStops(wordsIn('en'), await fullAccount(server, 'en')).map(([, path]) => path.split('?')[0]);
   expect(addresses.length).toBeGreaterThan(30);
   expect(addresses.filter((address) => !visited.some((path) => address.test(path)))).toEqual([]);
 });

@@ -42,6 +42,7 @@ function layoutFaults() {
     ...controls.filter(isSmall).map(named(`Under ${THUMB} px`)),
     ...[...controls, ...texts].filter(isOutside).map(named('Off the screen')),
     ...texts.filter((node) => node.scrollWidth > node.clientWidth + 1).map(named('Cut short')),
+    ...texts.filter((node) => /^[a-z]\w+(\.[a-z]\w*){2,}$/.test(node.textContent)).map(named('An untranslated key')),
     ...texts
       .filter((node) => node.dataset.testid !== 'feed-key')
       .flatMap((node) => [...node.childNodes].filter((child) => child instanceof Text))

@@ -115,8 +115,9 @@ export const fullStops = (t, { finished, running, meal, member, carer, code }) =
   ['edit-outcome', '/outcomes/number-day-waist', 'outcomes.edit'],
   ['connect', '/connect'],
   ['connect-steps', '/connect', 'feed.makeKey', (page) => page.getByTestId('feed-key').waitFor()],
-  ['connected', '/connect', (page) => button(page, t('feed.again')).waitFor()],
   ['import', '/import'],
+  // Two stops after the key's making, and so in the same half of the tour.
+  ['connected', '/connect', (page) => button(page, t('feed.again')).waitFor()],
   ['import-steps', '/import', startingWith('Garmin')],
   [
     'import-preview',
