@@ -29,8 +29,11 @@ export function describeServer(title, suite, env) {
   });
 }
 
-/** The same on the fake too, where a suite has only `signUp()` and its `backend`. */
+/** The same on the fake too, where a suite has only `moveClock` and the `backend` of `signUp()`. */
 export function describeBackends(title, suite, env) {
   describeServer(title, suite, env);
-  describe(`${title}: fake`, () => suite({ signUp: async () => createFake() }));
+  describe(`${title}: fake`, () => {
+    let ahead = 0;
+    suite({ moveClock: (ms) => (ahead += ms), signUp: async () => createFake({ now: () => Date.now() + ahead }) });
+  });
 }

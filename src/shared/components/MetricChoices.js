@@ -1,6 +1,6 @@
 import { METRIC_NAMES } from '../../core/metrics.js';
 import { useFormat } from '../hooks/useFormat.js';
-import { useOutcomes } from '../hooks/useSettings.js';
+import { useOutcomes } from '../hooks/useSetting.js';
 import { Choices } from './Choices.js';
 
 /** Pick a built-in metric or an own outcome, or one of the given `keys`. `extra` options follow them. */

@@ -1,6 +1,6 @@
 export { useAccount, useIsOffline, usePending, useSession, useStoreStatus, useSyncProblem } from './useAccount.js';
 export { useFormat, useWording } from './useFormat.js';
-export { settingWrite, useMetricTable, useOutcomes, useSetting } from './useSettings.js';
+export { settingWrite, useMetricTable, useOutcomes, useSetting } from './useSetting.js';
 export { useOpenInTab } from './useOpenInTab.js';
 export { useReadings, useRecordsBetween, useRecordsOf } from './useRecords.js';
 export { useReducedMotion } from './useReducedMotion.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { localeFor } from '../i18n/deviceLanguage.js';
 import { createFormat } from '../i18n/format.js';
-import { useMetricTable, useSetting } from './useSettings.js';
+import { useMetricTable, useSetting } from './useSetting.js';
 
 // Building Intl formatters is slow, so all readers share one set for each table, language and unit system.
 const formatsByTable = new WeakMap();

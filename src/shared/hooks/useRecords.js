@@ -4,7 +4,7 @@ import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalS
 import { dailyReadings } from '../../core/dailyValues.js';
 import { monthSpan } from '../../core/days.js';
 import { useAccount } from './useAccount.js';
-import { useMetricTable } from './useSettings.js';
+import { useMetricTable } from './useSetting.js';
 
 // A screen that lies behind another keeps what it shows, and catches up when it comes to the front.
 export function useSubscribeInFront(store) {
