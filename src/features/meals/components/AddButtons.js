@@ -8,11 +8,11 @@ import { accents, layout } from '../../../shared/theme/index.js';
 import { useAnalyser } from '../hooks/useAnalysis.js';
 import { UNSAVED_ID, dayParam, newMeal } from '../newMeal.js';
 
-const { later } = loadLater(() => import('../capture/index.js'));
+const { load, later } = loadLater(() => import('../capture/index.js'));
 const CAPTURES = { photo: later((module) => module.PhotoCapture), voice: later((module) => module.VoiceCapture) };
 const ICONS = { photo: 'camera', voice: 'microphone' };
 
-export const preloadCapture = CAPTURES.photo.preload;
+export const preloadCapture = load;
 
 /** The ways to add a meal to `date`: by hand, and by what the server can `offer` to analyse. */
 export function AddButtons({ date, offer }) {
