@@ -10,7 +10,6 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>%WEB_TITLE%</title>
-    <script src="/warmUp.js" async></script>
     <style>
       html,
       body,

@@ -10,7 +10,7 @@ import { useReducedMotion } from '../shared/hooks/index.js';
 import { colors } from '../shared/theme/index.js';
 import { TabBar } from './TabBar.js';
 import { linkOptions } from './openingLink';
-import { ADDRESSES, ROUTES_ABOVE_TABS, TABS, stateAt } from './routes.js';
+import { ADDRESSES, ROUTES_ABOVE_TABS, TABS } from './routes.js';
 
 // In a browser this takes hidden tabs out of the layout and out of the keyboard's reach.
 if (!screensEnabled()) enableScreens();
@@ -63,7 +63,7 @@ function Tabs() {
 
 export function Navigation() {
   const { t } = useTranslation();
-  const linking = useMemo(() => ({ ...linkOptions(), config: ADDRESSES, getStateFromPath: stateAt }), []);
+  const linking = useMemo(() => ({ ...linkOptions(), config: ADDRESSES }), []);
   return (
     <NavigationContainer
       ref={navigationRef}

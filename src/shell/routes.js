@@ -1,5 +1,4 @@
 // Every screen, with its address. The first route of a tab is its home.
-import { getStateFromPath } from '@react-navigation/native';
 import { Today } from './Today.js';
 import { later } from './later.js';
 
@@ -98,9 +97,3 @@ export const ADDRESSES = {
     ...pathsOf(ROUTES_ABOVE_TABS),
   },
 };
-
-const nested = (name, ...inner) => ({ routes: [{ name, ...(inner.length > 0 && { state: nested(...inner) }) }] });
-
-// Most starts are at Today, which need not wait until every address has been compiled.
-export const stateAt = (path, options) =>
-  path === '/' ? nested('Tabs', TABS[0].name, TABS[0].routes[0].name) : getStateFromPath(path, options);
