@@ -1,11 +1,10 @@
 import { roundsOf } from '../../../core/experiments/rounds.js';
 import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
+import { Pace } from '../../../core/history/Pace.js';
 import { printPage } from '../../../services/files/print';
 import { Button } from '../../../shared/components/index.js';
 import { useAccount, useBusyAttempt, useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
 import { habitSection, wholePage } from '../paper/page.js';
-
-const letTapsThrough = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Prints the `rows` of What works for me: `{ experiment, group, note }`. */
 export function PrintButton({ rows }) {
@@ -17,8 +16,9 @@ export function PrintButton({ rows }) {
 
   async function makePage() {
     const sections = [];
+    const pace = new Pace();
     for (const { experiment, group, note } of rows) {
-      await letTapsThrough();
+      if (pace.isDue()) await pace.rest();
       const rounds = roundsOf(experiment, experiments);
       const records = await store.read(spanOfRounds(rounds).months);
       const habit = assessHabit({ experiments: rounds, records, today });

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { dailyReadings } from '../../../core/dailyValues.js';
 import { localDay } from '../../../core/days.js';
+import { Pace } from '../../../core/history/Pace.js';
 import { shareFile } from '../../../services/files/files';
 import { Row } from '../../../shared/components/index.js';
 import { useAccount, useBusyAttempt, useFormat } from '../../../shared/hooks/index.js';
 
 async function everyDayOf(metric, store) {
   const days = {};
+  const pace = new Pace();
   for (const month of await store.shelfNames()) {
     if (!/^\d/.test(month)) continue;
     Object.assign(days, dailyReadings(await store.read([month]))[metric]);
     // Ten years are many months, and the screen must answer between them.
-    await new Promise((resolve) => setTimeout(resolve));
+    if (pace.isDue()) await pace.rest();
   }
   return days;
 }

@@ -41,13 +41,14 @@ function FoldedCards({ held: { card, order, place, listTop, rowHeight } }) {
 export function CardDrag({ order, onDrop, children }) {
   const navigation = useNavigation();
   const frame = useRef(null);
-  const [bounds, setBounds] = useState({ top: 0, height: 0 });
+  // Not state: every card would be drawn again whenever another screen covers Today.
+  const bounds = useRef({ top: 0, height: 0 });
   const [held, setHeld] = useState(null);
-  const measure = () => frame.current?.measure((x, y, width, height, left, top) => setBounds({ top, height }));
+  const measure = () => frame.current?.measure((x, y, width, height, left, top) => (bounds.current = { top, height }));
 
   function lift(card, { nativeEvent }) {
     const fromY = nativeEvent.pageY;
-    const { top, height } = bounds;
+    const { top, height } = bounds.current;
     const place = order.indexOf(card);
     const rowHeight = Math.min(ROW_HEIGHT, height / order.length);
     // The held card's row comes under the finger, as far as the screen allows.
@@ -58,7 +59,7 @@ export function CardDrag({ order, onDrop, children }) {
 
   function onMove(y) {
     if (!held.isMoving && Math.abs(y - held.fromY) < WAVER_PX) return;
-    const place = clamp(Math.floor((y - bounds.top - held.listTop) / held.rowHeight), order.length - 1);
+    const place = clamp(Math.floor((y - bounds.current.top - held.listTop) / held.rowHeight), order.length - 1);
     if (!held.isMoving || place !== held.place) setHeld((now) => now && { ...now, place, isMoving: true });
   }
 
@@ -73,6 +74,7 @@ export function CardDrag({ order, onDrop, children }) {
   return (
     <View ref={frame} onLayout={measure} style={layout.fill}>
       <View style={layout.fill} {...finger}>
+        {/* eslint-disable-next-line react-hooks/refs -- the cards call `lift` on a long press, not while drawing */}
         {children({ lift, isHeld: held !== null })}
       </View>
       {held && <FoldedCards held={held} />}
