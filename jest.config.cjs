@@ -8,7 +8,7 @@ const onPlatform = (platform) => ({
   setupFiles: ['<rootDir>/test/native/setup.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // Victory's CommonJS build needs no Babel, which saves a first run half a minute.
-  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
+  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1', '^#((?:src|test)/.*)': '<rootDir>/$1' },
   transform: {
     '\\.[cm]?[jt]sx?$': [
       'babel-jest',

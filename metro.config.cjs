@@ -1,3 +1,4 @@
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -11,9 +12,12 @@ config.transformer.getTransformOptions = async () => ({
 
 // The watch's root takes the phone's place in index.js. Metro caches what it makes of a file but not where an import
 // leads, so the two builds cannot be mixed up.
-if (process.env.APP_ROOT === 'watch') {
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(context, name === './src/shell/App.js' ? './src/watch/App.js' : name, platform);
-}
+const ROOTS = process.env.APP_ROOT === 'watch' ? { './src/shell/App.js': './src/watch/App.js' } : {};
+
+// Metro looks for a file's .web.js twin only when it is given a path without an ending, and never through `imports`.
+const pathOf = (name) => (name.startsWith('#src/') ? join(__dirname, name.slice(1).replace(/\.js$/, '')) : name);
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, Object.hasOwn(ROOTS, name) ? ROOTS[name] : pathOf(name), platform);
 
 module.exports = config;

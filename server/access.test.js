@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { TEST_PASSWORD, startTestServer } from '../test/support/server.js';
+import { TEST_PASSWORD, startTestServer } from '#test/support/server.js';
 
 const NOW = Date.parse('2026-03-11T12:00:00Z');
 const TODAY = '2026-03-11';

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { INVITE_DAYS } from '../src/core/care/shareable.js';
+import { INVITE_DAYS } from '#src/core/care/shareable.js';
 import { issueSignUpCode } from './account/invitations.js';
 import { buildServer } from './app.js';
 import { backUp } from './db/backup.js';

@@ -4,9 +4,9 @@ import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { SERVER_MAIN, spawnServer, startTestServer } from '../test/support/server.js';
-import { stallUpload } from '../test/support/stalledUpload.js';
-import { createStorage } from '../test/support/storage.js';
+import { SERVER_MAIN, spawnServer, startTestServer } from '#test/support/server.js';
+import { stallUpload } from '#test/support/stalledUpload.js';
+import { createStorage } from '#test/support/storage.js';
 import { sqliteFile } from './db/sqlite.js';
 import { readSettings } from './settings.js';
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { manyWrites, messageWrite, refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
-import { onPostgres } from '../../test/support/storage.js';
+import { manyWrites, messageWrite, refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
+import { onPostgres } from '#test/support/storage.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { manyWrites } from '../../test/support/records.js';
-import { spawnServer } from '../../test/support/server.js';
+import { manyWrites } from '#test/support/records.js';
+import { spawnServer } from '#test/support/server.js';
 import { connectToRead } from '../db/open.js';
 
 const BATCHES = 15;

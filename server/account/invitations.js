@@ -1,8 +1,8 @@
 // With SIGN_UP=invited, a new account needs a code: a relative's family invite, or one from the `invite` command.
 // Each code lets in one account.
-import { statusOf } from '../../src/core/care/links.js';
-import { INVITE_DAYS } from '../../src/core/care/shareable.js';
-import { DAY_MS } from '../../src/core/days.js';
+import { statusOf } from '#src/core/care/links.js';
+import { INVITE_DAYS } from '#src/core/care/shareable.js';
+import { DAY_MS } from '#src/core/days.js';
 import { hashCode, newCode } from '../auth/secrets.js';
 import { findLink } from '../care/linkTable.js';
 import { apiError, diskFullError } from '../http/errors.js';

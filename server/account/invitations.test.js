@@ -3,9 +3,9 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
-import { DAY_MS } from '../../src/core/days.js';
-import { refusalOf } from '../../test/support/records.js';
-import { SERVER_MAIN, TEST_PASSWORD, startTestServer } from '../../test/support/server.js';
+import { DAY_MS } from '#src/core/days.js';
+import { refusalOf } from '#test/support/records.js';
+import { SERVER_MAIN, TEST_PASSWORD, startTestServer } from '#test/support/server.js';
 import { issueSignUpCode } from './invitations.js';
 
 let clock = Date.now();

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY_MS } from '../../src/core/days.js';
-import { refusalOf } from '../../test/support/records.js';
-import { TEST_PASSWORD, startTestServer } from '../../test/support/server.js';
+import { DAY_MS } from '#src/core/days.js';
+import { refusalOf } from '#test/support/records.js';
+import { TEST_PASSWORD, startTestServer } from '#test/support/server.js';
 
 let clock = Date.now();
 const server = await startTestServer({ now: () => clock });

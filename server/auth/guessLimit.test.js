@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 import { WRONG_GUESSES, createGuessLimit } from './guessLimit.js';
 
 let clock = Date.now();

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY_MS } from '../../src/core/days.js';
-import { refusalOf } from '../../test/support/records.js';
-import { pairNewWatch, signInAgain } from '../../test/support/restore.js';
-import { startTestServer } from '../../test/support/server.js';
+import { DAY_MS } from '#src/core/days.js';
+import { refusalOf } from '#test/support/records.js';
+import { pairNewWatch, signInAgain } from '#test/support/restore.js';
+import { startTestServer } from '#test/support/server.js';
 
 let ahead = 0;
 const server = await startTestServer({ now: () => Date.now() + ahead });

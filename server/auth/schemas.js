@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../../src/core/records/limits.js';
+import { LIMITS } from '#src/core/records/limits.js';
 
 export const email = z
   .string()

@@ -1,5 +1,5 @@
 // Sign-ins are random tokens that the database can end at once, on every server that shares it.
-import { DAY_MS } from '../../src/core/days.js';
+import { DAY_MS } from '#src/core/days.js';
 import { isDiskFull } from '../db/diskFull.js';
 import { hashSecret, newToken } from './secrets.js';
 

@@ -1,9 +1,9 @@
 // What only the real server does. The rules themselves are in test/contract/care.test.js.
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { DAY_MS } from '../../src/core/days.js';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { DAY_MS } from '#src/core/days.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 import { WRONG_GUESSES } from '../auth/guessLimit.js';
 import { INVITES_AN_HOUR } from './invites.js';
 

@@ -1,6 +1,6 @@
 // Codes travel in bodies, never in an API address, and only their hash is kept.
 import { randomUUID } from 'node:crypto';
-import * as links from '../../src/core/care/links.js';
+import * as links from '#src/core/care/links.js';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { hashCode, newCode } from '../auth/secrets.js';
 import { withAccountLocked } from '../db/lockAccount.js';

@@ -1,5 +1,5 @@
-import { memberView, neededSpan } from '../../src/core/care/memberView.js';
-import { VALUE_TYPES } from '../../src/core/dailyValues.js';
+import { memberView, neededSpan } from '#src/core/care/memberView.js';
+import { VALUE_TYPES } from '#src/core/dailyValues.js';
 import { readRecords } from '../records/read.js';
 import { findLink } from './linkTable.js';
 

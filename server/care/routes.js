@@ -1,7 +1,7 @@
 // Every read checks its link anew. A link that is someone else's, or has ended, looks like one that never was.
 import { z } from 'zod';
-import { asRevoked, isActiveFor, isParty, isStanding, linkLists, withSharing } from '../../src/core/care/links.js';
-import { recordId } from '../../src/core/records/schemas.js';
+import { asRevoked, isActiveFor, isParty, isStanding, linkLists, withSharing } from '#src/core/care/links.js';
+import { recordId } from '#src/core/records/schemas.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { inviteRoutes } from './invites.js';
 import { findLink, findLinks, lockLink, saveLink, setMemberClock } from './linkTable.js';

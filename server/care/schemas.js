@@ -1,8 +1,8 @@
 // What the care calls take and give. A reply holds only what its schema names, which is a second guard
 // against leaking a member's data.
 import { z } from 'zod';
-import { CARE_REFUSALS } from '../../src/core/care/links.js';
-import { ALIAS_LENGTH, PASTED_LENGTH, SHAREABLE, readInviteCode } from '../../src/core/care/shareable.js';
+import { CARE_REFUSALS } from '#src/core/care/links.js';
+import { ALIAS_LENGTH, PASTED_LENGTH, SHAREABLE, readInviteCode } from '#src/core/care/shareable.js';
 import { apiError } from '../http/errors.js';
 
 const metrics = z

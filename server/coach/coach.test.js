@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { daysScoring85, measured, walkExperiment } from '../../test/support/history.js';
-import { replies, startModelServer } from '../../test/support/modelServer.js';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { daysScoring85, measured, walkExperiment } from '#test/support/history.js';
+import { replies, startModelServer } from '#test/support/modelServer.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 
 const saying = (more) => replies.json({ care: 'none', answer: 'Steady.', metricsCited: [], ...more });
 

@@ -1,8 +1,8 @@
 // The two calls to a model: it chooses from the catalogue, and then answers from the facts of what it chose.
 import { z } from 'zod';
-import { coachQuery } from '../../src/core/coach/catalogue.js';
-import { SUBJECTS_BESIDE_METRICS } from '../../src/core/coach/suggestions.js';
-import { METRIC_NAMES } from '../../src/core/metrics.js';
+import { coachQuery } from '#src/core/coach/catalogue.js';
+import { SUBJECTS_BESIDE_METRICS } from '#src/core/coach/suggestions.js';
+import { METRIC_NAMES } from '#src/core/metrics.js';
 import { ModelError } from '../model/ModelError.js';
 import { CHOOSING, answeringIn, catalogueFor, documentFor } from './prompt.js';
 

@@ -10,9 +10,9 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as wait } from 'node:timers/promises';
 import { z } from 'zod';
-import { walkExperiment } from '../../test/support/history.js';
-import { startTestServer } from '../../test/support/server.js';
-import { writeTinyModel } from '../../test/support/tinyModel.js';
+import { walkExperiment } from '#test/support/history.js';
+import { startTestServer } from '#test/support/server.js';
+import { writeTinyModel } from '#test/support/tinyModel.js';
 import { createModelClient } from '../model/client.js';
 
 const program = process.env.LLAMA_SERVER ?? 'llama-server';

@@ -1,4 +1,4 @@
-import { converse } from '../../src/core/coach/answer.js';
+import { converse } from '#src/core/coach/answer.js';
 import { readRecords } from '../records/read.js';
 
 export default function readAnswer(db, { userId, question, now }, consult) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { replyOf } from '../../src/core/coach/answer.js';
-import { coachRequest } from '../../src/core/coach/request.js';
-import { RECORD_SCHEMAS } from '../../src/core/records/schemas.js';
+import { replyOf } from '#src/core/coach/answer.js';
+import { coachRequest } from '#src/core/coach/request.js';
+import { RECORD_SCHEMAS } from '#src/core/records/schemas.js';
 import { apiError } from '../http/errors.js';
 import { givenUp } from '../http/givenUp.js';
 import { limitRate } from '../http/rateLimit.js';

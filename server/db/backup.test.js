@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { waterWrite } from '../../test/support/records.js';
-import { SERVER_MAIN, startTestServer } from '../../test/support/server.js';
-import { onPostgres } from '../../test/support/storage.js';
+import { waterWrite } from '#test/support/records.js';
+import { SERVER_MAIN, startTestServer } from '#test/support/server.js';
+import { onPostgres } from '#test/support/storage.js';
 import { backUp } from './backup.js';
 import { sqliteFile } from './sqlite.js';
 

@@ -3,9 +3,9 @@ import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { idsOf, manyWrites } from '../../test/support/records.js';
-import { spawnServer, startTestServer } from '../../test/support/server.js';
-import { createStorage, onPostgres } from '../../test/support/storage.js';
+import { idsOf, manyWrites } from '#test/support/records.js';
+import { spawnServer, startTestServer } from '#test/support/server.js';
+import { createStorage, onPostgres } from '#test/support/storage.js';
 import { sqliteFile } from './sqlite.js';
 
 const BATCH = 20;

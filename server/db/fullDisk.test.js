@@ -8,9 +8,9 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { refusalOf, waterWrite } from '../../test/support/records.js';
-import { spawnServer, startTestServer } from '../../test/support/server.js';
-import { administerPostgres, createStorage, onPostgres } from '../../test/support/storage.js';
+import { refusalOf, waterWrite } from '#test/support/records.js';
+import { spawnServer, startTestServer } from '#test/support/server.js';
+import { administerPostgres, createStorage, onPostgres } from '#test/support/storage.js';
 import { connectToRead } from './open.js';
 
 const succeeds = (...command) => spawnSync(command[0], command.slice(1)).status === 0;

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { manyWrites, refusalOf, waterWrite } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
-import { stallUpload } from '../../test/support/stalledUpload.js';
-import { onPostgres } from '../../test/support/storage.js';
+import { manyWrites, refusalOf, waterWrite } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
+import { stallUpload } from '#test/support/stalledUpload.js';
+import { onPostgres } from '#test/support/storage.js';
 
 const server = await startTestServer();
 after(server.close);

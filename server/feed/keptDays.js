@@ -1,6 +1,6 @@
 // The samples that are kept so that a day can be worked out again. They count against the account's quota.
-import { DAY_MS } from '../../src/core/days.js';
-import { FEED_LIMITS } from '../../src/core/feed/items.js';
+import { DAY_MS } from '#src/core/days.js';
+import { FEED_LIMITS } from '#src/core/feed/items.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { createPace } from '../fairness/pace.js';
 import { ROW_BYTES, addStoredBytes } from '../records/quota.js';

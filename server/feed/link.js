@@ -1,7 +1,7 @@
 // An account has at most one feed: its key, the user's zone and the last post. Devices learn how it stands through
 // the `feed` setting, so they know offline too.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { stampAfter } from '../../src/core/records/stamps.js';
+import { stampAfter } from '#src/core/records/stamps.js';
 import { hashSecret } from '../auth/secrets.js';
 import { endSessions, findSession, issueSession } from '../auth/sessions.js';
 import { withAccountLocked } from '../db/lockAccount.js';

@@ -1,8 +1,8 @@
 // POST /feed. The body stays bytes here, and is parsed on another thread.
 import { z } from 'zod';
-import { FEED_LIMITS } from '../../src/core/feed/items.js';
-import { LIMITS } from '../../src/core/records/limits.js';
-import { isoOf } from '../../src/core/records/stamps.js';
+import { FEED_LIMITS } from '#src/core/feed/items.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { isoOf } from '#src/core/records/stamps.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { checkShape } from '../fairness/jsonShape.js';
 import { apiError, replyWithError } from '../http/errors.js';

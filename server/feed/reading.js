@@ -1,6 +1,6 @@
 // Parses a post and works out its days, on a thread of its own. Nothing is written here.
-import { readPost } from '../../src/core/feed/readPost.js';
-import { rebuildDays } from '../../src/core/feed/rebuild.js';
+import { readPost } from '#src/core/feed/readPost.js';
+import { rebuildDays } from '#src/core/feed/rebuild.js';
 import { readRecords } from '../records/read.js';
 
 const SHAPES = 'Expected the JSON of HC Webhook or Health Auto Export, or {"date": "2027-01-09", "steps": 8412}.';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { clockInOr } from '../../src/core/history/clock.js';
-import { isoOf } from '../../src/core/records/stamps.js';
+import { clockInOr } from '#src/core/history/clock.js';
+import { isoOf } from '#src/core/records/stamps.js';
 import { bearerToken } from '../http/access.js';
 import { limitRate } from '../http/rateLimit.js';
 import { dropDays, dropExpiredDays } from './keptDays.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../../src/core/languages.js';
-import { ITEM_AMOUNTS, boundItems } from '../../src/core/meals.js';
-import { LIMITS } from '../../src/core/records/limits.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { ITEM_AMOUNTS, boundItems } from '#src/core/meals.js';
+import { LIMITS } from '#src/core/records/limits.js';
 import { apiError } from '../http/errors.js';
 import { readPhoto, toWav } from './media.js';
 

@@ -4,11 +4,11 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
-import { MEDIA_LENGTH } from '../../src/core/meals.js';
-import { WITHOUT_FFMPEG, png } from '../../test/support/media.js';
-import { MODEL_MEAL, MODEL_TRANSCRIPT, replies, startModelServer } from '../../test/support/modelServer.js';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { MEDIA_LENGTH } from '#src/core/meals.js';
+import { WITHOUT_FFMPEG, png } from '#test/support/media.js';
+import { MODEL_MEAL, MODEL_TRANSCRIPT, replies, startModelServer } from '#test/support/modelServer.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 
 const [TMPDIR, made] = ['server-', 'made-'].map((name) => mkdtempSync(join(tmpdir(), name)));
 const model = await startModelServer();

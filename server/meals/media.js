@@ -6,7 +6,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { VOICE_SECONDS } from '../../src/core/meals.js';
+import { VOICE_SECONDS } from '#src/core/meals.js';
 
 const CONVERSION_MS = 20_000;
 const SAMPLE_RATE = 16_000;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../../src/core/languages.js';
-import { ANALYSIS_MS, MEDIA_LENGTH } from '../../src/core/meals.js';
-import { mealItem } from '../../src/core/records/schemas.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { ANALYSIS_MS, MEDIA_LENGTH } from '#src/core/meals.js';
+import { mealItem } from '#src/core/records/schemas.js';
 import { apiError } from '../http/errors.js';
 import { givenUp } from '../http/givenUp.js';
 import { limitRate } from '../http/rateLimit.js';

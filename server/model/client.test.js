@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
-import { MODEL_TRANSCRIPT, replies, startModelServer } from '../../test/support/modelServer.js';
+import { MODEL_TRANSCRIPT, replies, startModelServer } from '#test/support/modelServer.js';
 import { createModelClient } from './client.js';
 
 const QUESTION = { system: 'Count.', user: 'How many?', schema: z.object({ count: z.number() }) };

@@ -1,7 +1,7 @@
 // To settle a write to an experiment, the server needs all of the account's experiments and edits. So these have
 // limits of their own, and are loaded with pauses before the account is locked.
-import { bearsOnHolds, createHolds } from '../../src/core/experiments/holding.js';
-import { targetKey } from '../../src/core/records/edits.js';
+import { bearsOnHolds, createHolds } from '#src/core/experiments/holding.js';
+import { targetKey } from '#src/core/records/edits.js';
 
 export const HOLD_LIMITS = { records: 10_000, length: 5_000_000, editsOfOne: 20 };
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { asRevoked, newInvite } from '../../src/core/care/links.js';
-import { editWrite } from '../../src/core/records/edits.js';
-import { experimentWrite, idsOf, manyWrites, messageWrite, refusalOf, waterWrite } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
-import { historyUpTo } from '../../test/support/thoroughUser.js';
-import { openSnapshot } from '../../test/released/snapshots.js';
+import { asRevoked, newInvite } from '#src/core/care/links.js';
+import { editWrite } from '#src/core/records/edits.js';
+import { experimentWrite, idsOf, manyWrites, messageWrite, refusalOf, waterWrite } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
+import { historyUpTo } from '#test/support/thoroughUser.js';
+import { openSnapshot } from '#test/released/snapshots.js';
 import { MOST_SIGN_INS, issueSession } from '../auth/sessions.js';
 import { ENDED_LINKS_KEPT } from '../care/invites.js';
 import { insertLink } from '../care/linkTable.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { EDITABLE_TYPES, foldEdits } from '../../src/core/records/edits.js';
+import { EDITABLE_TYPES, foldEdits } from '#src/core/records/edits.js';
 
 /** To select a record's size as `bytes`. Neither database loads the record for it. */
 export const bodyBytes = sql`octet_length(body)`.as('bytes');

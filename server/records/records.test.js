@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { LIMITS } from '../../src/core/records/limits.js';
+import { LIMITS } from '#src/core/records/limits.js';
 import {
   experimentWrite,
   idsOf,
@@ -9,8 +9,8 @@ import {
   refusalOf,
   stepsWrite,
   waterWrite,
-} from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+} from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 import { readRecords } from './read.js';
 import { writeRecords } from './write.js';
 

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { z } from 'zod';
-import { LIMITS } from '../../src/core/records/limits.js';
-import { RECORD_TYPES, instant, recordId } from '../../src/core/records/schemas.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { RECORD_TYPES, instant, recordId } from '#src/core/records/schemas.js';
 import { createPace } from '../fairness/pace.js';
 import { apiError, errorBody } from '../http/errors.js';
 import { checkReceipt, issueReceipt, receiptField } from '../sync/cursor.js';

@@ -1,5 +1,5 @@
 // Records as rows, for a writer that holds the account's lock.
-import { publicRecord } from '../../src/core/records/settle.js';
+import { publicRecord } from '#src/core/records/settle.js';
 import { newMark } from '../sync/cursor.js';
 import { COMMIT_BYTES, ROW_BYTES, addStoredBytes } from './quota.js';
 import { bodyBytes } from './read.js';

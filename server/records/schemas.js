@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RECORD_TYPES } from '../../src/core/records/schemas.js';
+import { RECORD_TYPES } from '#src/core/records/schemas.js';
 
 export const storedRecord = z.object({
   type: z.enum(RECORD_TYPES),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { refusalOf, stepsWrite, waterWrite } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { refusalOf, stepsWrite, waterWrite } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 
 const server = await startTestServer();
 after(server.close);

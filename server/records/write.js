@@ -1,7 +1,7 @@
 // The one way that records enter the database, so that every route gets the same checks, quota and order.
-import { bearsOnHolds } from '../../src/core/experiments/holding.js';
-import { parseWrite } from '../../src/core/records/schemas.js';
-import { publicRecord, settleWrite } from '../../src/core/records/settle.js';
+import { bearsOnHolds } from '#src/core/experiments/holding.js';
+import { parseWrite } from '#src/core/records/schemas.js';
+import { publicRecord, settleWrite } from '#src/core/records/settle.js';
 import { withAccountLocked } from '../db/lockAccount.js';
 import { createPace } from '../fairness/pace.js';
 import { apiError } from '../http/errors.js';

@@ -1,5 +1,5 @@
-import { listReports } from '../../src/core/reports/listReports.js';
-import { SUMMARY_TYPES } from '../../src/core/reports/summary.js';
+import { listReports } from '#src/core/reports/listReports.js';
+import { SUMMARY_TYPES } from '#src/core/reports/summary.js';
 import { readRecords } from '../records/read.js';
 
 // Records that count for nothing, such as discarded meals, must not keep one request busy.

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { daysScoring85, linkedWeeks, measured } from '../../test/support/history.js';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { daysScoring85, linkedWeeks, measured } from '#test/support/history.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 
 const server = await startTestServer({ now: () => Date.parse('2026-03-08T23:30:00Z') });
 after(server.close);

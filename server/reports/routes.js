@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day } from '../../src/core/records/schemas.js';
+import { day } from '#src/core/records/schemas.js';
 import { limitRate } from '../http/rateLimit.js';
 
 const MOST_REPORTS = 52;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { idsOf, manyWrites, messageWrite, refusalOf, waterWrite } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { idsOf, manyWrites, messageWrite, refusalOf, waterWrite } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 import { PAGE_BYTES, PAGE_RECORDS } from './changes.js';
 
 const server = await startTestServer();

@@ -1,6 +1,6 @@
 // An account has at most one watch. The watch knows itself by a secret of its own making, which it trades for a token
 // while the account says "connected".
-import { NO_WATCH, PAIRING_CODE_GROUPS, PAIRING_CODE_MS } from '../../src/core/watch/pairing.js';
+import { NO_WATCH, PAIRING_CODE_GROUPS, PAIRING_CODE_MS } from '#src/core/watch/pairing.js';
 import { hashCode, hashSecret, newCode } from '../auth/secrets.js';
 import { endSessions, findSession, issueSession } from '../auth/sessions.js';
 import { withAccountLocked } from '../db/lockAccount.js';

@@ -1,6 +1,6 @@
-import { VALUE_TYPES } from '../../src/core/dailyValues.js';
-import { shiftDay } from '../../src/core/days.js';
-import { glanceAt } from '../../src/core/watch/glance.js';
+import { VALUE_TYPES } from '#src/core/dailyValues.js';
+import { shiftDay } from '#src/core/days.js';
+import { glanceAt } from '#src/core/watch/glance.js';
 import { readRecords } from '../records/read.js';
 
 export default async function readGlance(db, { userId, date }) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { day } from '../../src/core/records/schemas.js';
-import { couldBeToday } from '../../src/core/watch/glance.js';
-import { NO_WATCH } from '../../src/core/watch/pairing.js';
+import { day } from '#src/core/records/schemas.js';
+import { couldBeToday } from '#src/core/watch/glance.js';
+import { NO_WATCH } from '#src/core/watch/pairing.js';
 import { createGuessLimit } from '../auth/guessLimit.js';
 import { typedSecret } from '../auth/schemas.js';
 import { bearerToken } from '../http/access.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY_MS } from '../../src/core/days.js';
-import { refusalOf } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
+import { DAY_MS } from '#src/core/days.js';
+import { refusalOf } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
 import { WRONG_GUESSES } from '../auth/guessLimit.js';
 
 let ahead = 0;

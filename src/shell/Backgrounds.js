@@ -1,10 +1,10 @@
 // What the features do while an account is open, and when it is left.
 import { useEffect } from 'react';
-import { ReminderKeeper, endReminders } from '../features/experiments/components/ReminderKeeper.js';
-import { CareClock } from '../features/family/components/CareClock.js';
-import { FeedZone } from '../features/feed/components/FeedZone.js';
-import { HealthReader } from '../features/today/components/HealthReader.js';
-import { useAccount, useIsOffline } from '../shared/hooks/index.js';
+import { ReminderKeeper, endReminders } from '#src/features/experiments/components/ReminderKeeper.js';
+import { CareClock } from '#src/features/family/components/CareClock.js';
+import { FeedZone } from '#src/features/feed/components/FeedZone.js';
+import { HealthReader } from '#src/features/today/components/HealthReader.js';
+import { useAccount, useIsOffline } from '#src/shared/hooks/index.js';
 import { later, loadRestOfApp } from './later.js';
 
 const Nothing = () => null;

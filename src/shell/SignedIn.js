@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useAccount, useAttempt, useIsOffline, useSetting, useStoreStatus } from '../shared/hooks/index.js';
-import { showLanguage } from '../shared/i18n/startI18n.js';
+import { useAccount, useAttempt, useIsOffline, useSetting, useStoreStatus } from '#src/shared/hooks/index.js';
+import { showLanguage } from '#src/shared/i18n/startI18n.js';
 import { Backgrounds } from './Backgrounds.js';
 import { Navigation } from './Navigation.js';
 import { StatusStrip } from './StatusStrip.js';

@@ -1,7 +1,7 @@
 // The line above every screen that marks the sample account, or says what needs patience or attention.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AboveToasts, Button, Icon, Text, Touch } from '../shared/components/index.js';
+import { AboveToasts, Button, Icon, Text, Touch } from '#src/shared/components/index.js';
 import {
   useAccount,
   useIsOffline,
@@ -9,8 +9,8 @@ import {
   useSession,
   useStoreStatus,
   useSyncProblem,
-} from '../shared/hooks/index.js';
-import { colors, layout, space, tint } from '../shared/theme/index.js';
+} from '#src/shared/hooks/index.js';
+import { colors, layout, space, tint } from '#src/shared/theme/index.js';
 import { navigationRef } from './Navigation.js';
 
 const TO_SHARING = [

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touch } from '../shared/components/index.js';
-import { colors, layout, sizes } from '../shared/theme/index.js';
+import { Icon, Text, Touch } from '#src/shared/components/index.js';
+import { colors, layout, sizes } from '#src/shared/theme/index.js';
 import { TABS } from './routes.js';
 import { useTabsDrawnAhead } from './warmUp.js';
 

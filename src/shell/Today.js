@@ -1,7 +1,7 @@
 // Today, with the cards that the experiments feature gives it.
-import { TodayExperiments } from '../features/experiments/components/TodayExperiments.js';
-import { TodayScreen } from '../features/today/screens/TodayScreen.js';
-import { Card, Waiting } from '../shared/components/index.js';
+import { TodayExperiments } from '#src/features/experiments/components/TodayExperiments.js';
+import { TodayScreen } from '#src/features/today/screens/TodayScreen.js';
+import { Card, Waiting } from '#src/shared/components/index.js';
 import { later } from './later.js';
 import { useSettled } from './warmUp.js';
 

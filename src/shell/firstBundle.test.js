@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { stringTree } from '../../test/support/words.js';
+import { stringTree } from '#test/support/words.js';
 
 /** The text of a file and of all that it imports, by address. */
 function sourcesFrom(wanted, sources = new Map()) {

@@ -1,15 +1,15 @@
 // Opens and closes the account. It starts at launch, before React does, so that storage is read while the app draws.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createBackend } from '../services/backend/client.js';
-import { erasePickedFiles, eraseSharedFiles } from '../services/files/files';
-import { noteOwner, reviewKeptAccounts } from '../services/session/keptAccounts.js';
-import { openAccount } from '../services/session/openAccount.js';
-import { SESSION_KEY, readSession, writeSession } from '../services/session/savedSession.js';
-import { askStanding, closeRefusedStore } from '../services/session/standing.js';
-import { onWake } from '../services/sync/wakeSignals';
-import { eraseAccountSpace } from '../storage/accountSpace.js';
-import { onOtherTabWrite } from '../storage/browserTabs';
-import { createListeners } from '../storage/listeners.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { erasePickedFiles, eraseSharedFiles } from '#src/services/files/files.js';
+import { noteOwner, reviewKeptAccounts } from '#src/services/session/keptAccounts.js';
+import { openAccount } from '#src/services/session/openAccount.js';
+import { SESSION_KEY, readSession, writeSession } from '#src/services/session/savedSession.js';
+import { askStanding, closeRefusedStore } from '#src/services/session/standing.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
+import { eraseAccountSpace } from '#src/storage/accountSpace.js';
+import { onOtherTabWrite } from '#src/storage/browserTabs.js';
+import { createListeners } from '#src/storage/listeners.js';
 import { eraseFeatures } from './Backgrounds.js';
 import { loadRestOfApp } from './later.js';
 import { forgetOpeningLink } from './openingLink';

@@ -1,8 +1,8 @@
 // An account's records on this device. Screens read and write here; sync moves them to and from the server.
 import pLimit from 'p-limit';
-import { EDITABLE_TYPES, foldEdits } from '../core/records/edits.js';
-import { isKnownRecord } from '../core/records/known.js';
-import { stampAfter } from '../core/records/stamps.js';
+import { EDITABLE_TYPES, foldEdits } from '#src/core/records/edits.js';
+import { isKnownRecord } from '#src/core/records/known.js';
+import { stampAfter } from '#src/core/records/stamps.js';
 import { StorageError, namesOfKind, openAccountSpace } from './accountSpace.js';
 import { createConfirmedCopy } from './confirmedCopy.js';
 import { createListeners } from './listeners.js';
@@ -10,8 +10,8 @@ import { groupByShelf, overlay, recordKey, reusingUnchanged, shelfOf } from './s
 import { createWriteQueue } from './writeQueue.js';
 
 /**
- * @typedef {import('../core/records/schemas.js').StoredRecord} StoredRecord
- * @typedef {import('../core/records/schemas.js').Write} Write
+ * @typedef {import('#src/core/records/schemas.js').StoredRecord} StoredRecord
+ * @typedef {import('#src/core/records/schemas.js').Write} Write
  *
  * @typedef {object} StoreStatus
  * @property {number} unsent writes that wait for the server

@@ -1,6 +1,6 @@
 // The device's copy stands on shelves: one for each month of dated records, and one for each undated type.
 // A screen loads only the shelves that it shows, so ten years cost no more than one month.
-import { monthOf } from '../core/days.js';
+import { monthOf } from '#src/core/days.js';
 
 export const shelfOf = ({ type, data }) => (data.date ? monthOf(data.date) : type);
 

@@ -1,9 +1,9 @@
 // The watch companion's root. It imports single shared files, never an index of them, to leave the phone app out.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deviceLanguage } from '../shared/i18n/deviceLanguage.js';
-import { startI18n } from '../shared/i18n/startI18n.js';
-import { loadFonts } from '../shared/theme/fonts';
+import { deviceLanguage } from '#src/shared/i18n/deviceLanguage.js';
+import { startI18n } from '#src/shared/i18n/startI18n.js';
+import { loadFonts } from '#src/shared/theme/fonts.js';
 import { Navigation } from './Navigation.js';
 import { Message } from './components/Message.js';
 import { openLink } from './deviceLink.js';

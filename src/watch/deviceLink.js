@@ -2,12 +2,12 @@
 import { fromByteArray } from 'base64-js';
 import { getRandomValues } from 'expo-crypto';
 import { AppState } from 'react-native';
-import { createBackend } from '../services/backend/client.js';
-import { readServerAddress } from '../services/session/serverAddress';
-import { onWake } from '../services/sync/wakeSignals';
-import { onOtherTabWrite, withTabLock } from '../storage/browserTabs';
-import { deviceStoreNames, deviceValue, openDeviceStore } from '../storage/deviceStore.js';
-import { readSecret, writeSecret } from '../storage/secrets';
+import { createBackend } from '#src/services/backend/client.js';
+import { readServerAddress } from '#src/services/session/serverAddress.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
+import { onOtherTabWrite, withTabLock } from '#src/storage/browserTabs.js';
+import { deviceStoreNames, deviceValue, openDeviceStore } from '#src/storage/deviceStore.js';
+import { readSecret, writeSecret } from '#src/storage/secrets.js';
 import { createLinkKeeper } from './linkKeeper.js';
 
 /** Stored JSON, or null when there is none or it is damaged. */

@@ -1,10 +1,10 @@
 // Keeps the watch linked to its account: fetches a code or a token, sends the queue and reads the score.
 // All of that runs one step at a time, so an account's queue only ever travels with that account's token.
 import pLimit from 'p-limit';
-import { localDay } from '../core/days.js';
-import { askStanding } from '../services/session/standing.js';
-import { createSync } from '../services/sync/createSync.js';
-import { createListeners } from '../storage/listeners.js';
+import { localDay } from '#src/core/days.js';
+import { askStanding } from '#src/services/session/standing.js';
+import { createSync } from '#src/services/sync/createSync.js';
+import { createListeners } from '#src/storage/listeners.js';
 
 const SIGNED_OUT = { token: null, glance: null, code: null };
 

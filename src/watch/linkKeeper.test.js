@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createMemoryStorage } from '../../test/support/memoryStorage.js';
-import { waterWrite } from '../../test/support/records.js';
-import { startTestServer } from '../../test/support/server.js';
-import { PAIRING_CODE_MS } from '../core/watch/pairing.js';
-import { BackendError } from '../services/backend/BackendError.js';
-import { createBackend } from '../services/backend/client.js';
-import { storedAccountIds } from '../storage/accountSpace.js';
-import { openRecordStore } from '../storage/recordStore.js';
+import { createMemoryStorage } from '#test/support/memoryStorage.js';
+import { waterWrite } from '#test/support/records.js';
+import { startTestServer } from '#test/support/server.js';
+import { PAIRING_CODE_MS } from '#src/core/watch/pairing.js';
+import { BackendError } from '#src/services/backend/BackendError.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { storedAccountIds } from '#src/storage/accountSpace.js';
+import { openRecordStore } from '#src/storage/recordStore.js';
 import { createLinkKeeper } from './linkKeeper.js';
 
 async function startServer(t, now) {

@@ -1,4 +1,4 @@
-import { mondayOf, shiftDay } from '../../src/core/days.js';
+import { mondayOf, shiftDay } from '#src/core/days.js';
 import { expectAccessible } from '../support/access.js';
 import { button, createUser, dayFromToday, expect, field, shown, signIn, test } from '../support/app.js';
 import { daysScoring85, linkedWeeks, measured, session, walkExperiment } from '../support/history.js';

@@ -1,6 +1,6 @@
-import { shiftDay } from '../../src/core/days.js';
-import { PRESETS } from '../../src/core/metrics.js';
-import { dayValueWrite, presetWrite } from '../../src/core/outcomes.js';
+import { shiftDay } from '#src/core/days.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { dayValueWrite, presetWrite } from '#src/core/outcomes.js';
 import {
   TIME_ZONE,
   button,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/core/days.js';
+import { DAY_MS } from '#src/core/days.js';
 import { expectAccessible } from '../support/access.js';
 import {
   button,

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../src/core/languages.js';
+import { LANGUAGES } from '#src/core/languages.js';
 import { button, choice, createUser, expect, field, measured, shown, signIn, tab, test } from '../support/app.js';
 import { walkExperiment } from '../support/history.js';
 import { experimentWrite } from '../support/records.js';

@@ -1,4 +1,4 @@
-import { PRESETS } from '../../src/core/metrics.js';
+import { PRESETS } from '#src/core/metrics.js';
 import {
   button,
   choice,

@@ -1,8 +1,8 @@
-import { daySpan, shiftDay } from '../../src/core/days.js';
-import { planCoinFlips } from '../../src/core/experiments/coinFlips.js';
-import { PRESETS } from '../../src/core/metrics.js';
-import { dayValueWrite, presetWrite } from '../../src/core/outcomes.js';
-import { answerWrite, noteWrites, setAsideWrite } from '../../src/core/records/dayNotes.js';
+import { daySpan, shiftDay } from '#src/core/days.js';
+import { planCoinFlips } from '#src/core/experiments/coinFlips.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { dayValueWrite, presetWrite } from '#src/core/outcomes.js';
+import { answerWrite, noteWrites, setAsideWrite } from '#src/core/records/dayNotes.js';
 import {
   button,
   choice,

@@ -1,7 +1,7 @@
 // Every screen: scanned for access in English, and checked for fit in the longest texts, in Japanese and in large type.
 // FULL_TOUR=1 does both in every language. With SHOTS=folder it also keeps a picture of each.
 import { readFileSync } from 'node:fs';
-import { LANGUAGES } from '../../src/core/languages.js';
+import { LANGUAGES } from '#src/core/languages.js';
 import { accessFaults, fitFaults, tourLanguages } from '../support/access.js';
 import { button, choice, expect, field, signIn, test as appTest } from '../support/app.js';
 import { TEST_PASSWORD, startTestServer } from '../support/server.js';

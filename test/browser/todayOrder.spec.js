@@ -1,4 +1,4 @@
-import { TODAY_CARDS } from '../../src/core/records/limits.js';
+import { TODAY_CARDS } from '#src/core/records/limits.js';
 import { button, createUser, expect, signIn, test } from '../support/app.js';
 
 const NAMES = ['Sleep', 'Steps', 'Calories', 'Daylight', 'Water', 'Sugar', 'Blood oxygen', 'HRV', 'Experiment'];

@@ -1,5 +1,5 @@
 import { readFileSync, readdirSync } from 'node:fs';
-import { DAY_MS } from '../../src/core/days.js';
+import { DAY_MS } from '#src/core/days.js';
 import {
   button,
   createUser,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createBackend } from '../../src/services/backend/client.js';
-import { createFake } from '../../src/services/backend/fake.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { createFake } from '#src/services/backend/fake.js';
 import { startTestServer } from '../support/server.js';
 import { describeServer } from './backends.js';
 

@@ -1,8 +1,8 @@
 // Runs suites through the app's own client. What the in-memory fake also does runs on both, so they cannot drift apart.
 import { randomUUID } from 'node:crypto';
 import { after, before, describe } from 'node:test';
-import { createBackend } from '../../src/services/backend/client.js';
-import { createFake } from '../../src/services/backend/fake.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { createFake } from '#src/services/backend/fake.js';
 import { TEST_PASSWORD, startTestServer } from '../support/server.js';
 
 /**

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { MAX_OPEN_LINKS } from '../../src/core/care/links.js';
-import { DAY_MS, shiftDay } from '../../src/core/days.js';
-import { dayValueId } from '../../src/core/records/ids.js';
+import { MAX_OPEN_LINKS } from '#src/core/care/links.js';
+import { DAY_MS, shiftDay } from '#src/core/days.js';
+import { dayValueId } from '#src/core/records/ids.js';
 import { describeServer } from './backends.js';
 
 const HOUR_MS = 3_600_000;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { mealItem } from '../../src/core/records/schemas.js';
+import { mealItem } from '#src/core/records/schemas.js';
 import { png } from '../support/media.js';
 import { startModelServer } from '../support/modelServer.js';
 import { describeBackends, describeServer } from './backends.js';

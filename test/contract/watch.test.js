@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { FIRST_DAY, localDay, shiftDay } from '../../src/core/days.js';
-import { STARTING_GOALS } from '../../src/core/goals.js';
-import { PAIRING_CODE_MS } from '../../src/core/watch/pairing.js';
+import { FIRST_DAY, localDay, shiftDay } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
+import { PAIRING_CODE_MS } from '#src/core/watch/pairing.js';
 import { describeServer } from './backends.js';
 
 const today = localDay();

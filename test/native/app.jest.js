@@ -2,11 +2,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { getItemAsync } from 'expo-secure-store';
-import { localDay, shiftDay } from '../../src/core/days.js';
-import { pickFiles } from '../../src/services/files/files.js';
-import { SESSION_KEY } from '../../src/services/session/savedSession.js';
-import { navigationRef } from '../../src/shell/Navigation.js';
-import { ROUTES_ABOVE_TABS, TABS } from '../../src/shell/routes.js';
+import { localDay, shiftDay } from '#src/core/days.js';
+import { pickFiles } from '#src/services/files/files.js';
+import { SESSION_KEY } from '#src/services/session/savedSession.js';
+import { navigationRef } from '#src/shell/Navigation.js';
+import { ROUTES_ABOVE_TABS, TABS } from '#src/shell/routes.js';
 import { everydayRecords, exportXml, exportZip } from '../support/healthExport.js';
 import { userWillPick } from './standIns/documentPicker.js';
 import { phone, requestPermissionsAsync } from './standIns/notifications.js';
@@ -48,7 +48,7 @@ test('it starts, and erases the copy that an unfinished import left', async () =
   userWillPick([EXPORT]);
   await pickFiles();
   expect(filesIn()).toHaveLength(1);
-  const { App } = await import('../../src/shell/App.js');
+  const { App } = await import('#src/shell/App.js');
   render(<App />);
   await screen.findByLabelText('Server address');
   expect(filesIn()).toEqual([]);

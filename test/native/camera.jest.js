@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { PhotoCapture } from '../../src/features/meals/capture/PhotoCapture.js';
+import { PhotoCapture } from '#src/features/meals/capture/PhotoCapture.js';
 import { cacheFile, filesIn, renderInEnglish } from './support.js';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));

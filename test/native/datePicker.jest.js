@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { ClockField } from '../../src/shared/components/ClockField.js';
+import { ClockField } from '#src/shared/components/ClockField.js';
 import { renderInEnglish } from './support.js';
 
 /** The picker's props. It stands in the page on iOS, and is a dialog behind a button on Android. */

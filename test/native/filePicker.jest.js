@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { readHistory } from '../../src/core/history/readHistory.js';
-import { erasePickedFiles, pickFiles } from '../../src/services/files/files.js';
+import { readHistory } from '#src/core/history/readHistory.js';
+import { erasePickedFiles, pickFiles } from '#src/services/files/files.js';
 import { everydayRecords, exportXml, exportZip } from '../support/healthExport.js';
 import { SOURCE, userWillPick } from './standIns/documentPicker.js';
 import { filesIn } from './support.js';

@@ -2,8 +2,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { Screen } from '../../src/shared/components/Screen.js';
-import { Sheet } from '../../src/shared/components/Sheet.js';
+import { Screen } from '#src/shared/components/Screen.js';
+import { Sheet } from '#src/shared/components/Sheet.js';
 import { renderInEnglish } from './support.js';
 
 jest.mock('react-native-keyboard-controller', () => ({

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { VoiceCapture } from '../../src/features/meals/capture/VoiceCapture.js';
+import { VoiceCapture } from '#src/features/meals/capture/VoiceCapture.js';
 import { microphone } from './standIns/audio.js';
 import { filesIn, renderInEnglish } from './support.js';
 

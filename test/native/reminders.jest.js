@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { askToRemind, scheduleReminders } from '../../src/services/reminders/reminders.js';
+import { askToRemind, scheduleReminders } from '#src/services/reminders/reminders.js';
 import { bannersInOpenApp, phone, resetPhone } from './standIns/notifications.js';
 
 const dueIn = (minutes, title) => ({ at: new Date(Date.now() + minutes * 60_000), title, body: 'Open the app.' });

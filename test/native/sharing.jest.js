@@ -2,8 +2,8 @@ import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { eraseSharedFiles, shareFile, shareText } from '../../src/services/files/files.js';
-import { printPage } from '../../src/services/files/print.js';
+import { eraseSharedFiles, shareFile, shareText } from '#src/services/files/files.js';
+import { printPage } from '#src/services/files/print.js';
 import { filesIn } from './support.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native/pure';
 import { Directory, File, Paths } from 'expo-file-system';
-import { phoneStrings } from '../../src/shared/i18n/phoneStrings.js';
-import { startI18n } from '../../src/shared/i18n/startI18n.js';
+import { phoneStrings } from '#src/shared/i18n/phoneStrings.js';
+import { startI18n } from '#src/shared/i18n/startI18n.js';
 
 export async function renderInEnglish(element) {
   await startI18n(phoneStrings);

@@ -1,10 +1,10 @@
 // An account's worth of writes that uses every type of record, most optional fields and awkward text.
-import { FIRST_DAY } from '../../src/core/days.js';
-import { STARTING_GOALS } from '../../src/core/goals.js';
-import { planCoinFlips } from '../../src/core/index.js';
-import { editWrite } from '../../src/core/records/edits.js';
-import { dayValueId, experimentDayId, sampleId, sleepRecordId } from '../../src/core/records/ids.js';
-import { TODAY_CARDS } from '../../src/core/records/limits.js';
+import { FIRST_DAY } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
+import { planCoinFlips } from '#src/core/index.js';
+import { editWrite } from '#src/core/records/edits.js';
+import { dayValueId, experimentDayId, sampleId, sleepRecordId } from '#src/core/records/ids.js';
+import { TODAY_CARDS } from '#src/core/records/limits.js';
 import { drink } from '../support/device.js';
 import { daysScoring85, session, walkExperiment } from '../support/history.js';
 

@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { RECORD_TYPES } from '../../src/core/records/schemas.js';
-import { createBackend } from '../../src/services/backend/client.js';
-import { openRecordStore } from '../../src/storage/recordStore.js';
-import { createLinkKeeper } from '../../src/watch/linkKeeper.js';
+import { RECORD_TYPES } from '#src/core/records/schemas.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { openRecordStore } from '#src/storage/recordStore.js';
+import { createLinkKeeper } from '#src/watch/linkKeeper.js';
 import { drink, openDevice } from '../support/device.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { startTestServer } from '../support/server.js';

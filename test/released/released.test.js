@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { parseWrite } from '../../src/core/records/schemas.js';
-import { createBackend } from '../../src/services/backend/client.js';
+import { parseWrite } from '#src/core/records/schemas.js';
+import { createBackend } from '#src/services/backend/client.js';
 import { openDevice } from '../support/device.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { idsOf } from '../support/records.js';

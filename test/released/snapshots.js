@@ -3,9 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { backUp } from '../../server/db/backup.js';
-import { openDatabase } from '../../server/db/open.js';
-import { adoptDatabase } from '../../server/restore/origin.js';
+import { backUp } from '#server/db/backup.js';
+import { openDatabase } from '#server/db/open.js';
+import { adoptDatabase } from '#server/restore/origin.js';
 import { startTestServer } from '../support/server.js';
 import { createStorage, onPostgres } from '../support/storage.js';
 

@@ -1,7 +1,7 @@
 // What keeps people from reading or using the screen that is in front.
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { LANGUAGES } from '../../src/core/languages.js';
+import { LANGUAGES } from '#src/core/languages.js';
 
 /** French has the longest texts, German the longest words, and Japanese its own script. */
 export const tourLanguages = () => (process.env.FULL_TOUR ? Object.keys(LANGUAGES) : ['fr', 'de', 'ja']);

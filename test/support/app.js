@@ -1,8 +1,8 @@
 // Playwright's `test` with a real server, and the steps that many browser tests share.
 import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
-import { FIRST_DAY, shiftDay } from '../../src/core/days.js';
-import { STARTING_GOALS } from '../../src/core/goals.js';
+import { FIRST_DAY, shiftDay } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
 import { TEST_PASSWORD, spawnServer } from './server.js';
 
 export { measured } from './history.js';

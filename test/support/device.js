@@ -1,6 +1,6 @@
 // A device as the app runs it, without screens: a record store on memory storage, and its sync.
-import { createSync } from '../../src/services/sync/createSync.js';
-import { openRecordStore } from '../../src/storage/recordStore.js';
+import { createSync } from '#src/services/sync/createSync.js';
+import { openRecordStore } from '#src/storage/recordStore.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
 export async function openDevice({ backend, storage = createMemoryStorage(), accountId = 'me', now, lock }) {

@@ -1,6 +1,6 @@
 // Posts as the feed's three senders write them. A day is `{ date, steps?, sleep?, water? }`, with the night before it.
-import { shiftDay } from '../../src/core/days.js';
-import { clockIn } from '../../src/core/history/clock.js';
+import { shiftDay } from '#src/core/days.js';
+import { clockIn } from '#src/core/history/clock.js';
 
 export const ZONE = 'Europe/Amsterdam';
 

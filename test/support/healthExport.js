@@ -1,6 +1,6 @@
 // Makes exports shaped like Apple Health's, as XML and as zip, from made-up records.
 import { Zip, ZipDeflate, strToU8 } from 'fflate';
-import { daySpan, shiftDay } from '../../src/core/days.js';
+import { daySpan, shiftDay } from '#src/core/days.js';
 
 const hardware = (name, model) =>
   `&lt;&lt;HKDevice: 0x2810a1c20&gt;, name:${name}, manufacturer:Apple Inc., model:${model}, hardware:${model}7,1, software:11.2&gt;`;

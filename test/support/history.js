@@ -1,8 +1,8 @@
 // Records of a made-up history, for tests of the coach and reports.
 import fc from 'fast-check';
-import { shiftDay } from '../../src/core/days.js';
-import { dayValueWrite, presetWrite } from '../../src/core/outcomes.js';
-import { dayValueId } from '../../src/core/records/ids.js';
+import { shiftDay } from '#src/core/days.js';
+import { dayValueWrite, presetWrite } from '#src/core/outcomes.js';
+import { dayValueId } from '#src/core/records/ids.js';
 
 /** Records of measured values, one for each day from `from` on. A null leaves a gap. */
 export const measured = (metric, from, values, source = 'Test watch') =>

@@ -1,5 +1,5 @@
 // Seeded series for the tests and the evidence benchmark.
-import { shiftDay } from '../../src/core/days.js';
+import { shiftDay } from '#src/core/days.js';
 
 export const START = '2024-03-04';
 export const AFTER = '2024-03-18';

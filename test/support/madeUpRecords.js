@@ -1,5 +1,5 @@
 // Experiments and their records for the tests, by days from day 1.
-import { daySpan } from '../../src/core/days.js';
+import { daySpan } from '#src/core/days.js';
 import { START, dayAt } from './madeUpDays.js';
 
 export const experiment = (id, data) => ({

@@ -1,5 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
-import { hasFfmpeg } from '../../server/meals/media.js';
+import { hasFfmpeg } from '#server/meals/media.js';
 
 /** Why a test of voice meals is skipped, or false. */
 export const WITHOUT_FFMPEG = (await hasFfmpeg({})) ? false : 'ffmpeg is not installed';

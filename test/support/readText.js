@@ -1,4 +1,4 @@
-import { readHistory } from '../../src/core/history/readHistory.js';
+import { readHistory } from '#src/core/history/readHistory.js';
 
 const DEFAULTS = { timeZone: 'UTC', today: '2026-12-15' };
 

@@ -2,8 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { buildServer } from '../../server/app.js';
-import { issueSession } from '../../server/auth/sessions.js';
+import { buildServer } from '#server/app.js';
+import { issueSession } from '#server/auth/sessions.js';
 import { apiClient } from './apiClient.js';
 import { createStorage } from './storage.js';
 

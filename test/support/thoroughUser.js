@@ -1,9 +1,9 @@
 // A thorough user's records, with values, times and ids as varied as real ones, since the device compresses them.
 import { randomBytes } from 'node:crypto';
-import { daySpan, shiftDay } from '../../src/core/days.js';
+import { daySpan, shiftDay } from '#src/core/days.js';
 import { uniformNoise } from './madeUpDays.js';
-import { designOf } from '../../src/core/experiments/design.js';
-import { dayValueId, experimentDayId } from '../../src/core/records/ids.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { dayValueId, experimentDayId } from '#src/core/records/ids.js';
 
 const FOODS = 'oats rice lentil soup salad chicken tofu pasta bread cheese apple yoghurt curry eggs salmon beans'.split(
   ' ',

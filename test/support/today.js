@@ -1,5 +1,5 @@
 // What the browser tests of Today share.
-import { dayValueId, sleepRecordId } from '../../src/core/records/ids.js';
+import { dayValueId, sleepRecordId } from '#src/core/records/ids.js';
 import { button, createUser, signIn } from './app.js';
 
 // The browser's day is fixed, so that no test meets midnight or a clock change by chance.

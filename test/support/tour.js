@@ -1,10 +1,10 @@
 // A way through every screen and sheet of the phone app. A stop is `[name, address, ...taps]`, where a tap is the key of a
 // button's label or a function of the page.
 import { historyUpTo } from './thoroughUser.js';
-import { mondayOf, shiftDay } from '../../src/core/days.js';
-import { planCoinFlips } from '../../src/core/experiments/coinFlips.js';
-import { PRESETS } from '../../src/core/metrics.js';
-import { presetWrite } from '../../src/core/outcomes.js';
+import { mondayOf, shiftDay } from '#src/core/days.js';
+import { planCoinFlips } from '#src/core/experiments/coinFlips.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { presetWrite } from '#src/core/outcomes.js';
 import { button, chooseFile, createUser, shown } from './app.js';
 import { ratedDays, session } from './history.js';
 import { experimentWrite } from './records.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createFake } from '../../src/services/backend/fake.js';
-import { packRecords, unpackRecords } from '../../src/storage/packing.js';
+import { createFake } from '#src/services/backend/fake.js';
+import { packRecords, unpackRecords } from '#src/storage/packing.js';
 import { drink, openDevice } from '../support/device.js';
 
 const keyOf = ({ storage }, part) => [...storage.items.keys()].find((key) => key.includes(part));

@@ -1,12 +1,12 @@
 // What people change apart from each other, for the three-device test: how the app writes each, and how it reads it.
-import { dailyReadings } from '../../src/core/dailyValues.js';
-import { FIRST_DAY, shiftDay } from '../../src/core/days.js';
-import { STARTING_GOALS, goalWrites, goalsOn } from '../../src/core/goals.js';
-import { answerWrite, dayNotesOf, noteWrites, setAsideWrite } from '../../src/core/records/dayNotes.js';
-import { editWrite } from '../../src/core/records/edits.js';
-import { CHECK_IN_ANSWERS, SET_ASIDE_REASONS } from '../../src/core/records/limits.js';
-import { createFileHealthStore } from '../../src/services/health/healthStore.js';
-import { planImport, planUndo } from '../../src/services/health/takeIn.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { FIRST_DAY, shiftDay } from '#src/core/days.js';
+import { STARTING_GOALS, goalWrites, goalsOn } from '#src/core/goals.js';
+import { answerWrite, dayNotesOf, noteWrites, setAsideWrite } from '#src/core/records/dayNotes.js';
+import { editWrite } from '#src/core/records/edits.js';
+import { CHECK_IN_ANSWERS, SET_ASIDE_REASONS } from '#src/core/records/limits.js';
+import { createFileHealthStore } from '#src/services/health/healthStore.js';
+import { planImport, planUndo } from '#src/services/health/takeIn.js';
 import { experimentWrite } from '../support/records.js';
 
 const DAY = '2025-03-15';

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { dailyReadings } from '../../src/core/dailyValues.js';
-import { DAY_MS } from '../../src/core/days.js';
-import { FEED_LIMITS } from '../../src/core/feed/items.js';
-import { createBackend } from '../../src/services/backend/client.js';
-import { createFileHealthStore } from '../../src/services/health/healthStore.js';
-import { planImport, planUndo } from '../../src/services/health/takeIn.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { DAY_MS } from '#src/core/days.js';
+import { FEED_LIMITS } from '#src/core/feed/items.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { createFileHealthStore } from '#src/services/health/healthStore.js';
+import { planImport, planUndo } from '#src/services/health/takeIn.js';
 import { openDevice } from '../support/device.js';
 import { connectFeed, drinkRecord, stepTotal, utcAt, webhookPost } from '../support/feedPosts.js';
 import { refusalOf, stepsWrite } from '../support/records.js';
 import { startTestServer } from '../support/server.js';
-import { dropExpiredDays } from '../../server/feed/keptDays.js';
+import { dropExpiredDays } from '#server/feed/keptDays.js';
 
 const DAY = '2026-03-09';
 const NOW = utcAt('2026-03-10', '12:00');

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dailyReadings } from '../../src/core/dailyValues.js';
-import { createFake } from '../../src/services/backend/fake.js';
-import { createFileHealthStore } from '../../src/services/health/healthStore.js';
-import { planHealthRead, planImport, planUndo } from '../../src/services/health/takeIn.js';
-import { createFixtureHealthStore } from '../../src/services/sample/fixtureHealthStore.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { createFake } from '#src/services/backend/fake.js';
+import { createFileHealthStore } from '#src/services/health/healthStore.js';
+import { planHealthRead, planImport, planUndo } from '#src/services/health/takeIn.js';
+import { createFixtureHealthStore } from '#src/services/sample/fixtureHealthStore.js';
 import { openDevice } from '../support/device.js';
 
 const SPAN = { from: '2025-01-30', to: '2025-02-02' };

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { mealWrites } from '../../src/core/meals.js';
-import { BackendError } from '../../src/services/backend/BackendError.js';
-import { createFake } from '../../src/services/backend/fake.js';
+import { mealWrites } from '#src/core/meals.js';
+import { BackendError } from '#src/services/backend/BackendError.js';
+import { createFake } from '#src/services/backend/fake.js';
 import { openDevice } from '../support/device.js';
 
 const DAYS = ['2025-01-31', '2025-02-01', '2025-02-02', '2025-03-01'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createBackend } from '../../src/services/backend/client.js';
+import { createBackend } from '#src/services/backend/client.js';
 import { drink, openDevice } from '../support/device.js';
 import { idsOf } from '../support/records.js';
 import { startTestServer } from '../support/server.js';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FIRST_DAY } from '../../src/core/days.js';
-import { STARTING_GOALS } from '../../src/core/goals.js';
-import { editWrite } from '../../src/core/records/edits.js';
-import { createFake } from '../../src/services/backend/fake.js';
-import { exportAccount } from '../../src/services/session/exportAccount.js';
-import { planAccountImport } from '../../src/services/session/importAccount.js';
+import { FIRST_DAY } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
+import { editWrite } from '#src/core/records/edits.js';
+import { createFake } from '#src/services/backend/fake.js';
+import { exportAccount } from '#src/services/session/exportAccount.js';
+import { planAccountImport } from '#src/services/session/importAccount.js';
 import { EVERY_RECORD } from '../released/everyRecord.js';
 import { drink, openDevice } from '../support/device.js';
 import { experimentWrite } from '../support/records.js';

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { BackendError } from '../../src/services/backend/BackendError.js';
+import { BackendError } from '#src/services/backend/BackendError.js';
 import { describeBackends } from '../contract/backends.js';
 import { drink, openDevice } from '../support/device.js';
 import { ASPECTS, COMMON_START, IMPORT_DAYS, importSteps, stepsOn, undoAnImport } from './editsApart.js';

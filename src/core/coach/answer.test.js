@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { daysScoring85, measured, ratedDays, session, walkExperiment } from '../../../test/support/history.js';
+import { daysScoring85, measured, ratedDays, session, walkExperiment } from '#test/support/history.js';
 import { planCoinFlips } from '../experiments/coinFlips.js';
 import { LANGUAGES } from '../languages.js';
 import { METRIC_NAMES, PRESETS, entryRange } from '../metrics.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { stringTree } from '../../../test/support/words.js';
+import { stringTree } from '#test/support/words.js';
 import { LANGUAGES } from '../languages.js';
 import { METRIC_NAMES, PRESETS } from '../metrics.js';
 import { SUGGESTED } from './suggestions.js';

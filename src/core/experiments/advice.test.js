@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { START, dayAt, daysOf, normalNoise } from '../../../test/support/madeUpDays.js';
+import { START, dayAt, daysOf, normalNoise } from '#test/support/madeUpDays.js';
 import { adviseNext, showsCause } from './advice.js';
 import { planCoinFlips } from './coinFlips.js';
 import { combineRounds } from './combine.js';

@@ -10,8 +10,8 @@ import { assessExperiment } from './assess.js';
 import { isLookBack, stateOf } from './rounds.js';
 import { planCoinFlips } from './coinFlips.js';
 import { daysAsCsv } from './daysCsv.js';
-import { START, dayAt } from '../../../test/support/madeUpDays.js';
-import { dayRecord, experiment, samples, steps } from '../../../test/support/madeUpRecords.js';
+import { START, dayAt } from '#test/support/madeUpDays.js';
+import { dayRecord, experiment, samples, steps } from '#test/support/madeUpRecords.js';
 import { cautionsOf, whatElseMoved } from './surroundings.js';
 
 const WALK = experiment('walk');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { findCautions } from './cautions.js';
 import { planCoinFlips } from './coinFlips.js';
-import { AFTER, START, dayAt, daysOf, normalNoise } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, normalNoise } from '#test/support/madeUpDays.js';
 
 function cautionsOf(readingAt, { first = -98, seed = 1, spread = 500, ...more } = {}) {
   const noise = normalNoise(seed);

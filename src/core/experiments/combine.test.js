@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { combineRounds } from './combine.js';
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, twoLevels } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, twoLevels } from '#test/support/madeUpDays.js';
 
 const round = (values, more) =>
   evaluateExperiment({ metric: 'water', startDate: START, today: AFTER, values, ...more });

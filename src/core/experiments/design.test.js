@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { START, dayAt, daysOf } from '../../../test/support/madeUpDays.js';
+import { START, dayAt, daysOf } from '#test/support/madeUpDays.js';
 import { daySpan } from '../days.js';
 import { planCoinFlips } from './coinFlips.js';
 import { daysOnSide, designOf } from './design.js';

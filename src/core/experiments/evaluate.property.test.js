@@ -9,7 +9,7 @@ import { planCoinFlips } from './coinFlips.js';
 import { combineRounds } from './combine.js';
 import { evaluateExperiment } from './evaluate.js';
 import { forecastExperiment } from './forecast.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '#test/support/madeUpDays.js';
 
 const check = (...args) => fc.assert(fc.property(...args), { seed: 14, numRuns: 150 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '#test/support/madeUpDays.js';
 
 const evaluate = (metric, values, more) =>
   evaluateExperiment({ metric, startDate: START, today: AFTER, values, ...more });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { PRESETS } from '../metrics.js';
 import { evaluateExperiment } from './evaluate.js';
 import { forecastExperiment, suitsCoinFlips } from './forecast.js';
-import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '#test/support/madeUpDays.js';
 
 const forecast = (metric, values, more) => forecastExperiment({ metric, startDate: START, values, ...more });
 

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { firmVerdictOf, firstVerdictOf } from './firstVerdict.js';
 import { assessHabit, latestFinishedRounds, spanOfRounds } from './habits.js';
-import { dayAt } from '../../../test/support/madeUpDays.js';
-import { dayRecord, experiment, steps } from '../../../test/support/madeUpRecords.js';
+import { dayAt } from '#test/support/madeUpDays.js';
+import { dayRecord, experiment, steps } from '#test/support/madeUpRecords.js';
 
 const FIRST = experiment('walk');
 const SECOND = experiment('again', { startDate: dayAt(28), seriesId: 'walk' });

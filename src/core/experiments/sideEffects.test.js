@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { planCoinFlips } from './coinFlips.js';
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, daysOf, twoLevels } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, twoLevels } from '#test/support/madeUpDays.js';
 import { findSideEffects } from './sideEffects.js';
 
 const question = { metric: 'steps', startDate: START, today: AFTER };

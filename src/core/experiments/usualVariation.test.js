@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { planCoinFlips } from './coinFlips.js';
 import { evaluateExperiment } from './evaluate.js';
-import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '../../../test/support/madeUpDays.js';
+import { AFTER, START, dayAt, daysOf, normalNoise, twoLevels, wandering } from '#test/support/madeUpDays.js';
 
 const evaluate = (metric, values, setAside) =>
   evaluateExperiment({ metric, startDate: START, today: AFTER, values, setAside, direction: 'up' });

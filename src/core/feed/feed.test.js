@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import * as posts from '../../../test/support/feedPosts.js';
+import * as posts from '#test/support/feedPosts.js';
 import { dailyReadings } from '../dailyValues.js';
 import { addressProblem } from './address.js';
 import { readPost } from './readPost.js';

@@ -10,8 +10,8 @@ import {
   exportOpening,
   exportXml,
   zipOf,
-} from '../../../test/support/healthExport.js';
-import { readText } from '../../../test/support/readText.js';
+} from '#test/support/healthExport.js';
+import { readText } from '#test/support/readText.js';
 import { isDay } from '../days.js';
 import { METRIC_NAMES, PRESETS, isEnterable } from '../metrics.js';
 import { unitsOf } from './amountUnits.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { START, dayAt, daysOf, normalNoise, wandering } from '../../../test/support/madeUpDays.js';
+import { START, dayAt, daysOf, normalNoise, wandering } from '#test/support/madeUpDays.js';
 import { findPatterns } from './patterns.js';
 import { findWeekMoves } from './weekMoves.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { daysScoring85, linkedWeeks, measured, session } from '../../../test/support/history.js';
+import { daysScoring85, linkedWeeks, measured, session } from '#test/support/history.js';
 import { mondayOf, shiftDay } from '../days.js';
 import { listReports } from './listReports.js';
 import { weekReport } from './weekReport.js';

@@ -1,8 +1,8 @@
 // What meals keep on the device for an account, outside the record store.
 import i18next from 'i18next';
-import { openKeptMedia } from '../../services/media/keptMedia';
-import { withTabLock } from '../../storage/browserTabs';
-import { deviceValue } from '../../storage/deviceStore.js';
+import { openKeptMedia } from '#src/services/media/keptMedia.js';
+import { withTabLock } from '#src/storage/browserTabs.js';
+import { deviceValue } from '#src/storage/deviceStore.js';
 import { createAnalyser } from './analyser.js';
 
 const analysers = new WeakMap();

@@ -1,10 +1,10 @@
 // Keeps the media of waiting meals, has them analysed when the server can be reached, and erases what is done with.
 import pLimit from 'p-limit';
-import { monthOf } from '../../core/days.js';
-import { draftFrom, isPending, needsMedia } from '../../core/meals.js';
-import { createBackoff } from '../../services/backend/backoff.js';
-import { StorageError } from '../../storage/accountSpace.js';
-import { createListeners } from '../../storage/listeners.js';
+import { monthOf } from '#src/core/days.js';
+import { draftFrom, isPending, needsMedia } from '#src/core/meals.js';
+import { createBackoff } from '#src/services/backend/backoff.js';
+import { StorageError } from '#src/storage/accountSpace.js';
+import { createListeners } from '#src/storage/listeners.js';
 
 const NOT_THE_MEALS_FAULT = ['unreachable', 'unauthorized', 'rate_limited'];
 const BUSY_TRIES = 3;

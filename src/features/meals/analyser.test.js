@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { openDevice } from '../../../test/support/device.js';
-import { editOf, mealWrites } from '../../core/meals.js';
-import { BackendError } from '../../services/backend/BackendError.js';
-import { createFake } from '../../services/backend/fake.js';
+import { openDevice } from '#test/support/device.js';
+import { editOf, mealWrites } from '#src/core/meals.js';
+import { BackendError } from '#src/services/backend/BackendError.js';
+import { createFake } from '#src/services/backend/fake.js';
 import { createAnalyser } from './analyser.js';
 
 const date = '2025-03-10';

@@ -1,5 +1,5 @@
-import { isDay, localDay, localInstant } from '../../core/days.js';
-import { newId } from '../../storage/newId.js';
+import { isDay, localDay, localInstant } from '#src/core/days.js';
+import { newId } from '#src/storage/newId.js';
 
 /** The id in the address of a meal that is being entered by hand. */
 export const UNSAVED_ID = 'new';

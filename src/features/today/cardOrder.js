@@ -1,4 +1,4 @@
-import { TODAY_CARDS } from '../../core/records/limits.js';
+import { TODAY_CARDS } from '#src/core/records/limits.js';
 
 /** Every card once: the saved order, then any card that it does not name. */
 export const completeOrder = (saved = []) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { TODAY_CARDS } from '../../core/records/limits.js';
+import { TODAY_CARDS } from '#src/core/records/limits.js';
 import { completeOrder, withCardAt, withUnknownCards } from './cardOrder.js';
 
 const anyCard = fc.constantFrom(...TODAY_CARDS);

@@ -1,4 +1,4 @@
 // Loaded on first use. All need the CSV library, which would land in the first bundle if they arrived apart.
-export { daysAsCsv } from '../../core/experiments/daysCsv.js';
-export { readHistory } from '../../core/history/readHistory.js';
-export { metricAsCsv } from '../../core/metricCsv.js';
+export { daysAsCsv } from '#src/core/experiments/daysCsv.js';
+export { readHistory } from '#src/core/history/readHistory.js';
+export { metricAsCsv } from '#src/core/metricCsv.js';

@@ -1,5 +1,5 @@
 // A HealthStore is the one way that measured data enters the app.
-import { localDay } from '../../core/days.js';
+import { localDay } from '#src/core/days.js';
 
 /**
  * @typedef {object} HealthStore

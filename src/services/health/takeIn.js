@@ -1,6 +1,6 @@
-import { localDay, monthSpan } from '../../core/days.js';
-import { importIdOf, sampleChanges, sampleWrites, undoWrites } from '../../core/records/imports.js';
-import { LIMITS } from '../../core/records/limits.js';
+import { localDay, monthSpan } from '#src/core/days.js';
+import { importIdOf, sampleChanges, sampleWrites, undoWrites } from '#src/core/records/imports.js';
+import { LIMITS } from '#src/core/records/limits.js';
 import { sessionWrite } from './healthStore.js';
 
 async function compareWithHeld({ healthStore, store, from, to, readOn = localDay() }) {

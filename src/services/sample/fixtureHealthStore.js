@@ -1,5 +1,5 @@
 // Made-up history for the sample account and tests. A day's values depend only on its number and the habits in force.
-import { daySpan, daysFrom, localDay, localInstant, localTime } from '../../core/days.js';
+import { daySpan, daysFrom, localDay, localInstant, localTime } from '#src/core/days.js';
 import { NOTHING_READ } from '../health/healthStore.js';
 
 const SOURCE = 'Sample watch';

@@ -1,7 +1,7 @@
 // The sample account lives on this device alone: its server is the in-memory fake and its health store a fixture.
 import i18next from 'i18next';
-import { FIRST_DAY, localDay, shiftDay } from '../../core/days.js';
-import { STARTING_GOALS } from '../../core/goals.js';
+import { FIRST_DAY, localDay, shiftDay } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
 import { createFake } from '../backend/fake.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { planHealthRead } from '../health/takeIn.js';

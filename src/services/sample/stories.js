@@ -1,11 +1,11 @@
 // The sample's experiments. Only their days are made up, each by its distance from the day that the sample was made on:
 // the results are worked out as anyone's are, and come out the same whenever it is opened.
-import { daySpan, daysFrom, shiftDay } from '../../core/days.js';
-import { planCoinFlips } from '../../core/experiments/coinFlips.js';
-import { daysOnSide, designOf } from '../../core/experiments/design.js';
-import { PRESETS } from '../../core/metrics.js';
-import { dayValueWrite, presetWrite } from '../../core/outcomes.js';
-import { answerWrite } from '../../core/records/dayNotes.js';
+import { daySpan, daysFrom, shiftDay } from '#src/core/days.js';
+import { planCoinFlips } from '#src/core/experiments/coinFlips.js';
+import { daysOnSide, designOf } from '#src/core/experiments/design.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { dayValueWrite, presetWrite } from '#src/core/outcomes.js';
+import { answerWrite } from '#src/core/records/dayNotes.js';
 import { bell } from './fixtureHealthStore.js';
 
 export const SAMPLE_HISTORY_DAYS = 150;

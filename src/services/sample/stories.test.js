@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { localInstant, shiftDay } from '../../core/days.js';
-import { adviseNext, showsCause } from '../../core/experiments/advice.js';
-import { roundsOf } from '../../core/experiments/rounds.js';
-import { assessHabit } from '../../core/experiments/habits.js';
-import { parseWrite } from '../../core/records/schemas.js';
+import { localInstant, shiftDay } from '#src/core/days.js';
+import { adviseNext, showsCause } from '#src/core/experiments/advice.js';
+import { roundsOf } from '#src/core/experiments/rounds.js';
+import { assessHabit } from '#src/core/experiments/habits.js';
+import { parseWrite } from '#src/core/records/schemas.js';
 import { createFixtureHealthStore } from './fixtureHealthStore.js';
 import { SAMPLE_HISTORY_DAYS, sampleHabits, storyWrites } from './stories.js';
 

@@ -1,6 +1,6 @@
 // Everything that the account holds, with what this device has not sent yet. No token or code is part of it.
-import { openRecordStore } from '../../storage/recordStore.js';
-import { recordKey } from '../../storage/shelves.js';
+import { openRecordStore } from '#src/storage/recordStore.js';
+import { recordKey } from '#src/storage/shelves.js';
 import { createSync } from '../sync/createSync.js';
 
 /** A device without room for the account syncs a copy of its store in memory instead. */

@@ -1,4 +1,4 @@
-import { compareExport, readOwnExport } from '../../core/records/ownExport.js';
+import { compareExport, readOwnExport } from '#src/core/records/ownExport.js';
 
 /** What importing an export of this app would do, as `readOwnExport` and `compareExport` say. Nothing is saved yet. */
 export async function planAccountImport(file, { account, store, sync }) {

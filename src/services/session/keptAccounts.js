@@ -1,5 +1,5 @@
 // Accounts that are not signed in but have left data on this device. Only their server can say what became of them.
-import { openAccountSpace, storedAccountIds } from '../../storage/accountSpace.js';
+import { openAccountSpace, storedAccountIds } from '#src/storage/accountSpace.js';
 import { askStanding } from './standing.js';
 
 const OWNER_KEY = 'progress/owner';

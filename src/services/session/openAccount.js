@@ -1,8 +1,8 @@
 // Everything that a signed-in app needs, opened from a saved session.
-import { localDay, monthSpan, shiftDay } from '../../core/days.js';
-import { onOtherTabWrite } from '../../storage/browserTabs';
-import { openDeviceStore } from '../../storage/deviceStore.js';
-import { createListeners } from '../../storage/listeners.js';
+import { localDay, monthSpan, shiftDay } from '#src/core/days.js';
+import { onOtherTabWrite } from '#src/storage/browserTabs.js';
+import { openDeviceStore } from '#src/storage/deviceStore.js';
+import { createListeners } from '#src/storage/listeners.js';
 import { createBackend } from '../backend/client.js';
 import { createDeviceHealthStore } from '../health/healthStore.js';
 import { createSync } from '../sync/createSync.js';
@@ -12,7 +12,7 @@ import { onWake } from '../sync/wakeSignals';
  * @typedef {object} OpenedAccount
  * @property {import('./savedSession.js').Session['account']} account
  * @property {string} [address]
- * @property {import('../../storage/recordStore.js').RecordStore} store
+ * @property {import('#src/storage/recordStore.js').RecordStore} store
  * @property {import('../backend/calls.js').Backend} backend
  * @property {import('../health/healthStore.js').HealthStore} healthStore
  * @property {import('../sync/createSync.js').Sync} sync

@@ -1,5 +1,5 @@
 // Who is signed in on this device.
-import { readSecret, writeSecret } from '../../storage/secrets';
+import { readSecret, writeSecret } from '#src/storage/secrets.js';
 
 /**
  * @typedef {object} Session

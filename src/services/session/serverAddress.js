@@ -1,6 +1,6 @@
 // A phone can talk to any server, so the address is a setting on the sign-in screen.
 import Constants from 'expo-constants';
-import { deviceValue } from '../../storage/deviceStore.js';
+import { deviceValue } from '#src/storage/deviceStore.js';
 
 const saved = deviceValue('server');
 const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0];

@@ -1,5 +1,5 @@
 // Decides when to sync: after a write, on a timer, and sooner again after a failure.
-import { createListeners } from '../../storage/listeners.js';
+import { createListeners } from '#src/storage/listeners.js';
 import { createBackoff } from '../backend/backoff.js';
 import { pullChanges, pushQueue } from './exchange.js';
 

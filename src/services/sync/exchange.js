@@ -1,7 +1,7 @@
 // The two halves of a sync. Each can be cut off anywhere and run again.
 // Either fails with the code 'restored' when the server has lost something that this device holds.
-import { recordKey } from '../../storage/shelves.js';
-import { BATCH_RECORDS, inBatches } from '../../storage/writeQueue.js';
+import { recordKey } from '#src/storage/shelves.js';
+import { BATCH_RECORDS, inBatches } from '#src/storage/writeQueue.js';
 import { BackendError } from '../backend/BackendError.js';
 
 const REFUSALS = ['invalid_input', 'too_large'];

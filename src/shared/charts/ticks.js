@@ -1,4 +1,4 @@
-import { shownUnit } from '../../core/units.js';
+import { shownUnit } from '#src/core/units.js';
 
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
 const MINUTE_STEPS = [5, 10, 15, 30, 60, 120, 180, 240, 360];

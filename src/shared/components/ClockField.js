@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, View } from 'react-native';
-import { localDay, localInstant, localTime } from '../../core/days.js';
+import { localDay, localInstant, localTime } from '#src/core/days.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { surfaces } from '../theme/index.js';
 import { Labelled, fieldBox } from './Field.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { unstable_createElement as createElement } from 'react-native';
-import { FIRST_DAY, LAST_DAY, isDay } from '../../core/days.js';
+import { FIRST_DAY, LAST_DAY, isDay } from '#src/core/days.js';
 import { enlarged, surfaces, type } from '../theme/index.js';
 import { Labelled, fieldBox } from './Field.js';
 

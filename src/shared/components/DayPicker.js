@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shiftDay } from '../../core/days.js';
+import { shiftDay } from '#src/core/days.js';
 import { layout, space } from '../theme/index.js';
 import { RoundButton } from './Button.js';
 import { ClockField } from './ClockField';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { localDay } from '../../core/days.js';
-import { shareFile } from '../../services/files/files';
-import { exportAccount } from '../../services/session/exportAccount.js';
+import { localDay } from '#src/core/days.js';
+import { shareFile } from '#src/services/files/files.js';
+import { exportAccount } from '#src/services/session/exportAccount.js';
 import { useAccount } from '../hooks/useAccount.js';
 import { useBusyAttempt } from '../hooks/useSave.js';
 import { Row } from './Rows.js';

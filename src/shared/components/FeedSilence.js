@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DAY_MS, localDay } from '../../core/days.js';
+import { DAY_MS, localDay } from '#src/core/days.js';
 import { useFormat, useSetting, useToday } from '../hooks/index.js';
 import { Button } from './Button.js';
 import { Notice } from './Notice.js';

@@ -1,8 +1,8 @@
 // The goals and the units they are typed in, for onboarding and Settings.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GOAL_RANGES } from '../../core/goals.js';
-import { UNIT_SYSTEMS } from '../../core/units.js';
+import { GOAL_RANGES } from '#src/core/goals.js';
+import { UNIT_SYSTEMS } from '#src/core/units.js';
 import { settingWrite, useFormat, useSave } from '../hooks/index.js';
 import { AmountField } from './AmountField.js';
 import { Choices } from './Choices.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES } from '../../core/languages.js';
+import { LANGUAGES } from '#src/core/languages.js';
 import { RadioRow, Rows } from './Rows.js';
 
 export function LanguageList({ onChoose }) {

@@ -1,4 +1,4 @@
-import { METRIC_NAMES } from '../../core/metrics.js';
+import { METRIC_NAMES } from '#src/core/metrics.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useOutcomes } from '../hooks/useSetting.js';
 import { Choices } from './Choices.js';

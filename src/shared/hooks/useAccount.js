@@ -3,7 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 export const AccountContext = createContext(null);
 export const SessionContext = createContext(null);
 
-/** @returns {import('../../services/session/openAccount.js').OpenedAccount} */
+/** @returns {import('#src/services/session/openAccount.js').OpenedAccount} */
 export const useAccount = () => useContext(AccountContext);
 
 /**

@@ -1,6 +1,6 @@
 // Not in index.js, which would bring the clipboard into the first bundle.
 import { useTranslation } from 'react-i18next';
-import { copyText } from '../../services/files/clipboard.js';
+import { copyText } from '#src/services/files/clipboard.js';
 import { useToast } from '../components/Toast.js';
 import { useAttempt } from './useSave.js';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { shiftDay } from '../../core/days.js';
-import { ROUND_DAYS, designOf } from '../../core/experiments/design.js';
+import { shiftDay } from '#src/core/days.js';
+import { ROUND_DAYS, designOf } from '#src/core/experiments/design.js';
 import { useRecordsOf } from './useRecords.js';
 import { useToday } from './useToday.js';
 

@@ -1,6 +1,6 @@
 // Not in index.js, since only screens that load later ask the server for what they show.
 import { useEffect, useRef, useState } from 'react';
-import { onWake } from '../../services/sync/wakeSignals';
+import { onWake } from '#src/services/sync/wakeSignals.js';
 
 const NOTHING = { data: null, error: null, busy: false };
 const never = () => false;

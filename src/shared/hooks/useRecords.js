@@ -1,8 +1,8 @@
 // Each hook reads its own shelves of the device's copy, so a change redraws only its readers.
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { dailyReadings } from '../../core/dailyValues.js';
-import { monthSpan } from '../../core/days.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { monthSpan } from '#src/core/days.js';
 import { useAccount } from './useAccount.js';
 import { useMetricTable } from './useSetting.js';
 

@@ -1,6 +1,6 @@
 // What the user has set up: settings and own outcomes. These hooks also work before anyone has signed in.
 import { useMemo, useSyncExternalStore } from 'react';
-import { metricTable } from '../../core/outcomes.js';
+import { metricTable } from '#src/core/outcomes.js';
 import { useAccount } from './useAccount.js';
 
 const NO_ACCOUNT = () => () => {};

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { localDay, localInstant, shiftDay } from '../../core/days.js';
-import { onWake } from '../../services/sync/wakeSignals';
+import { localDay, localInstant, shiftDay } from '#src/core/days.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
 
 // Timers stall while a phone sleeps and know nothing of time zones, so midnight is also looked for every minute.
 const RECHECK_MS = 60_000;

@@ -1,5 +1,5 @@
-import { LANGUAGES } from '../../core/languages.js';
-import { preferredLocales } from '../../services/locale/deviceLocale';
+import { LANGUAGES } from '#src/core/languages.js';
+import { preferredLocales } from '#src/services/locale/deviceLocale.js';
 
 export const deviceLanguage = () =>
   preferredLocales().find(({ languageCode }) => languageCode in LANGUAGES)?.languageCode ?? 'en';

@@ -1,8 +1,8 @@
 // Numbers, amounts and dates in the user's language and units. Screens get this from `useFormat`.
-import { localDay } from '../../core/days.js';
-import { describeMetric, entryRange } from '../../core/metrics.js';
-import { readTypedValue } from '../../core/typedValue.js';
-import { shownUnit } from '../../core/units.js';
+import { localDay } from '#src/core/days.js';
+import { describeMetric, entryRange } from '#src/core/metrics.js';
+import { readTypedValue } from '#src/core/typedValue.js';
+import { shownUnit } from '#src/core/units.js';
 
 const DAY_STYLES = {
   initial: { weekday: 'narrow' },
@@ -16,7 +16,7 @@ const signOf = (number) => (number < 0 ? '−' : '+');
 
 /**
  * @typedef {object} Format  Its most used calls; the rest stand below. A metric may also be an own outcome's key.
- * @property {(metric: string) => import('../../core/metrics.js').Metric} describe
+ * @property {(metric: string) => import('#src/core/metrics.js').Metric} describe
  * @property {(metric: string) => string} name
  * @property {(metric: string, stored: number) => string} value with its unit
  * @property {(value: number, decimals?: number) => string} number

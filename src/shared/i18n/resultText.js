@@ -1,8 +1,8 @@
 // The words for a result, of one round or pooled. Every place that shows a verdict takes them from here.
-import { showsCause } from '../../core/experiments/advice.js';
-import { MIN_VALID_DAYS } from '../../core/experiments/design.js';
-import { shownBound, shownChance, shownEffect } from '../../core/experiments/shownPercent.js';
-import { shownUnit } from '../../core/units.js';
+import { showsCause } from '#src/core/experiments/advice.js';
+import { MIN_VALID_DAYS } from '#src/core/experiments/design.js';
+import { shownBound, shownChance, shownEffect } from '#src/core/experiments/shownPercent.js';
+import { shownUnit } from '#src/core/units.js';
 
 const signedPercent = (format, { percent, decimals }) => format.percent(percent, { decimals, signed: true });
 

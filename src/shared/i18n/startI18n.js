@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { LANGUAGES } from '../../core/languages.js';
-import { deviceValue } from '../../storage/deviceStore.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { deviceValue } from '#src/storage/deviceStore.js';
 import { deviceLanguage, localeFor } from './deviceLanguage.js';
 import { announceLanguage } from './platform';
 

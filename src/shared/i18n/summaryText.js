@@ -1,6 +1,6 @@
 // Words for the figures of core/reports/summary.js, whose subject is a metric, the score, workouts or breathing.
-import { SUBJECTS_BESIDE_METRICS } from '../../core/coach/suggestions.js';
-import { readingDate } from '../../core/score.js';
+import { SUBJECTS_BESIDE_METRICS } from '#src/core/coach/suggestions.js';
+import { readingDate } from '#src/core/score.js';
 import { accents, colors } from '../theme/index.js';
 
 export const subjectName = ({ t, format }, subject) =>

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { stringTree } from '../../../test/support/words.js';
-import { LANGUAGES } from '../../core/languages.js';
+import { stringTree } from '#test/support/words.js';
+import { LANGUAGES } from '#src/core/languages.js';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const SOURCE = new URL('../../', import.meta.url);

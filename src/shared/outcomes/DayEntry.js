@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayValueWrite } from '../../core/outcomes.js';
+import { dayValueWrite } from '#src/core/outcomes.js';
 import { AmountField } from '../components/AmountField.js';
 import { Button } from '../components/Button.js';
 import { Labelled } from '../components/Field.js';

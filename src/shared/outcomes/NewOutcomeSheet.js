@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PRESETS, describeMetric } from '../../core/metrics.js';
-import { outcomeWrite, presetWrite } from '../../core/outcomes.js';
-import { LIMITS } from '../../core/records/limits.js';
-import { newId } from '../../storage/newId.js';
+import { PRESETS, describeMetric } from '#src/core/metrics.js';
+import { outcomeWrite, presetWrite } from '#src/core/outcomes.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { newId } from '#src/storage/newId.js';
 import { Button, Choices, Field, Labelled, Sheet } from '../components/index.js';
 import { useFormat, useMetricTable, useSave, useSingleRun } from '../hooks/index.js';
 import { isSameName, keyNamed } from './keyNamed.js';

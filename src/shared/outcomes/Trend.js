@@ -1,10 +1,10 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dailyReadings } from '../../core/dailyValues.js';
-import { daysFrom, shiftDay } from '../../core/days.js';
-import { lastDayOf } from '../../core/experiments/assess.js';
-import { trendOf } from '../../core/trend.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { daysFrom, shiftDay } from '#src/core/days.js';
+import { lastDayOf } from '#src/core/experiments/assess.js';
+import { trendOf } from '#src/core/trend.js';
 import { DayChart } from '../charts/DayChart.js';
 import { Card, Choices, Figure, Row, Rows, Section, Text, Waiting } from '../components/index.js';
 import { useFormat, useOpenInTab, useRecordsBetween, useRecordsOf, useToday } from '../hooks/index.js';

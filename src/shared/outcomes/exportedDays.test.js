@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import i18next from 'i18next';
-import { readHistory } from '../../core/history/readHistory.js';
-import { LANGUAGES } from '../../core/languages.js';
-import { metricAsCsv } from '../../core/metricCsv.js';
-import { PRESETS, entryRange } from '../../core/metrics.js';
-import { metricTable, outcomeWrite, presetWrite } from '../../core/outcomes.js';
-import { UNIT_SYSTEMS } from '../../core/units.js';
+import { readHistory } from '#src/core/history/readHistory.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { metricAsCsv } from '#src/core/metricCsv.js';
+import { PRESETS, entryRange } from '#src/core/metrics.js';
+import { metricTable, outcomeWrite, presetWrite } from '#src/core/outcomes.js';
+import { UNIT_SYSTEMS } from '#src/core/units.js';
 import { createFormat } from '../i18n/format.js';
-import { stringTree } from '../../../test/support/words.js';
+import { stringTree } from '#test/support/words.js';
 
 const DAYS = ['2026-03-01', '2026-03-02'];
 const table = metricTable([

@@ -15,15 +15,15 @@ const HOOKS = `export async function load(url, context, next) {
 }`;
 register(`data:text/javascript,${encodeURIComponent(HOOKS)}`);
 
-const core = await import('../../core/index.js');
-const { dailyReadings, valuesOf } = await import('../../core/dailyValues.js');
-const { OUTCOME_KINDS, PRESETS, describeMetric } = await import('../../core/metrics.js');
-const { dayValueWrite } = await import('../../core/outcomes.js');
-const { parseWrite } = await import('../../core/records/schemas.js');
-const { SHAREABLE } = await import('../../core/care/shareable.js');
-const { weekReport } = await import('../../core/reports/weekReport.js');
-const { measured } = await import('../../../test/support/history.js');
-const { stringTree } = await import('../../../test/support/words.js');
+const core = await import('#src/core/index.js');
+const { dailyReadings, valuesOf } = await import('#src/core/dailyValues.js');
+const { OUTCOME_KINDS, PRESETS, describeMetric } = await import('#src/core/metrics.js');
+const { dayValueWrite } = await import('#src/core/outcomes.js');
+const { parseWrite } = await import('#src/core/records/schemas.js');
+const { SHAREABLE } = await import('#src/core/care/shareable.js');
+const { weekReport } = await import('#src/core/reports/weekReport.js');
+const { measured } = await import('#test/support/history.js');
+const { stringTree } = await import('#test/support/words.js');
 const { createFormat } = await import('../i18n/format.js');
 const { ICON_PATHS } = await import('../components/iconPaths.js');
 const { accents } = await import('../theme/tokens.js');

@@ -1,4 +1,4 @@
-import { METRICS } from '../../core/metrics.js';
+import { METRICS } from '#src/core/metrics.js';
 
 // Every text colour here, accents included, keeps a contrast of 4.5:1 on ground, card and raised.
 export const colors = {

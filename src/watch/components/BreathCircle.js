@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet } from 'react-native';
-import { useReducedMotion } from '../../shared/hooks/useReducedMotion.js';
-import { accents, corners, tint } from '../../shared/theme/index.js';
+import { useReducedMotion } from '#src/shared/hooks/useReducedMotion.js';
+import { accents, corners, tint } from '#src/shared/theme/index.js';
 
 const SCALES = { in: 1, out: 0.4 };
 

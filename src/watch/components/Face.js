@@ -1,8 +1,8 @@
 // Every screen is laid out on a circle 160 across and scaled up to the display, so what fits the smallest round face
 // fits all of them.
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Text } from '../../shared/components/Text.js';
-import { colors, layout, space } from '../../shared/theme/index.js';
+import { Text } from '#src/shared/components/Text.js';
+import { colors, layout, space } from '#src/shared/theme/index.js';
 
 const FACE = 160;
 const LARGEST_FACE = 240;

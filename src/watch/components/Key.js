@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../shared/components/Icon.js';
-import { Touch } from '../../shared/components/Touch.js';
-import { colors, corners, layout, space, tinted } from '../../shared/theme/index.js';
+import { Icon } from '#src/shared/components/Icon.js';
+import { Touch } from '#src/shared/components/Touch.js';
+import { colors, corners, layout, space, tinted } from '#src/shared/theme/index.js';
 import { Small } from './Face.js';
 
 /** A round button, or with `text` one that fills its row. `solid` marks the main action. */

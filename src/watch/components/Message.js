@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { colors } from '../../shared/theme/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { Band, Face, Large, Small, Title } from './Face.js';
 
 /** A few words under an optional `figure`, with the children as buttons. Words that do not fit scroll. */

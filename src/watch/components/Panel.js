@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../shared/theme/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { Band, Face, Large, Title } from './Face.js';
 import { Key } from './Key.js';
 import { Message } from './Message.js';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { totalToday } from '../../core/watch/glance.js';
-import { Ring } from '../../shared/components/Progress.js';
-import { Text } from '../../shared/components/Text.js';
-import { useToday } from '../../shared/hooks/useToday.js';
-import { colors } from '../../shared/theme/index.js';
+import { totalToday } from '#src/core/watch/glance.js';
+import { Ring } from '#src/shared/components/Progress.js';
+import { Text } from '#src/shared/components/Text.js';
+import { useToday } from '#src/shared/hooks/useToday.js';
+import { colors } from '#src/shared/theme/index.js';
 import { useLink } from '../hooks/useLink.js';
 
 const NO_SCORE = '—';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { localDay } from '../../core/days.js';
-import { newId } from '../../storage/newId.js';
+import { localDay } from '#src/core/days.js';
+import { newId } from '#src/storage/newId.js';
 import { useLink } from './useLink.js';
 import { useSaving } from './useSaving.js';
 

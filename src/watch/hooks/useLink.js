@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createDeviceHealthStore } from '../../services/health/healthStore.js';
-import { localeFor } from '../../shared/i18n/deviceLanguage.js';
-import { createFormat } from '../../shared/i18n/format.js';
+import { createDeviceHealthStore } from '#src/services/health/healthStore.js';
+import { localeFor } from '#src/shared/i18n/deviceLanguage.js';
+import { createFormat } from '#src/shared/i18n/format.js';
 import { keeper } from '../deviceLink.js';
 
 /** One field of the link keeper's state. Only a change of that one redraws the reader. */

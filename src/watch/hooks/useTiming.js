@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { isTiming } from '../../core/watch/stopwatch.js';
-import { onWake } from '../../services/sync/wakeSignals';
+import { isTiming } from '#src/core/watch/stopwatch.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
 import { parseStored, storedWorkout } from '../deviceLink.js';
 import { useLink } from './useLink.js';
 

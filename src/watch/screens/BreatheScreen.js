@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BREATHING_MINUTES, breathedSession, paceAt } from '../../core/watch/breathing.js';
-import { clockText } from '../../core/watch/stopwatch.js';
-import { liftHaptic } from '../../shared/components/haptics';
-import { accents, colors } from '../../shared/theme/index.js';
+import { BREATHING_MINUTES, breathedSession, paceAt } from '#src/core/watch/breathing.js';
+import { clockText } from '#src/core/watch/stopwatch.js';
+import { liftHaptic } from '#src/shared/components/haptics.js';
+import { accents, colors } from '#src/shared/theme/index.js';
 import { BreathCircle } from '../components/BreathCircle.js';
 import { Band, Face, Large, Title } from '../components/Face.js';
 import { Key } from '../components/Key.js';

@@ -1,6 +1,6 @@
-import { Icon } from '../../shared/components/Icon.js';
-import { Touch } from '../../shared/components/Touch.js';
-import { colors, corners, layout } from '../../shared/theme/index.js';
+import { Icon } from '#src/shared/components/Icon.js';
+import { Touch } from '#src/shared/components/Touch.js';
+import { colors, corners, layout } from '#src/shared/theme/index.js';
 import { Face } from '../components/Face.js';
 import { ScoreRing, useScore } from '../components/ScoreRing.js';
 import { useLink } from '../hooks/useLink.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { accents, colors } from '../../shared/theme/index.js';
+import { accents, colors } from '#src/shared/theme/index.js';
 import { Band, Face, Small } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { ScoreRing, useScore } from '../components/ScoreRing.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../shared/theme/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { Key } from '../components/Key.js';
 import { Message } from '../components/Message.js';
 import { Panel } from '../components/Panel.js';

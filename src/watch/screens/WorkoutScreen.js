@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WORKOUT_KINDS } from '../../core/records/limits.js';
+import { WORKOUT_KINDS } from '#src/core/records/limits.js';
 import {
   activeSeconds,
   beginTiming,
@@ -9,8 +9,8 @@ import {
   isPaused,
   timedWorkout,
   togglePause,
-} from '../../core/watch/stopwatch.js';
-import { accents, colors } from '../../shared/theme/index.js';
+} from '#src/core/watch/stopwatch.js';
+import { accents, colors } from '#src/shared/theme/index.js';
 import { Face } from '../components/Face.js';
 import { Key } from '../components/Key.js';
 import { Outcome, Panel, Picker } from '../components/Panel.js';

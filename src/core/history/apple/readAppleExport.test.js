@@ -1,17 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import {
-  PHONE,
-  WATCH,
-  app,
-  everydayRecords,
-  exportXml,
-  quantity,
-  sleep,
-  steps,
-} from '../../../../test/support/healthExport.js';
-import { daysIn, readText, reasonsOf } from '../../../../test/support/readText.js';
+import { PHONE, WATCH, app, everydayRecords, exportXml, quantity, sleep, steps } from '#test/support/healthExport.js';
+import { daysIn, readText, reasonsOf } from '#test/support/readText.js';
 import { PARSE_STEP } from './readAppleExport.js';
 
 const DAY = '2026-06-01';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { daysIn, lines, readFiles, readText, reasonsOf } from '../../../../test/support/readText.js';
+import { daysIn, lines, readFiles, readText, reasonsOf } from '#test/support/readText.js';
 import { PRESETS, outcomeKey } from '../../metrics.js';
 
 const [MAY_31, JUNE_1, JUNE_2] = ['2026-05-31', '2026-06-01', '2026-06-02'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { daysIn, lines, readText, reasonsOf } from '../../../../test/support/readText.js';
+import { daysIn, lines, readText, reasonsOf } from '#test/support/readText.js';
 
 const [MAY_31, JUNE_1, JUNE_2] = ['2026-05-31', '2026-06-01', '2026-06-02'];
 

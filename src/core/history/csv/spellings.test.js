@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { daysIn, readText } from '../../../../test/support/readText.js';
+import { daysIn, readText } from '#test/support/readText.js';
 import { daySpan, shiftDay } from '../../days.js';
 import { LANGUAGES } from '../../languages.js';
 import { phrases } from '../words.js';

@@ -1,7 +1,7 @@
 // The column names are those of real exports; the values are made up.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readText } from '../../../../test/support/readText.js';
+import { readText } from '#test/support/readText.js';
 
 const [NIGHT, DAY] = ['2026-04-14', '2026-04-15'];
 const WHOOP_ROW = '2026-04-14 23:10:00,51,72,96.4,2400,2026-04-14 23:10:00,2026-04-15 07:00:00,433,95';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { everydayRecords, exportXml, exportZip, zipOf } from '../../../../test/support/healthExport.js';
-import { daysIn, readText } from '../../../../test/support/readText.js';
+import { everydayRecords, exportXml, exportZip, zipOf } from '#test/support/healthExport.js';
+import { daysIn, readText } from '#test/support/readText.js';
 import { MB } from '../limits.js';
 
 const XML = exportXml(everydayRecords('2026-06-10', 40));

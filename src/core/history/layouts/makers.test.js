@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { zipOf } from '../../../../test/support/healthExport.js';
-import { MAKER_EXPORTS, exportOf, unzipped } from '../../../../test/support/makerExports.js';
-import { daysIn, lines, readFiles, readText, reasonsOf } from '../../../../test/support/readText.js';
+import { zipOf } from '#test/support/healthExport.js';
+import { MAKER_EXPORTS, exportOf, unzipped } from '#test/support/makerExports.js';
+import { daysIn, lines, readFiles, readText, reasonsOf } from '#test/support/readText.js';
 import { isEnterable } from '../../metrics.js';
 import { HistoryError } from '../HistoryError.js';
 

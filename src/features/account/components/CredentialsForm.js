@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PASTED_LENGTH, readInviteCode } from '../../../core/care/shareable.js';
-import { LIMITS } from '../../../core/records/limits.js';
-import { createBackend } from '../../../services/backend/client.js';
-import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '../../../services/session/serverAddress';
-import { Button, Failure, Field } from '../../../shared/components/index.js';
+import { PASTED_LENGTH, readInviteCode } from '#src/core/care/shareable.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { CAN_CHOOSE_SERVER, readServerAddress, rememberServerAddress } from '#src/services/session/serverAddress.js';
+import { Button, Failure, Field } from '#src/shared/components/index.js';
 import { openedInvite } from './OpenedInvite.js';
 import { PasswordField } from './PasswordField.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Confirm } from '../../../shared/components/index.js';
-import { useAccount, useSession } from '../../../shared/hooks/index.js';
+import { Confirm } from '#src/shared/components/index.js';
+import { useAccount, useSession } from '#src/shared/hooks/index.js';
 import { useSecret } from '../hooks/useSecret.js';
 import { PasswordField } from './PasswordField.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Screen, Text } from '../../../shared/components/index.js';
-import { useBusyAttempt } from '../../../shared/hooks/index.js';
-import { useCopy } from '../../../shared/hooks/useCopy.js';
-import { colors } from '../../../shared/theme/index.js';
+import { Button, Card, Screen, Text } from '#src/shared/components/index.js';
+import { useBusyAttempt } from '#src/shared/hooks/index.js';
+import { useCopy } from '#src/shared/hooks/useCopy.js';
+import { colors } from '#src/shared/theme/index.js';
 
 /** The one showing of a recovery code. */
 export function NewCode({ code, leave, onSaved }) {

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readInviteCode } from '../../../core/care/shareable.js';
-import { createBackend } from '../../../services/backend/client.js';
-import { openedLink } from '../../../services/session/openedLink';
-import { CAN_CHOOSE_SERVER, readServerAddress } from '../../../services/session/serverAddress';
-import { Notice } from '../../../shared/components/index.js';
-import { useErrorText } from '../../../shared/hooks/index.js';
+import { readInviteCode } from '#src/core/care/shareable.js';
+import { createBackend } from '#src/services/backend/client.js';
+import { openedLink } from '#src/services/session/openedLink.js';
+import { CAN_CHOOSE_SERVER, readServerAddress } from '#src/services/session/serverAddress.js';
+import { Notice } from '#src/shared/components/index.js';
+import { useErrorText } from '#src/shared/hooks/index.js';
 
 /** The link that opened the app, if it is a family invite's. */
 export const openedInvite = () => (/[/:]invite\//.test(openedLink() ?? '') ? openedLink() : '');

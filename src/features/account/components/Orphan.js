@@ -1,11 +1,11 @@
 // The data of an account that its server no longer knows, as when the account is newer than a restored backup.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportRow } from '../../../shared/components/ExportRow.js';
-import { Confirm, Notice, Row, Rows } from '../../../shared/components/index.js';
-import { useAttempt, useSession } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
-import { openDeviceStore } from '../../../storage/deviceStore.js';
+import { ExportRow } from '#src/shared/components/ExportRow.js';
+import { Confirm, Notice, Row, Rows } from '#src/shared/components/index.js';
+import { useAttempt, useSession } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
+import { openDeviceStore } from '#src/storage/deviceStore.js';
 
 export function Orphan({ account }) {
   const { t } = useTranslation();

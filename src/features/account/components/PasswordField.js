@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Field, Icon, Touch } from '../../../shared/components/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Field, Icon, Touch } from '#src/shared/components/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 
 const INTO_PADDING = { marginRight: -10 };
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openKeptMedia } from '../../../services/media/keptMedia';
-import { Button, Confirm, Notice, Text } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useSession, useStoreStatus } from '../../../shared/hooks/index.js';
+import { openKeptMedia } from '#src/services/media/keptMedia.js';
+import { Button, Confirm, Notice, Text } from '#src/shared/components/index.js';
+import { useAccount, useAttempt, useSession, useStoreStatus } from '#src/shared/hooks/index.js';
 
 /** How many photos and recordings wait for analysis. Null until that is known. */
 function useWaitingMedia(accountId) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { Row, Rows } from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { DeleteAccount } from './DeleteAccount.js';
 import { SignOut } from './SignOut.js';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText, useSubmit } from '../../../shared/hooks/index.js';
+import { useErrorText, useSubmit } from '#src/shared/hooks/index.js';
 
 /**
  * A field whose text only the server can check. `submit()` runs `send(text)` and shows its failure under the field.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Screen } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { Row, Rows, Screen } from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
 import { WaysOut } from '../components/WaysOut.js';
 
 export function AccountScreen({ navigation }) {

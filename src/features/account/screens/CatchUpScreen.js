@@ -1,8 +1,8 @@
 // Shown until a new device has the whole account, so that nothing is judged or set up on half the data.
 import { useTranslation } from 'react-i18next';
-import { ExportRow } from '../../../shared/components/ExportRow.js';
-import { Button, Notice, Rows, Screen, Waiting } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useSyncProblem } from '../../../shared/hooks/index.js';
+import { ExportRow } from '#src/shared/components/ExportRow.js';
+import { Button, Notice, Rows, Screen, Waiting } from '#src/shared/components/index.js';
+import { useAccount, useErrorText, useSyncProblem } from '#src/shared/hooks/index.js';
 import { WaysOut } from '../components/WaysOut.js';
 
 export function CatchUpScreen() {

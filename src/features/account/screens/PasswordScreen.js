@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Button, Screen, Text, useToast } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Button, Screen, Text, useToast } from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
 import { PasswordField } from '../components/PasswordField.js';
 import { useSecret } from '../hooks/useSecret.js';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, Screen, Section, Text, useToast } from '../../../shared/components/index.js';
-import { useAccount, usePending } from '../../../shared/hooks/index.js';
+import { Button, Field, Screen, Section, Text, useToast } from '#src/shared/components/index.js';
+import { useAccount, usePending } from '#src/shared/hooks/index.js';
 import { NewCode } from '../components/NewCode.js';
 import { PasswordField } from '../components/PasswordField.js';
 import { useSecret } from '../hooks/useSecret.js';

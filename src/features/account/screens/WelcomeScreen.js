@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { localDay } from '../../../core/days.js';
-import { LANGUAGES } from '../../../core/languages.js';
-import { createBackend } from '../../../services/backend/client.js';
+import { localDay } from '#src/core/days.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { createBackend } from '#src/services/backend/client.js';
 import {
   Button,
   Choices,
@@ -14,10 +14,10 @@ import {
   Screen,
   Sheet,
   Text,
-} from '../../../shared/components/index.js';
-import { useAttempt, useSession } from '../../../shared/hooks/index.js';
-import { showLanguage } from '../../../shared/i18n/startI18n.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+} from '#src/shared/components/index.js';
+import { useAttempt, useSession } from '#src/shared/hooks/index.js';
+import { showLanguage } from '#src/shared/i18n/startI18n.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { CredentialsForm } from '../components/CredentialsForm.js';
 import { NewCode } from '../components/NewCode.js';
 import { OpenedInvite } from '../components/OpenedInvite.js';

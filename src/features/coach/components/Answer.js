@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isSubject } from '../../../core/coach/suggestions.js';
-import { Notice, Tag, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
-import { Patterns } from '../../../shared/outcomes/Patterns.js';
-import { corners, layout, space, surfaces } from '../../../shared/theme/index.js';
+import { isSubject } from '#src/core/coach/suggestions.js';
+import { Notice, Tag, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { subjectAccent, subjectName } from '#src/shared/i18n/summaryText.js';
+import { Patterns } from '#src/shared/outcomes/Patterns.js';
+import { corners, layout, space, surfaces } from '#src/shared/theme/index.js';
 import { Offers } from './Offers.js';
 import { NO_ANSWERS, factTexts } from './factText.js';
 

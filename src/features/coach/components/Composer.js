@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Field, RoundButton } from '../../../shared/components/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Field, RoundButton } from '#src/shared/components/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 
 /**
  * `onAsk({ question })` resolves to whether it was answered. If not, the question comes back into the field, and

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touch } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { colors, corners, layout, space } from '../../../shared/theme/index.js';
+import { Icon, Text, Touch } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { colors, corners, layout, space } from '#src/shared/theme/index.js';
 import { Answer } from './Answer.js';
 
 export function Question({ text, topic }) {

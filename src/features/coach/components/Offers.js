@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { Row, Rows, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 import { queryText } from './factText.js';
 
 /** The nearest questions that have an answer, and the way to any other. */

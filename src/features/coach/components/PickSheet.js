@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ALL_DAYS, lengthInDays, pastDays } from '../../../core/coach/periods.js';
-import { SUBJECTS_BESIDE_METRICS } from '../../../core/coach/suggestions.js';
-import { Button, Choices, ClockField, MetricChoices, Sheet, Text } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryText.js';
+import { ALL_DAYS, lengthInDays, pastDays } from '#src/core/coach/periods.js';
+import { SUBJECTS_BESIDE_METRICS } from '#src/core/coach/suggestions.js';
+import { Button, Choices, ClockField, MetricChoices, Sheet, Text } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
+import { subjectName } from '#src/shared/i18n/summaryText.js';
 import { queryText } from './factText.js';
 
 const USUAL_LENGTHS = [7, 30, 365, ALL_DAYS];

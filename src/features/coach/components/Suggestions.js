@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SUGGESTED } from '../../../core/coach/suggestions.js';
-import { Button, Row, Rows, Section } from '../../../shared/components/index.js';
-import { space } from '../../../shared/theme/index.js';
+import { SUGGESTED } from '#src/core/coach/suggestions.js';
+import { Button, Row, Rows, Section } from '#src/shared/components/index.js';
+import { space } from '#src/shared/theme/index.js';
 
 const suggestionsIn = (t) =>
   Object.keys(SUGGESTED).map((topic) => ({ topic, question: t(`coach.suggested.${topic}`) }));

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { Button, MedicalNotice, Text } from '../../../shared/components/index.js';
-import { useUndoable } from '../../../shared/hooks/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { Button, MedicalNotice, Text } from '#src/shared/components/index.js';
+import { useUndoable } from '#src/shared/hooks/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { Exchange, Question } from './Exchange.js';
 
 // A hidden screen measures zero, which must not move the thread.

@@ -1,11 +1,11 @@
 // Puts the built-in coach's facts into the user's language and units. Each gives `{ title?, when?, lines, cautions? }`.
-import { nameOfSpan } from '../../../core/coach/periods.js';
-import { SUGGESTED, isSubject } from '../../../core/coach/suggestions.js';
-import { daysFrom } from '../../../core/days.js';
-import { doubtText } from '../../../shared/i18n/doubtText.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { adviceTexts, effectText, resultTexts } from '../../../shared/i18n/resultText.js';
-import { amountText, dayText, extremesText, sessionsText, subjectName } from '../../../shared/i18n/summaryText.js';
+import { nameOfSpan } from '#src/core/coach/periods.js';
+import { SUGGESTED, isSubject } from '#src/core/coach/suggestions.js';
+import { daysFrom } from '#src/core/days.js';
+import { doubtText } from '#src/shared/i18n/doubtText.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { adviceTexts, effectText, resultTexts } from '#src/shared/i18n/resultText.js';
+import { amountText, dayText, extremesText, sessionsText, subjectName } from '#src/shared/i18n/summaryText.js';
 
 /** The kinds of fact that say why there is no answer. */
 export const NO_ANSWERS = ['clinician', 'complaint', 'cannot_answer', 'no_experiment'];

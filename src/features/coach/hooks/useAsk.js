@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { localDay } from '../../../core/days.js';
-import { BackendError } from '../../../services/backend/BackendError.js';
-import { useAccount, useFormat } from '../../../shared/hooks/index.js';
-import { newId } from '../../../storage/newId.js';
+import { localDay } from '#src/core/days.js';
+import { BackendError } from '#src/services/backend/BackendError.js';
+import { useAccount, useFormat } from '#src/shared/hooks/index.js';
+import { newId } from '#src/storage/newId.js';
 
 /**
  * `ask({ question, topic?, query? })` resolves to whether it was answered. `pending` is the question on its way, and

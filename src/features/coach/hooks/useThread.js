@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import { exchangesIn } from '../../../core/coach/thread.js';
-import { monthOf, shiftDay } from '../../../core/days.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { useMonthSearch } from '../../../shared/hooks/useMonthSearch.js';
+import { exchangesIn } from '#src/core/coach/thread.js';
+import { monthOf, shiftDay } from '#src/core/days.js';
+import { useToday } from '#src/shared/hooks/index.js';
+import { useMonthSearch } from '#src/shared/hooks/useMonthSearch.js';
 
 // Opening the screen reads this many months at most, however long the history is.
 const OPENING_MONTHS = 2;

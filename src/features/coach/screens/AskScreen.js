@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, MedicalNotice, Notice, Screen, Text, Waiting } from '../../../shared/components/index.js';
-import { useErrorText, useIsOffline } from '../../../shared/hooks/index.js';
-import { space } from '../../../shared/theme/index.js';
+import { Button, MedicalNotice, Notice, Screen, Text, Waiting } from '#src/shared/components/index.js';
+import { useErrorText, useIsOffline } from '#src/shared/hooks/index.js';
+import { space } from '#src/shared/theme/index.js';
 import { Composer } from '../components/Composer.js';
 import { PickSheet } from '../components/PickSheet.js';
 import { SuggestionList, SuggestionStrip } from '../components/Suggestions.js';

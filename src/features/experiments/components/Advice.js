@@ -1,11 +1,11 @@
 // The one thing to do after a result, and the way to another round.
 import { View } from 'react-native';
-import { adviseNext, showsCause } from '../../../core/experiments/advice.js';
-import { suitsCoinFlips } from '../../../core/experiments/forecast.js';
-import { Button, Card, Section, Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { adviceTexts } from '../../../shared/i18n/resultText.js';
-import { layout } from '../../../shared/theme/index.js';
+import { adviseNext, showsCause } from '#src/core/experiments/advice.js';
+import { suitsCoinFlips } from '#src/core/experiments/forecast.js';
+import { Button, Card, Section, Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { adviceTexts } from '#src/shared/i18n/resultText.js';
+import { layout } from '#src/shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 
 function NextRound({ habit, advice }) {

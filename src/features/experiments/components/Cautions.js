@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { Notice, Section } from '../../../shared/components/index.js';
-import { useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
+import { Notice, Section } from '#src/shared/components/index.js';
+import { useRecordsOf, useToday, useWording } from '#src/shared/hooks/index.js';
 import { cautionLines } from './experimentText.js';
 
 /** What could mislead about the open `round`, and once that has a verdict, about every round behind the result. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { dayOn } from '../../../core/experiments/design.js';
-import { CHECK_IN_ANSWERS } from '../../../core/records/limits.js';
-import { Choices, Labelled } from '../../../shared/components/index.js';
+import { dayOn } from '#src/core/experiments/design.js';
+import { CHECK_IN_ANSWERS } from '#src/core/records/limits.js';
+import { Choices, Labelled } from '#src/shared/components/index.js';
 import { ANSWER_LOOKS } from './looks.js';
 
 /** A coin-flip round asks whether the day went as planned, so that an off day can be answered too. */

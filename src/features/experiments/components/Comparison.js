@@ -1,10 +1,10 @@
 // A round's two sides: their means, their days with data, and all of their days in one chart.
 import { View } from 'react-native';
-import { DayChart } from '../../../shared/charts/DayChart.js';
-import { Button, Card, Figure, Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { effectText } from '../../../shared/i18n/resultText.js';
-import { colors, layout, tint } from '../../../shared/theme/index.js';
+import { DayChart } from '#src/shared/charts/DayChart.js';
+import { Button, Card, Figure, Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { effectText } from '#src/shared/i18n/resultText.js';
+import { colors, layout, tint } from '#src/shared/theme/index.js';
 import { Legend } from './Legend.js';
 import { sidesOf } from './experimentText.js';
 import { daysPlot } from './plots.js';

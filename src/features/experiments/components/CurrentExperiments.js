@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { seriesOf } from '../../../core/experiments/rounds.js';
-import { designOf, phaseOf } from '../../../core/experiments/design.js';
-import { useToday } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+import { seriesOf } from '#src/core/experiments/rounds.js';
+import { designOf, phaseOf } from '#src/core/experiments/design.js';
+import { useToday } from '#src/shared/hooks/index.js';
+import { layout } from '#src/shared/theme/index.js';
 import { LastDayAsk } from './DayAsks.js';
 import { RunningCard } from './RunningCard.js';
 

@@ -1,14 +1,14 @@
 // What to do about days without data: wait for an import, add them, or start again.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { shiftDay } from '../../../core/days.js';
-import { MIN_VALID_DAYS, daysOnSide } from '../../../core/experiments/design.js';
-import { answeredDates, hasValue } from '../../../core/experiments/progress.js';
-import { suggestedStart } from '../../../core/experiments/startDates.js';
-import { FeedSilence, useSilentFeed } from '../../../shared/components/FeedSilence.js';
-import { Button, Notice } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { space } from '../../../shared/theme/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { MIN_VALID_DAYS, daysOnSide } from '#src/core/experiments/design.js';
+import { answeredDates, hasValue } from '#src/core/experiments/progress.js';
+import { suggestedStart } from '#src/core/experiments/startDates.js';
+import { FeedSilence, useSilentFeed } from '#src/shared/components/FeedSilence.js';
+import { Button, Notice } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { space } from '#src/shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 
 const Offer = (button) => <Button small kind="secondary" style={styles.offer} {...button} />;

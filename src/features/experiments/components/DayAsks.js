@@ -1,12 +1,12 @@
 // Whatever the day lacks, asked for in place.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { asksOn } from '../../../core/experiments/dayAsks.js';
-import { answerWrite } from '../../../core/records/dayNotes.js';
-import { INTAKE_RANGES } from '../../../core/records/limits.js';
-import { Button, Card, Labelled } from '../../../shared/components/index.js';
-import { useOpenInTab, useSave, useToday, useWording } from '../../../shared/hooks/index.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
+import { asksOn } from '#src/core/experiments/dayAsks.js';
+import { answerWrite } from '#src/core/records/dayNotes.js';
+import { INTAKE_RANGES } from '#src/core/records/limits.js';
+import { Button, Card, Labelled } from '#src/shared/components/index.js';
+import { useOpenInTab, useSave, useToday, useWording } from '#src/shared/hooks/index.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
 import { useProgress } from '../hooks/useProgress.js';
 import { CheckIn } from './CheckIn.js';
 

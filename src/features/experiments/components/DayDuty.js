@@ -1,11 +1,11 @@
 // The part of an experiment's card that is about today: what to do, what to enter, and what is missing.
 import { StyleSheet, View } from 'react-native';
-import { shiftDay } from '../../../core/days.js';
-import { MIN_VALID_DAYS, dayOn } from '../../../core/experiments/design.js';
-import { baselineBefore } from '../../../core/experiments/startDates.js';
-import { Button, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { colors, space, surfaces } from '../../../shared/theme/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { MIN_VALID_DAYS, dayOn } from '#src/core/experiments/design.js';
+import { baselineBefore } from '#src/core/experiments/startDates.js';
+import { Button, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { colors, space, surfaces } from '#src/shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useSlidingStart } from '../hooks/useProgress.js';
 import { DataGaps } from './DataGaps.js';

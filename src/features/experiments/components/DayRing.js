@@ -1,7 +1,7 @@
-import { daysFrom } from '../../../core/days.js';
-import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
-import { Icon, Ring, Text } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
+import { daysFrom } from '#src/core/days.js';
+import { MIN_VALID_DAYS } from '#src/core/experiments/design.js';
+import { Icon, Ring, Text } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
 
 const dayNumber = (design, today) => Math.min(daysFrom(design.startDate, today) + 1, design.length);
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { monthOf } from '../../../core/days.js';
-import { takesCheckIn } from '../../../core/experiments/dayAsks.js';
-import { dayOn } from '../../../core/experiments/design.js';
-import { answerWrite, noteWrites, setAsideWrite } from '../../../core/records/dayNotes.js';
-import { LIMITS, SET_ASIDE_REASONS } from '../../../core/records/limits.js';
-import { readingDate } from '../../../core/score.js';
-import { Button, Choices, Failure, Field, Labelled, Row, Rows, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useToday, useWording } from '../../../shared/hooks/index.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
+import { monthOf } from '#src/core/days.js';
+import { takesCheckIn } from '#src/core/experiments/dayAsks.js';
+import { dayOn } from '#src/core/experiments/design.js';
+import { answerWrite, noteWrites, setAsideWrite } from '#src/core/records/dayNotes.js';
+import { LIMITS, SET_ASIDE_REASONS } from '#src/core/records/limits.js';
+import { readingDate } from '#src/core/score.js';
+import { Button, Choices, Failure, Field, Labelled, Row, Rows, Sheet } from '#src/shared/components/index.js';
+import { useAccount, useToday, useWording } from '#src/shared/hooks/index.js';
+import { sourceText } from '#src/shared/i18n/sourceText.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
 import { useProgress } from '../hooks/useProgress.js';
 import { CheckIn } from './CheckIn.js';
 

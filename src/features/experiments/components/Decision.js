@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DECISIONS, LIMITS } from '../../../core/records/limits.js';
-import { Button, Choices, Failure, Field, Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useSave } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
+import { DECISIONS, LIMITS } from '#src/core/records/limits.js';
+import { Button, Choices, Failure, Field, Row, Rows, Section, Sheet } from '#src/shared/components/index.js';
+import { useAccount, useSave } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
 import { decisionNoteWrite, decisionWrite, useDecisions } from '../hooks/useDecisions.js';
 
 function DecisionChoices({ value, onChange }) {

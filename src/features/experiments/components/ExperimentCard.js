@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { isLookBack } from '../../../core/experiments/rounds.js';
-import { Card, Icon, Tag, Text, Touch } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { resultTexts } from '../../../shared/i18n/resultText.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { isLookBack } from '#src/core/experiments/rounds.js';
+import { Card, Icon, Tag, Text, Touch } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { resultTexts } from '#src/shared/i18n/resultText.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { useHabit } from '../hooks/useExperiment.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useRevisedFrom } from '../hooks/useRevisedFrom.js';

@@ -1,11 +1,11 @@
 // Every day from day 1 with its check-in. In a coin-flip round this is also the plan, seen ahead.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { takesCheckIn } from '../../../core/experiments/dayAsks.js';
-import { CHECK_IN_ANSWERS } from '../../../core/records/limits.js';
-import { Icon, Section, Text, Touch } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { colors, corners, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
+import { takesCheckIn } from '#src/core/experiments/dayAsks.js';
+import { CHECK_IN_ANSWERS } from '#src/core/records/limits.js';
+import { Icon, Section, Text, Touch } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { colors, corners, layout, space, surfaces, tinted } from '#src/shared/theme/index.js';
 import { useProgress } from '../hooks/useProgress.js';
 import { answerText } from './CheckIn.js';
 import { DaySheet } from './DaySheet.js';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
-import { layout } from '../../../shared/theme/index.js';
+import { Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
+import { layout } from '#src/shared/theme/index.js';
 import { dayTitle } from './experimentText.js';
 
 /** Asks for the night that a verdict waits for. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components/index.js';
-import { corners, layout, space } from '../../../shared/theme/index.js';
+import { Text } from '#src/shared/components/index.js';
+import { corners, layout, space } from '#src/shared/theme/index.js';
 
 /** `items` are `{ label, color, shape }`, where shape is dot, ring or line. */
 export function Legend({ items }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, Text } from '../../../shared/components/index.js';
+import { Screen, Text } from '#src/shared/components/index.js';
 
 /** For an address whose experiment was deleted or is another account's. */
 export function Missing() {

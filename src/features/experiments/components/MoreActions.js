@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { shareFile } from '../../../services/files/files';
-import { Confirm, Row, Rows } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useWording } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { shareFile } from '#src/services/files/files.js';
+import { Confirm, Row, Rows } from '#src/shared/components/index.js';
+import { useAccount, useAttempt, useWording } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 
 export function MoreActions({ assessment, isOver }) {
@@ -20,7 +20,7 @@ export function MoreActions({ assessment, isOver }) {
   const name = `${account.sample ? 'sample-' : ''}experiment-${metric}-${startDate}.csv`;
   const exportDays = () =>
     attempt(async () => {
-      const { daysAsCsv } = await import('../../../services/files/formats.js');
+      const { daysAsCsv } = await import('#src/services/files/formats.js');
       const column = { metric: format.describe(metric), name: format.name(metric), units: format.units };
       await shareFile({ name, type: 'text/csv', text: daysAsCsv(assessment, column) });
     });

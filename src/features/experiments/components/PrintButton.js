@@ -1,9 +1,9 @@
-import { roundsOf } from '../../../core/experiments/rounds.js';
-import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
-import { Pace } from '../../../core/history/Pace.js';
-import { printPage } from '../../../services/files/print';
-import { Button } from '../../../shared/components/index.js';
-import { useAccount, useBusyAttempt, useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
+import { roundsOf } from '#src/core/experiments/rounds.js';
+import { assessHabit, spanOfRounds } from '#src/core/experiments/habits.js';
+import { Pace } from '#src/core/history/Pace.js';
+import { printPage } from '#src/services/files/print.js';
+import { Button } from '#src/shared/components/index.js';
+import { useAccount, useBusyAttempt, useRecordsOf, useToday, useWording } from '#src/shared/hooks/index.js';
 import { habitSection, wholePage } from '../paper/page.js';
 
 /** Prints the `rows` of What works for me: `{ experiment, group, note }`. */

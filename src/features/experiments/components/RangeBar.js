@@ -1,8 +1,8 @@
 // The likely range of a change, drawn against "no change". If the bar touches that line, the result could be chance.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components/index.js';
-import { colors, corners, layout, tint } from '../../../shared/theme/index.js';
+import { Text } from '#src/shared/components/index.js';
+import { colors, corners, layout, tint } from '#src/shared/theme/index.js';
 import { verdictLook } from './looks.js';
 import { rangePlot } from './plots.js';
 

@@ -1,4 +1,4 @@
-import { scheduleReminders } from '../../../services/reminders/reminders';
+import { scheduleReminders } from '#src/services/reminders/reminders.js';
 import { NO_REMINDERS, chooseReminders, useReminderChoice } from '../hooks/reminderChoice.js';
 
 /** The `Scheduler` and its code are needed only once the user has chosen reminders. */

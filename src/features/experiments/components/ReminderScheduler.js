@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shiftDay } from '../../../core/days.js';
-import { HISTORY_DAYS } from '../../../core/experiments/design.js';
-import { planReminders } from '../../../core/experiments/reminderPlan.js';
-import { scheduleReminders } from '../../../services/reminders/reminders';
-import { useAttempt, useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
-import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperiments.js';
+import { shiftDay } from '#src/core/days.js';
+import { HISTORY_DAYS } from '#src/core/experiments/design.js';
+import { planReminders } from '#src/core/experiments/reminderPlan.js';
+import { scheduleReminders } from '#src/services/reminders/reminders.js';
+import { useAttempt, useRecordsBetween, useToday } from '#src/shared/hooks/index.js';
+import { useCurrentExperiments } from '#src/shared/hooks/useCurrentExperiments.js';
 
 /** Keeps the device's scheduled reminders in step with the experiments. */
 export function ReminderScheduler({ choice }) {

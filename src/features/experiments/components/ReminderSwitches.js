@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WORKS_WHEN_CLOSED, askToRemind } from '../../../services/reminders/reminders';
-import { Notice, Rows, SwitchRow } from '../../../shared/components/index.js';
-import { useAttempt } from '../../../shared/hooks/index.js';
+import { WORKS_WHEN_CLOSED, askToRemind } from '#src/services/reminders/reminders.js';
+import { Notice, Rows, SwitchRow } from '#src/shared/components/index.js';
+import { useAttempt } from '#src/shared/hooks/index.js';
 import { chooseReminders, useReminderChoice } from '../hooks/reminderChoice.js';
 
 /** A switch for each of `switches` ({ kinds, ...row }), which shows its first kind and turns them all. */

@@ -1,9 +1,9 @@
 // What the reader of a round's verdict must know next: that it was revised, depends on set-aside days, or lacks data.
 import { useNavigation } from '@react-navigation/native';
-import { daysFrom } from '../../../core/days.js';
-import { Button, Card, Notice, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
+import { daysFrom } from '#src/core/days.js';
+import { Button, Card, Notice, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
 import { useRevisedFrom } from '../hooks/useRevisedFrom.js';
 import { dayTitle, everyDayText } from './experimentText.js';
 

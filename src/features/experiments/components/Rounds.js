@@ -1,6 +1,6 @@
 // Every round of a habit with its own verdict. The open one is not a control.
-import { Row, Rows, Section } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
+import { Row, Rows, Section } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
 import { roundTitle, roundVerdict } from './experimentText.js';
 import { verdictLook } from './looks.js';
 

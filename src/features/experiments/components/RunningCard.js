@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { designOf } from '../../../core/experiments/design.js';
-import { Card, Icon, Text, Touch } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { Card, Icon, Text, Touch } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { useProgress } from '../hooks/useProgress.js';
 import { DayDuty } from './DayDuty.js';

@@ -1,10 +1,10 @@
-import { adviseNext } from '../../../core/experiments/advice.js';
-import { isLookBack } from '../../../core/experiments/rounds.js';
-import { shareText } from '../../../services/files/files';
-import { RoundButton, useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useRecordsOf, useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { adviceTexts, resultTexts } from '../../../shared/i18n/resultText.js';
+import { adviseNext } from '#src/core/experiments/advice.js';
+import { isLookBack } from '#src/core/experiments/rounds.js';
+import { shareText } from '#src/services/files/files.js';
+import { RoundButton, useToast } from '#src/shared/components/index.js';
+import { useAccount, useAttempt, useRecordsOf, useToday, useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { adviceTexts, resultTexts } from '#src/shared/i18n/resultText.js';
 import {
   adherenceText,
   basisText,

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { whatElseMoved } from '../../../core/experiments/surroundings.js';
-import { Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { effectText } from '../../../shared/i18n/resultText.js';
+import { whatElseMoved } from '#src/core/experiments/surroundings.js';
+import { Row, Rows, Section, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { effectText } from '#src/shared/i18n/resultText.js';
 
 // Only what stood out is shown: a list of percentages would invite reading chance as an effect.
 export function SideEffects({ assessment }) {

@@ -1,9 +1,9 @@
 // The head of an experiment's own screen until its verdict.
 import { View } from 'react-native';
-import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
-import { Card, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+import { MIN_VALID_DAYS } from '#src/core/experiments/design.js';
+import { Card, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { layout } from '#src/shared/theme/index.js';
 import { useProgress } from '../hooks/useProgress.js';
 import { DayDuty } from './DayDuty.js';
 import { DayRing, counterText } from './DayRing.js';

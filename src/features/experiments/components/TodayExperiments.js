@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows } from '../../../shared/components/index.js';
-import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperiments.js';
-import { colors } from '../../../shared/theme/index.js';
+import { Row, Rows } from '#src/shared/components/index.js';
+import { useCurrentExperiments } from '#src/shared/hooks/useCurrentExperiments.js';
+import { colors } from '#src/shared/theme/index.js';
 import { CurrentExperiments } from './CurrentExperiments.js';
 
 /** Today's experiment card. `FinishedCard` draws a result, and the other props go to each card's control. */

@@ -1,9 +1,9 @@
 // A habit's result. Only a change beyond the usual gets colour and a big figure; otherwise the doubt is what stands out.
 import { StyleSheet, View } from 'react-native';
-import { Card, Figure, Icon, Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { resultTexts } from '../../../shared/i18n/resultText.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { Card, Figure, Icon, Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { resultTexts } from '#src/shared/i18n/resultText.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { RangeBar } from './RangeBar.js';
 import { basisText, offPlanText } from './experimentText.js';
 import { verdictLook } from './looks.js';

@@ -1,8 +1,8 @@
 // A habit, its rounds and their days in words, alike on the screen, in shared text and on paper.
-import { designOf } from '../../../core/experiments/design.js';
-import { doubtsAbout, everyDayDoubt } from '../../../core/experiments/surroundings.js';
-import { doubtText } from '../../../shared/i18n/doubtText.js';
-import { resultTexts } from '../../../shared/i18n/resultText.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { doubtsAbout, everyDayDoubt } from '#src/core/experiments/surroundings.js';
+import { doubtText } from '#src/shared/i18n/doubtText.js';
+import { resultTexts } from '#src/shared/i18n/resultText.js';
 import { answerText } from './CheckIn.js';
 
 export const pair = (t, first, second) => t('experiments.pair', { first, second });

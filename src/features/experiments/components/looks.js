@@ -1,5 +1,5 @@
 // Each state has a shape as well as a colour.
-import { colors } from '../../../shared/theme/index.js';
+import { colors } from '#src/shared/theme/index.js';
 
 export const ANSWER_LOOKS = {
   kept: { icon: 'check', accent: colors.good },

@@ -1,7 +1,7 @@
 // Which reminders this device gives. The choice stays on the device, as the permission for them does.
 import { useSyncExternalStore } from 'react';
-import { deviceValue } from '../../../storage/deviceStore.js';
-import { createListeners } from '../../../storage/listeners.js';
+import { deviceValue } from '#src/storage/deviceStore.js';
+import { createListeners } from '#src/storage/listeners.js';
 
 export const NO_REMINDERS = { daily: false, verdict: false, time: '20:00', morningTime: '07:30' };
 

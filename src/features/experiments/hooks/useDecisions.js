@@ -1,7 +1,7 @@
 // What the user decided about each habit, and their note on it. They are a record each, under the id of the series.
 import { useMemo } from 'react';
-import { seriesOf } from '../../../core/experiments/rounds.js';
-import { useRecordsOf } from '../../../shared/hooks/index.js';
+import { seriesOf } from '#src/core/experiments/rounds.js';
+import { useRecordsOf } from '#src/shared/hooks/index.js';
 
 const byId = (records, field) => new Map(records.map(({ id, data }) => [id, data[field]]));
 

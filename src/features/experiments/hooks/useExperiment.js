@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { assessExperiment } from '../../../core/experiments/assess.js';
-import { roundsOf } from '../../../core/experiments/rounds.js';
-import { assessHabit, spanOfRounds } from '../../../core/experiments/habits.js';
-import { useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { assessExperiment } from '#src/core/experiments/assess.js';
+import { roundsOf } from '#src/core/experiments/rounds.js';
+import { assessHabit, spanOfRounds } from '#src/core/experiments/habits.js';
+import { useRecordsBetween, useRecordsOf, useToday } from '#src/shared/hooks/index.js';
 
 export const useExperiment = (id) => useRecordsOf('experiment').find((experiment) => experiment.id === id);
 

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { monthSpan } from '../../../core/days.js';
-import { seriesOf } from '../../../core/experiments/rounds.js';
-import { designOf } from '../../../core/experiments/design.js';
-import { findRival } from '../../../core/experiments/holding.js';
-import { startWrite, startingOn } from '../../../core/experiments/startDates.js';
-import { inUseWrites, metricTable } from '../../../core/outcomes.js';
-import {
-  useAccount,
-  useAttempt,
-  useOpenInTab,
-  useSingleRun,
-  useToday,
-  useUndoable,
-} from '../../../shared/hooks/index.js';
-import { newId } from '../../../storage/newId.js';
+import { monthSpan } from '#src/core/days.js';
+import { seriesOf } from '#src/core/experiments/rounds.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { findRival } from '#src/core/experiments/holding.js';
+import { startWrite, startingOn } from '#src/core/experiments/startDates.js';
+import { inUseWrites, metricTable } from '#src/core/outcomes.js';
+import { useAccount, useAttempt, useOpenInTab, useSingleRun, useToday, useUndoable } from '#src/shared/hooks/index.js';
+import { newId } from '#src/storage/newId.js';
 
 const statusWrite = ({ type, id }, status, abandonedOn) => ({ type, id, data: { status, abandonedOn } });
 

@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
-import { monthSpan } from '../../../core/days.js';
-import { designOf } from '../../../core/experiments/design.js';
-import { findRival } from '../../../core/experiments/holding.js';
-import { progressOf } from '../../../core/experiments/progress.js';
-import { slideOf, startWrite } from '../../../core/experiments/startDates.js';
-import { useAccount, useRecordsBetween, useSyncProblem, useToday } from '../../../shared/hooks/index.js';
+import { monthSpan } from '#src/core/days.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { findRival } from '#src/core/experiments/holding.js';
+import { progressOf } from '#src/core/experiments/progress.js';
+import { slideOf, startWrite } from '#src/core/experiments/startDates.js';
+import { useAccount, useRecordsBetween, useSyncProblem, useToday } from '#src/shared/hooks/index.js';
 
 /** An experiment's days so far, and what they lack; null while they load. */
 export function useProgress(experiment) {

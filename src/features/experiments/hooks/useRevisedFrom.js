@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { firmVerdictOf, firstVerdictOf } from '../../../core/experiments/firstVerdict.js';
-import { useAccount, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { newId } from '../../../storage/newId.js';
+import { firmVerdictOf, firstVerdictOf } from '#src/core/experiments/firstVerdict.js';
+import { useAccount, useRecordsOf, useToday } from '#src/shared/hooks/index.js';
+import { newId } from '#src/storage/newId.js';
 
 /** Notes the first verdict that the user is shown for a round. Returns it once the verdict has changed, else null. */
 export function useRevisedFrom(assessment) {

@@ -1,5 +1,5 @@
 // A result's two pictures as SVG. Shapes tell the sides apart, so they survive a black-and-white printer.
-import { metricTicks } from '../../../shared/charts/ticks.js';
+import { metricTicks } from '#src/shared/charts/ticks.js';
 import { daysPlot, rangePlot } from '../components/plots.js';
 import { markup } from './markup.js';
 

@@ -1,7 +1,7 @@
 // What works for me as a page of HTML for paper, for a reader who has never seen the app.
-import { isLookBack } from '../../../core/experiments/rounds.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { resultTexts } from '../../../shared/i18n/resultText.js';
+import { isLookBack } from '#src/core/experiments/rounds.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { resultTexts } from '#src/shared/i18n/resultText.js';
 import {
   adherenceText,
   basisText,

@@ -1,8 +1,8 @@
 // The chart as a list: each side's days, which can be checked in, corrected or set aside.
 import { useState } from 'react';
-import { Row, Rows, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
+import { Row, Rows, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
 import { DaySheet } from '../components/DaySheet.js';
 import { Missing } from '../components/Missing.js';
 import { dayRemarks, dayTitle, sidesOf } from '../components/experimentText.js';

@@ -1,10 +1,10 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { isLookBack } from '../../../core/experiments/rounds.js';
-import { Card, MedicalNotice, Notice, Screen, Section, Tag } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { layout } from '../../../shared/theme/index.js';
+import { isLookBack } from '#src/core/experiments/rounds.js';
+import { Card, MedicalNotice, Notice, Screen, Section, Tag } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { layout } from '#src/shared/theme/index.js';
 import { Advice } from '../components/Advice.js';
 import { Cautions } from '../components/Cautions.js';
 import { Comparison } from '../components/Comparison.js';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { stateOf } from '../../../core/experiments/rounds.js';
-import { latestFinishedRounds } from '../../../core/experiments/habits.js';
-import { Blank, Button, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
-import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { stateOf } from '#src/core/experiments/rounds.js';
+import { latestFinishedRounds } from '#src/core/experiments/habits.js';
+import { Blank, Button, Row, Rows, Screen, Section } from '#src/shared/components/index.js';
+import { useRecordsOf, useToday } from '#src/shared/hooks/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { ExperimentCard } from '../components/ExperimentCard.js';
 import { RunningCard } from '../components/RunningCard.js';
 

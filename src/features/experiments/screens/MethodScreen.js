@@ -1,4 +1,4 @@
-import { Article } from '../../../shared/components/Article.js';
+import { Article } from '#src/shared/components/Article.js';
 
 export const MethodScreen = () => (
   <Article

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { seedOf } from '../../../core/experiments/newRound.js';
-import { LeaveGuard } from '../../../shared/components/index.js';
-import { useFormat, useMetricTable } from '../../../shared/hooks/index.js';
-import { PRESETS } from '../../../core/metrics.js';
-import { newId } from '../../../storage/newId.js';
+import { seedOf } from '#src/core/experiments/newRound.js';
+import { LeaveGuard } from '#src/shared/components/index.js';
+import { useFormat, useMetricTable } from '#src/shared/hooks/index.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { newId } from '#src/storage/newId.js';
 import { useExperimentActions } from '../hooks/useExperimentActions.js';
 import { HabitStep } from '../setup/HabitStep.js';
 import { PlanStep } from '../setup/PlanStep.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { designOf, phaseOf } from '../../../core/experiments/design.js';
-import { roundAfter, roundId } from '../../../core/experiments/newRound.js';
-import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { designOf, phaseOf } from '#src/core/experiments/design.js';
+import { roundAfter, roundId } from '#src/core/experiments/newRound.js';
+import { useRecordsOf, useToday } from '#src/shared/hooks/index.js';
 import { Missing } from '../components/Missing.js';
 import { useDecisions } from '../hooks/useDecisions.js';
 import { useExperiment } from '../hooks/useExperiment.js';

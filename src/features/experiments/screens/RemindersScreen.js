@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ClockField, Screen, Text } from '../../../shared/components/index.js';
-import { useAttempt } from '../../../shared/hooks/index.js';
+import { ClockField, Screen, Text } from '#src/shared/components/index.js';
+import { useAttempt } from '#src/shared/hooks/index.js';
 import { ReminderSwitches } from '../components/ReminderSwitches.js';
 import { chooseReminders, useReminderChoice } from '../hooks/reminderChoice.js';
 

@@ -1,11 +1,11 @@
 // Every habit with a finished round, grouped by what the user decided.
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { latestFinishedRounds } from '../../../core/experiments/habits.js';
-import { DECISIONS } from '../../../core/records/limits.js';
-import { Blank, Button, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
+import { latestFinishedRounds } from '#src/core/experiments/habits.js';
+import { DECISIONS } from '#src/core/records/limits.js';
+import { Blank, Button, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useRecordsOf, useToday } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
 import { DecisionSheet } from '../components/Decision.js';
 import { HabitCard } from '../components/ExperimentCard.js';
 import { PrintButton } from '../components/PrintButton.js';

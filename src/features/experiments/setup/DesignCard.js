@@ -1,11 +1,11 @@
 // One way to test a habit: what it asks, its 28 days, and the change that it could show.
 import { StyleSheet, View } from 'react-native';
-import { MIN_VALID_DAYS, designOf } from '../../../core/experiments/design.js';
-import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
-import { hasValue } from '../../../core/experiments/progress.js';
-import { Card, Icon, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { colors, corners, layout, space } from '../../../shared/theme/index.js';
+import { MIN_VALID_DAYS, designOf } from '#src/core/experiments/design.js';
+import { isBaselineUnderWay } from '#src/core/experiments/newRound.js';
+import { hasValue } from '#src/core/experiments/progress.js';
+import { Card, Icon, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { colors, corners, layout, space } from '#src/shared/theme/index.js';
 
 function DayPips({ data, readings, accent }) {
   const today = useToday();

@@ -1,9 +1,9 @@
 // The second step: the habit, in the user's words or from the outcome's ideas.
 import { useState } from 'react';
-import { IDEAS } from '../../../core/experiments/starters.js';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Button, Choices, Field, Labelled, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
+import { IDEAS } from '#src/core/experiments/starters.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Button, Choices, Field, Labelled, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
 import { IdeaRows } from './IdeaSheet.js';
 
 export function HabitField({ error, ...field }) {

@@ -1,6 +1,6 @@
-import { IDEAS } from '../../../core/experiments/starters.js';
-import { Row, Rows, Section, Sheet } from '../../../shared/components/index.js';
-import { useWording } from '../../../shared/hooks/index.js';
+import { IDEAS } from '#src/core/experiments/starters.js';
+import { Row, Rows, Section, Sheet } from '#src/shared/components/index.js';
+import { useWording } from '#src/shared/hooks/index.js';
 
 /** One outcome's ideas. `onChoose` gets `{ metric, starter, habit }`. */
 export function IdeaRows({ metric, onChoose }) {

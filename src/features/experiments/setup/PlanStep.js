@@ -1,12 +1,12 @@
 // The last step, and the whole of a next round: the design, the start and the reminder.
 import { View } from 'react-native';
-import { shiftDay } from '../../../core/days.js';
-import { MIN_VALID_DAYS } from '../../../core/experiments/design.js';
-import { isBaselineUnderWay } from '../../../core/experiments/newRound.js';
-import { Button, Choices, Labelled, Notice, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
-import { layout } from '../../../shared/theme/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { MIN_VALID_DAYS } from '#src/core/experiments/design.js';
+import { isBaselineUnderWay } from '#src/core/experiments/newRound.js';
+import { Button, Choices, Labelled, Notice, Rows, Screen, SwitchRow, Text } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
+import { layout } from '#src/shared/theme/index.js';
 import { AddDays, DataEnds } from '../components/DataGaps.js';
 import { ReminderSwitches } from '../components/ReminderSwitches.js';
 import { DesignCard } from './DesignCard.js';

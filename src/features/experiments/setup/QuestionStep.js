@@ -1,13 +1,13 @@
 // The first step: which outcome a habit should move.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IDEAS } from '../../../core/experiments/starters.js';
-import { METRIC_NAMES, PRESETS } from '../../../core/metrics.js';
-import { Button, Icon, Screen, Section, Text, Touch } from '../../../shared/components/index.js';
-import { useMetricTable, useOutcomes, useWording } from '../../../shared/hooks/index.js';
-import { NewOutcomeSheet } from '../../../shared/outcomes/NewOutcomeSheet.js';
-import { keyNamed } from '../../../shared/outcomes/keyNamed.js';
-import { colors, layout, space, surfaces, useFontScale } from '../../../shared/theme/index.js';
+import { IDEAS } from '#src/core/experiments/starters.js';
+import { METRIC_NAMES, PRESETS } from '#src/core/metrics.js';
+import { Button, Icon, Screen, Section, Text, Touch } from '#src/shared/components/index.js';
+import { useMetricTable, useOutcomes, useWording } from '#src/shared/hooks/index.js';
+import { NewOutcomeSheet } from '#src/shared/outcomes/NewOutcomeSheet.js';
+import { keyNamed } from '#src/shared/outcomes/keyNamed.js';
+import { colors, layout, space, surfaces, useFontScale } from '#src/shared/theme/index.js';
 import { IdeaSheet } from './IdeaSheet.js';
 
 const NARROWEST_TILE = 159;

@@ -1,9 +1,9 @@
-import { shiftDay } from '../../../core/days.js';
-import { isLookBack } from '../../../core/experiments/rounds.js';
-import { designOf } from '../../../core/experiments/design.js';
-import { ClockField } from '../../../shared/components/index.js';
-import { useToday, useWording } from '../../../shared/hooks/index.js';
-import { habitText } from '../../../shared/i18n/habitText.js';
+import { shiftDay } from '#src/core/days.js';
+import { isLookBack } from '#src/core/experiments/rounds.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { ClockField } from '#src/shared/components/index.js';
+import { useToday, useWording } from '#src/shared/hooks/index.js';
+import { habitText } from '#src/shared/i18n/habitText.js';
 
 const EARLIEST_START = '2000-01-01';
 const FURTHEST_START_DAYS = 365;

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { valuesOf } from '../../../core/dailyValues.js';
-import { shiftDay } from '../../../core/days.js';
-import { designOf } from '../../../core/experiments/design.js';
-import { forecastExperiment } from '../../../core/experiments/forecast.js';
-import { designsFor, pickedStart, proposeRound } from '../../../core/experiments/newRound.js';
-import { keepingOf } from '../../../core/experiments/progress.js';
-import { useReadings, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
+import { valuesOf } from '#src/core/dailyValues.js';
+import { shiftDay } from '#src/core/days.js';
+import { designOf } from '#src/core/experiments/design.js';
+import { forecastExperiment } from '#src/core/experiments/forecast.js';
+import { designsFor, pickedStart, proposeRound } from '#src/core/experiments/newRound.js';
+import { keepingOf } from '#src/core/experiments/progress.js';
+import { useReadings, useRecordsOf, useToday } from '#src/shared/hooks/index.js';
 
 // The weeks before today and, for a look back, those before its start.
 function useKnownDays(metric, startDate, today) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAccount, useIsOffline, useToday } from '../../../shared/hooks/index.js';
+import { useAccount, useIsOffline, useToday } from '#src/shared/hooks/index.js';
 
 export const deviceClock = () => ({ utcOffsetMin: -new Date().getTimezoneOffset() });
 

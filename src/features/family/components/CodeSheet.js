@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PASTED_LENGTH, readInviteCode } from '../../../core/care/shareable.js';
-import { Button, Field, Sheet } from '../../../shared/components/index.js';
+import { PASTED_LENGTH, readInviteCode } from '#src/core/care/shareable.js';
+import { Button, Field, Sheet } from '#src/shared/components/index.js';
 
 /** Its text lives with the caller, so that a mistyped code is still there to be corrected. */
 export function CodeSheet({ text, onChangeText, onCode, onClose }) {

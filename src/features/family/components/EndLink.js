@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Confirm, Failure, useToast } from '../../../shared/components/index.js';
-import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
+import { Confirm, Failure, useToast } from '#src/shared/components/index.js';
+import { useAccount, useSubmit } from '#src/shared/hooks/index.js';
 
 /** Asks, then ends link `id` on the server. `kind` is revoke, unfollow or cancel. Nothing is queued for later. */
 export function EndLink({ id, kind, name, onEnded, onClose }) {

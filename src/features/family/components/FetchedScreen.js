@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
-import { useErrorText } from '../../../shared/hooks/index.js';
+import { Button, Notice, Screen, Waiting, refreshControl } from '#src/shared/components/index.js';
+import { useErrorText } from '#src/shared/hooks/index.js';
 
 /** The loading and failed states of `useCareData`. `offlineText` says what cannot be done without the server. */
 export function FetchState({ fetched: { data, error, busy, refresh }, offlineText }) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { shareText } from '../../../services/files/files';
-import { Button, Card, Notice, Screen, Text, useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
-import { useCopy } from '../../../shared/hooks/useCopy.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { shareText } from '#src/services/files/files.js';
+import { Button, Card, Notice, Screen, Text, useToast } from '#src/shared/components/index.js';
+import { useAccount, useAttempt } from '#src/shared/hooks/index.js';
+import { useCopy } from '#src/shared/hooks/useCopy.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { useCareWording } from '../hooks/useCareWording.js';
 import { appLink } from './appLink';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Card, Icon, Ring, Tag, Text } from '../../../shared/components/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { Card, Icon, Ring, Tag, Text } from '#src/shared/components/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { useCareWording } from '../hooks/useCareWording.js';
 import { memberName, seriesOf } from './sharedData.js';
 

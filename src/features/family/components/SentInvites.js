@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Row, Rows, RoundButton, Section } from '../../../shared/components/index.js';
-import { useAccount, useAttempt } from '../../../shared/hooks/index.js';
+import { Row, Rows, RoundButton, Section } from '#src/shared/components/index.js';
+import { useAccount, useAttempt } from '#src/shared/hooks/index.js';
 import { useCareWording } from '../hooks/useCareWording.js';
 import { EndLink } from './EndLink.js';
 

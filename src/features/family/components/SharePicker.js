@@ -1,5 +1,5 @@
-import { SHAREABLE } from '../../../core/care/shareable.js';
-import { Rows, SwitchRow } from '../../../shared/components/index.js';
+import { SHAREABLE } from '#src/core/care/shareable.js';
+import { Rows, SwitchRow } from '#src/shared/components/index.js';
 import { useCareWording } from '../hooks/useCareWording.js';
 import { lookOf } from './sharedData.js';
 

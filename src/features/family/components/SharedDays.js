@@ -1,8 +1,8 @@
-import { SHOWN_DAYS } from '../../../core/care/shareable.js';
-import { daySpan } from '../../../core/days.js';
-import { METRICS } from '../../../core/metrics.js';
-import { DayChart } from '../../../shared/charts/DayChart.js';
-import { Row, Rows, Sheet, Text } from '../../../shared/components/index.js';
+import { SHOWN_DAYS } from '#src/core/care/shareable.js';
+import { daySpan } from '#src/core/days.js';
+import { METRICS } from '#src/core/metrics.js';
+import { DayChart } from '#src/shared/charts/DayChart.js';
+import { Row, Rows, Sheet, Text } from '#src/shared/components/index.js';
 import { useCareWording } from '../hooks/useCareWording.js';
 import { lookOf, seriesOf } from './sharedData.js';
 

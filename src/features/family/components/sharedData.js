@@ -1,5 +1,5 @@
-import { METRICS } from '../../../core/metrics.js';
-import { colors } from '../../../shared/theme/index.js';
+import { METRICS } from '#src/core/metrics.js';
+import { colors } from '#src/shared/theme/index.js';
 
 export const memberName = ({ alias, email }) => alias ?? email;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Blank, Screen } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+import { Blank, Screen } from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
 
 /** `RealScreen`, or for the sample account the reason why it has no family. `leave` is as for Screen. */
 export const unlessSample = (RealScreen, leave) =>

@@ -1,7 +1,7 @@
 // What the server says about family is held only while its screen is in front, and only while the server confirms it.
 // So a member's data is never stored on a carer's device, and cannot outlast the link.
 import { useIsFocused } from '@react-navigation/native';
-import { useFetched } from '../../../shared/hooks/useFetched.js';
+import { useFetched } from '#src/shared/hooks/useFetched.js';
 
 const POLL_MS = 60_000;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ALERT } from '../../../core/care/shareable.js';
-import { localDay } from '../../../core/days.js';
-import { METRICS } from '../../../core/metrics.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { ALERT } from '#src/core/care/shareable.js';
+import { localDay } from '#src/core/days.js';
+import { METRICS } from '#src/core/metrics.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 
 /** `t` and `format`, with the phrases that several family screens share. */
 export function useCareWording() {

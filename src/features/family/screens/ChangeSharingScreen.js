@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isStanding } from '../../../core/care/links.js';
-import { Button, Failure, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
-import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
+import { isStanding } from '#src/core/care/links.js';
+import { Button, Failure, LeaveGuard, Screen, Text } from '#src/shared/components/index.js';
+import { useAccount, useSubmit } from '#src/shared/hooks/index.js';
 import { deviceClock } from '../components/CareClock.js';
 import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';

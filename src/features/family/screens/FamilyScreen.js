@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Row, Rows, Section } from '../../../shared/components/index.js';
-import { useAccount, useOpenInTab } from '../../../shared/hooks/index.js';
+import { Blank, Button, Row, Rows, Section } from '#src/shared/components/index.js';
+import { useAccount, useOpenInTab } from '#src/shared/hooks/index.js';
 import { CodeSheet } from '../components/CodeSheet.js';
 import { FetchedScreen } from '../components/FetchedScreen.js';
 import { MemberCard } from '../components/MemberCard.js';

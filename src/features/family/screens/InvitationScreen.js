@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Blank, Button, Card, Failure, Notice, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useSubmit } from '../../../shared/hooks/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { Blank, Button, Card, Failure, Notice, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useAccount, useErrorText, useSubmit } from '#src/shared/hooks/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { deviceClock } from '../components/CareClock.js';
 import { FetchState } from '../components/FetchedScreen.js';
 import { SharePicker } from '../components/SharePicker.js';

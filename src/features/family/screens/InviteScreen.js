@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ALIAS_LENGTH } from '../../../core/care/shareable.js';
-import { Button, Failure, Field, LeaveGuard, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useAccount, useSubmit } from '../../../shared/hooks/index.js';
+import { ALIAS_LENGTH } from '#src/core/care/shareable.js';
+import { Button, Failure, Field, LeaveGuard, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useAccount, useSubmit } from '#src/shared/hooks/index.js';
 import { InviteReady } from '../components/InviteReady.js';
 import { SharePicker } from '../components/SharePicker.js';
 import { unlessSample } from '../components/unlessSample.js';

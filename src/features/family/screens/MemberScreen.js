@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import { SHAREABLE } from '../../../core/care/shareable.js';
-import { METRICS } from '../../../core/metrics.js';
+import { SHAREABLE } from '#src/core/care/shareable.js';
+import { METRICS } from '#src/core/metrics.js';
 import {
   Blank,
   Button,
@@ -12,8 +12,8 @@ import {
   Screen,
   Section,
   Text,
-} from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
+} from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
 import { EndLink } from '../components/EndLink.js';
 import { FetchedScreen } from '../components/FetchedScreen.js';
 import { DaysSheet, SharedChart, dayLabel } from '../components/SharedDays.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isStanding } from '../../../core/care/links.js';
-import { SHAREABLE } from '../../../core/care/shareable.js';
-import { Blank, Button, Card, Notice, Tag, Text } from '../../../shared/components/index.js';
-import { useAccount } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+import { isStanding } from '#src/core/care/links.js';
+import { SHAREABLE } from '#src/core/care/shareable.js';
+import { Blank, Button, Card, Notice, Tag, Text } from '#src/shared/components/index.js';
+import { useAccount } from '#src/shared/hooks/index.js';
+import { layout } from '#src/shared/theme/index.js';
 import { EndLink } from '../components/EndLink.js';
 import { FetchedScreen } from '../components/FetchedScreen.js';
 import { lookOf } from '../components/sharedData.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { localDay } from '../../../core/days.js';
-import { isKnownMetric } from '../../../core/metrics.js';
-import { Notice } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { localDay } from '#src/core/days.js';
+import { isKnownMetric } from '#src/core/metrics.js';
+import { Notice } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 
 /** The last post as the server describes it, or the wait for the first. */
 export function Arrival({ post }) {

@@ -2,8 +2,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { addressProblem } from '../../../core/feed/address.js';
-import { deviceTimeZone } from '../../../services/locale/deviceLocale';
+import { addressProblem } from '#src/core/feed/address.js';
+import { deviceTimeZone } from '#src/services/locale/deviceLocale.js';
 import {
   Button,
   Choices,
@@ -14,9 +14,9 @@ import {
   Rows,
   Text,
   Waiting,
-} from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useSetting, useSubmit } from '../../../shared/hooks/index.js';
-import { useFetched } from '../../../shared/hooks/useFetched.js';
+} from '#src/shared/components/index.js';
+import { useAccount, useErrorText, useSetting, useSubmit } from '#src/shared/hooks/index.js';
+import { useFetched } from '#src/shared/hooks/useFetched.js';
 import { Arrival } from './Arrival.js';
 import { SenderSteps } from './SenderSteps.js';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { deviceTimeZone } from '../../../services/locale/deviceLocale';
-import { onWake } from '../../../services/sync/wakeSignals';
-import { useAccount, useSetting } from '../../../shared/hooks/index.js';
+import { deviceTimeZone } from '#src/services/locale/deviceLocale.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
+import { useAccount, useSetting } from '#src/shared/hooks/index.js';
 
 /** Tells the server where the user is, so that posts which give their times in UTC land on the right day. */
 export function FeedZone() {

@@ -1,9 +1,9 @@
 // What to type into the app on the phone that sends the data.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Section, Text } from '../../../shared/components/index.js';
-import { useCopy } from '../../../shared/hooks/useCopy.js';
-import { layout } from '../../../shared/theme/index.js';
+import { Button, Card, Section, Text } from '#src/shared/components/index.js';
+import { useCopy } from '#src/shared/hooks/useCopy.js';
+import { layout } from '#src/shared/theme/index.js';
 
 const EXAMPLE = '{ "date": "2027-01-09", "steps": 8412, "sleep": 452 }';
 

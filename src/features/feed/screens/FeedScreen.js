@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../shared/components/index.js';
+import { Screen } from '#src/shared/components/index.js';
 import { FeedSetup } from '../components/FeedSetup.js';
 
 export { FeedSetup };

@@ -1,9 +1,9 @@
 // The first step of an import: which device or app the user has, and then the few steps to its export.
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { Button, Card, Notice, Row, Rows, Screen, Section, Text } from '../../../shared/components/index.js';
-import { useAttempt } from '../../../shared/hooks/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { Button, Card, Notice, Row, Rows, Screen, Section, Text } from '#src/shared/components/index.js';
+import { useAttempt } from '#src/shared/hooks/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { DEVICES } from '../devices.js';
 import { EarlierImports } from './EarlierImports.js';
 import { FileProblem } from './UnreadFiles.js';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { METRIC_NAMES, PRESETS } from '../../../core/metrics.js';
-import { Button, MetricChoices, Row, Rows, Section, Sheet, Text } from '../../../shared/components/index.js';
-import { useFormat, useOutcomes } from '../../../shared/hooks/index.js';
-import { NewOutcomeSheet } from '../../../shared/outcomes/NewOutcomeSheet.js';
+import { METRIC_NAMES, PRESETS } from '#src/core/metrics.js';
+import { Button, MetricChoices, Row, Rows, Section, Sheet, Text } from '#src/shared/components/index.js';
+import { useFormat, useOutcomes } from '#src/shared/hooks/index.js';
+import { NewOutcomeSheet } from '#src/shared/outcomes/NewOutcomeSheet.js';
 import { IGNORE } from './Questions.js';
 
 /** A CSV's columns and what each is read as, which the user can change, also to an outcome of their own. */

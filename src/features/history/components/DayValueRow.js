@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountField, Button, RoundButton, Text } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { RatingRow } from '../../../shared/outcomes/RatingRow.js';
-import { colors, corners, layout, sizes, space, tinted } from '../../../shared/theme/index.js';
+import { AmountField, Button, RoundButton, Text } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
+import { sourceText } from '#src/shared/i18n/sourceText.js';
+import { RatingRow } from '#src/shared/outcomes/RatingRow.js';
+import { colors, corners, layout, sizes, space, tinted } from '#src/shared/theme/index.js';
 
 function DayTitle({ title, reading }) {
   const { t } = useTranslation();

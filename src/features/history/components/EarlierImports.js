@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../core/records/limits.js';
-import { planReturn, planUndo } from '../../../services/health/takeIn.js';
-import { Button, Confirm, Row, Rows, Section, Text, useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useFormat, useRecordsOf } from '../../../shared/hooks/index.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { planReturn, planUndo } from '#src/services/health/takeIn.js';
+import { Button, Confirm, Row, Rows, Section, Text, useToast } from '#src/shared/components/index.js';
+import { useAccount, useAttempt, useFormat, useRecordsOf } from '#src/shared/hooks/index.js';
 
 // Only the newest can be undone: a later file may hold the same values, and they must not vanish with an earlier one.
 export function EarlierImports({ onUndone }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, Row, Rows, Section, SwitchRow } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { Notice, Row, Rows, Section, SwitchRow } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 import { useDayLabel } from '../hooks/useDayLabel.js';
 import { GrowingRows } from './GrowingRows.js';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { METRIC_NAMES } from '../../../core/metrics.js';
-import { Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { METRIC_NAMES } from '#src/core/metrics.js';
+import { Row, Rows, Section, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 import { useDayLabel } from '../hooks/useDayLabel.js';
 
 const EXAMPLES = 3;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Rows, Text } from '../../../shared/components/index.js';
+import { Button, Rows, Text } from '#src/shared/components/index.js';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 50;

@@ -1,9 +1,9 @@
 // The step of an import for a file that this app exported: a whole account, and not only daily values.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planAccountImport } from '../../../services/session/importAccount.js';
-import { Blank, Button, Notice, Row, Rows, Screen, SwitchRow, Text } from '../../../shared/components/index.js';
-import { useAccount, useFormat, useSave } from '../../../shared/hooks/index.js';
+import { planAccountImport } from '#src/services/session/importAccount.js';
+import { Blank, Button, Notice, Row, Rows, Screen, SwitchRow, Text } from '#src/shared/components/index.js';
+import { useAccount, useFormat, useSave } from '#src/shared/hooks/index.js';
 
 function Comparison({ plan: { count, writes, overruling, unreadable, hadFamily }, overrule, onOverrule }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Screen, Text } from '../../../shared/components/index.js';
+import { Button, Notice, Screen, Text } from '#src/shared/components/index.js';
 import { Columns } from './Columns.js';
 import { Effects } from './Effects.js';
 import { FoundMetrics } from './FoundMetrics.js';

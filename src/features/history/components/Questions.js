@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Choices, RadioRow, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { Card, Choices, RadioRow, Rows, Section, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { useDayLabel } from '../hooks/useDayLabel.js';
 
 export const IGNORE = 'ignore';

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Meter, Screen, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { Button, Card, Meter, Screen, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 
 const SECONDS_STEP = 5;
 

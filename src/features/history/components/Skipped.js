@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { isKnownMetric } from '../../../core/metrics.js';
-import { Row, Section } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { isKnownMetric } from '#src/core/metrics.js';
+import { Row, Section } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 import { GrowingRows } from './GrowingRows.js';
 
 export function Skipped({ skipped, skippedCount }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, Row, Section } from '../../../shared/components/index.js';
+import { Notice, Row, Section } from '#src/shared/components/index.js';
 import { GrowingRows } from './GrowingRows.js';
 
 const NOT_NEEDED = 'unused_table';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 
 /** `dayLabel(metric, date)`: "3 Jun", or "Night of 3 Jun" for what describes a night. */
 export function useDayLabel() {

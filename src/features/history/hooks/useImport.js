@@ -1,13 +1,13 @@
 // The steps of an import: choose → reading → preview → done. Only `confirm` saves anything.
 import { useEffect, useRef, useState } from 'react';
-import { localDay } from '../../../core/days.js';
-import { inUseWrites } from '../../../core/outcomes.js';
-import { importEffects, withoutEffects } from '../../../core/records/importEffects.js';
-import { erasePickedFiles, pickFiles } from '../../../services/files/files';
-import { createFileHealthStore } from '../../../services/health/healthStore.js';
-import { planImport } from '../../../services/health/takeIn.js';
-import { deviceTimeZone } from '../../../services/locale/deviceLocale';
-import { useAccount, useAttempt, useFormat, useMetricTable, useOutcomes } from '../../../shared/hooks/index.js';
+import { localDay } from '#src/core/days.js';
+import { inUseWrites } from '#src/core/outcomes.js';
+import { importEffects, withoutEffects } from '#src/core/records/importEffects.js';
+import { erasePickedFiles, pickFiles } from '#src/services/files/files.js';
+import { createFileHealthStore } from '#src/services/health/healthStore.js';
+import { planImport } from '#src/services/health/takeIn.js';
+import { deviceTimeZone } from '#src/services/locale/deviceLocale.js';
+import { useAccount, useAttempt, useFormat, useMetricTable, useOutcomes } from '#src/shared/hooks/index.js';
 import { estimateTimeLeft } from '../timeLeft.js';
 
 const START = { step: 'choose' };
@@ -53,7 +53,7 @@ export function useImport() {
       (progress) => signal.aborted || setState((before) => ({ ...before, progress })),
     );
     try {
-      const { readHistory } = await import('../../../services/files/formats.js');
+      const { readHistory } = await import('#src/services/files/formats.js');
       const readOn = localDay();
       const history = await readHistory(files, {
         timeZone: deviceTimeZone(),

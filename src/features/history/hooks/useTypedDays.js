@@ -1,11 +1,11 @@
 // Values typed for any metrics and days. They are kept while the user pages around, and saved together.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clearingWrites, undoingWrite } from '../../../core/clearing.js';
-import { monthOf } from '../../../core/days.js';
-import { dayValueWrite } from '../../../core/outcomes.js';
-import { dayValueId } from '../../../core/records/ids.js';
-import { useAccount, useFormat, useUndoable } from '../../../shared/hooks/index.js';
+import { clearingWrites, undoingWrite } from '#src/core/clearing.js';
+import { monthOf } from '#src/core/days.js';
+import { dayValueWrite } from '#src/core/outcomes.js';
+import { dayValueId } from '#src/core/records/ids.js';
+import { useAccount, useFormat, useUndoable } from '#src/shared/hooks/index.js';
 
 export function useTypedDays() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { daySpan, isDay, shiftDay } from '../../../core/days.js';
-import { SIDE_DAYS } from '../../../core/experiments/design.js';
+import { daySpan, isDay, shiftDay } from '#src/core/days.js';
+import { SIDE_DAYS } from '#src/core/experiments/design.js';
 import {
   Button,
   DayPicker,
@@ -13,9 +13,9 @@ import {
   Sheet,
   Text,
   useToast,
-} from '../../../shared/components/index.js';
-import { useFormat, useMetricTable, useReadings, useToday } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+} from '#src/shared/components/index.js';
+import { useFormat, useMetricTable, useReadings, useToday } from '#src/shared/hooks/index.js';
+import { layout } from '#src/shared/theme/index.js';
 import { DayValueRow } from '../components/DayValueRow.js';
 import { useTypedDays } from '../hooks/useTypedDays.js';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Screen } from '../../../shared/components/index.js';
+import { Blank, Button, Screen } from '#src/shared/components/index.js';
 import { ChooseDevice } from '../components/ChooseDevice.js';
 import { EarlierImports } from '../components/EarlierImports.js';
 import { OwnExport } from '../components/OwnExport.js';

@@ -3,9 +3,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shrinkPhoto } from '../../../services/media/shrinkPhoto.js';
-import { Button, Notice } from '../../../shared/components/index.js';
-import { accents, colors, corners } from '../../../shared/theme/index.js';
+import { shrinkPhoto } from '#src/services/media/shrinkPhoto.js';
+import { Button, Notice } from '#src/shared/components/index.js';
+import { accents, colors, corners } from '#src/shared/theme/index.js';
 import { useCapture } from './useCapture.js';
 
 const fromGallery = async () => (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Icon, Meter, Notice, Text, Touch } from '../../../shared/components/index.js';
-import { accents, colors, corners, layout, tinted } from '../../../shared/theme/index.js';
+import { Button, Icon, Meter, Notice, Text, Touch } from '#src/shared/components/index.js';
+import { accents, colors, corners, layout, tinted } from '#src/shared/theme/index.js';
 import { useCapture } from './useCapture.js';
 import { useRecorder } from './useRecorder.js';
 

@@ -1,4 +1,4 @@
-import { useErrorText, useSubmit } from '../../../shared/hooks/index.js';
+import { useErrorText, useSubmit } from '#src/shared/hooks/index.js';
 
 /** `capture(make)` hands the base64 that `make` resolves to, if any, to `onCapture`. */
 export function useCapture(onCapture) {

@@ -1,6 +1,6 @@
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { dropScratch, readScratch } from '../../../services/media/scratchFiles';
+import { dropScratch, readScratch } from '#src/services/media/scratchFiles.js';
 
 // The low preset records AMR on Android, which the server does not take.
 const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };

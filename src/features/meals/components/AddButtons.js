@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { VOICE_SECONDS } from '../../../core/meals.js';
-import { Button, Sheet, loadLater } from '../../../shared/components/index.js';
-import { accents, layout } from '../../../shared/theme/index.js';
+import { VOICE_SECONDS } from '#src/core/meals.js';
+import { Button, Sheet, loadLater } from '#src/shared/components/index.js';
+import { accents, layout } from '#src/shared/theme/index.js';
 import { useAnalyser } from '../hooks/useAnalysis.js';
 import { UNSAVED_ID, dayParam, newMeal } from '../newMeal.js';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SOURCE_TYPED, dailyReadings, sumItems } from '../../../core/dailyValues.js';
-import { goalsOn } from '../../../core/goals.js';
-import { countingSample } from '../../../core/records/samples.js';
-import { Card, Meter, Text } from '../../../shared/components/index.js';
-import { useFormat, useRecordsOf } from '../../../shared/hooks/index.js';
-import { accents, layout, space } from '../../../shared/theme/index.js';
+import { SOURCE_TYPED, dailyReadings, sumItems } from '#src/core/dailyValues.js';
+import { goalsOn } from '#src/core/goals.js';
+import { countingSample } from '#src/core/records/samples.js';
+import { Card, Meter, Text } from '#src/shared/components/index.js';
+import { useFormat, useRecordsOf } from '#src/shared/hooks/index.js';
+import { accents, layout, space } from '#src/shared/theme/index.js';
 
 const NUTRIENTS = ['proteinG', 'carbsG', 'fatG', 'sugarG'];
 

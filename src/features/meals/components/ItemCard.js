@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS, MEAL_ITEM_RANGES } from '../../../core/records/limits.js';
-import { Card, Field, RoundButton } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { layout, space } from '../../../shared/theme/index.js';
+import { LIMITS, MEAL_ITEM_RANGES } from '#src/core/records/limits.js';
+import { Card, Field, RoundButton } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { layout, space } from '#src/shared/theme/index.js';
 
 const FIELD_ORDER = ['kcal', 'grams', 'proteinG', 'carbsG', 'fatG', 'sugarG'];
 

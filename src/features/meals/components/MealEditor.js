@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sumItems } from '../../../core/dailyValues.js';
-import { isPending, isUnreviewed } from '../../../core/meals.js';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Button, ClockField, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
-import { useFormat, useToday, useUndoable } from '../../../shared/hooks/index.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { sumItems } from '#src/core/dailyValues.js';
+import { isPending, isUnreviewed } from '#src/core/meals.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Button, ClockField, LeaveGuard, Screen, Text } from '#src/shared/components/index.js';
+import { useFormat, useToday, useUndoable } from '#src/shared/hooks/index.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { useMealActions } from '../hooks/useMealActions.js';
 import { useMealForm } from '../hooks/useMealForm.js';
 import { ItemCard } from './ItemCard.js';

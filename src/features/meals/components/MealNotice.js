@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { isPending } from '../../../core/meals.js';
-import { Button, Notice, Text, Waiting } from '../../../shared/components/index.js';
-import { useAccount, useErrorText } from '../../../shared/hooks/index.js';
+import { isPending } from '#src/core/meals.js';
+import { Button, Notice, Text, Waiting } from '#src/shared/components/index.js';
+import { useAccount, useErrorText } from '#src/shared/hooks/index.js';
 import { useProgress } from '../hooks/useAnalysis.js';
 
 /** Where a meal's analysis stands. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { sumItems } from '../../../core/dailyValues.js';
-import { isPending, isUnreviewed } from '../../../core/meals.js';
-import { Row } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { accents, colors } from '../../../shared/theme/index.js';
+import { sumItems } from '#src/core/dailyValues.js';
+import { isPending, isUnreviewed } from '#src/core/meals.js';
+import { Row } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { accents, colors } from '#src/shared/theme/index.js';
 import { useProgress } from '../hooks/useAnalysis.js';
 
 const ICONS = { photo: 'camera', voice: 'microphone', manual: 'edit' };

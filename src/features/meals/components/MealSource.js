@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { Notice } from '../../../shared/components/index.js';
-import { corners } from '../../../shared/theme/index.js';
+import { Notice } from '#src/shared/components/index.js';
+import { corners } from '#src/shared/theme/index.js';
 import { useAnalyser } from '../hooks/useAnalysis.js';
 
 function Photo({ id, date }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { sumItems } from '../../../core/dailyValues.js';
-import { editOf, recentMeals } from '../../../core/meals.js';
-import { Icon, Row, Rows, Section } from '../../../shared/components/index.js';
-import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
-import { accents } from '../../../shared/theme/index.js';
+import { sumItems } from '#src/core/dailyValues.js';
+import { editOf, recentMeals } from '#src/core/meals.js';
+import { Icon, Row, Rows, Section } from '#src/shared/components/index.js';
+import { useFormat, useUndoable } from '#src/shared/hooks/index.js';
+import { accents } from '#src/shared/theme/index.js';
 import { newMeal } from '../newMeal.js';
 import { mealName } from './MealRow.js';
 

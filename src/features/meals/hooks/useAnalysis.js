@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useAccount, useIsOffline } from '../../../shared/hooks/index.js';
+import { useAccount, useIsOffline } from '#src/shared/hooks/index.js';
 import { analyserOf, askForOffer, rememberedOffer } from '../accountMeals.js';
 import { mediaName } from '../analyser.js';
 

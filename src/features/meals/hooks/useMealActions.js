@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { editOf, mealWrites } from '../../../core/meals.js';
-import { TOAST_MS, useToast } from '../../../shared/components/index.js';
-import { useAttempt, useSave, useSingleRun, useUndoable } from '../../../shared/hooks/index.js';
+import { editOf, mealWrites } from '#src/core/meals.js';
+import { TOAST_MS, useToast } from '#src/shared/components/index.js';
+import { useAttempt, useSave, useSingleRun, useUndoable } from '#src/shared/hooks/index.js';
 import { dayParam } from '../newMeal.js';
 import { useAnalyser } from './useAnalysis.js';
 

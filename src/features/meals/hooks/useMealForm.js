@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { localDay, localTime } from '../../../core/days.js';
-import { ITEM_AMOUNTS, eatenOn, readItem } from '../../../core/meals.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { localDay, localTime } from '#src/core/days.js';
+import { ITEM_AMOUNTS, eatenOn, readItem } from '#src/core/meals.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 
 function rowOf(item, key, locale) {
   const digits = (amount) => amount?.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 2 }) ?? '';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shiftDay } from '../../../core/days.js';
-import { isUnreviewed } from '../../../core/meals.js';
-import { Blank, Button, DayPicker, Rows, Screen, Section, Text, Waiting } from '../../../shared/components/index.js';
-import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
-import { accents } from '../../../shared/theme/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { isUnreviewed } from '#src/core/meals.js';
+import { Blank, Button, DayPicker, Rows, Screen, Section, Text, Waiting } from '#src/shared/components/index.js';
+import { useRecordsBetween, useToday } from '#src/shared/hooks/index.js';
+import { accents } from '#src/shared/theme/index.js';
 import { AddButtons, preloadCapture } from '../components/AddButtons.js';
 import { DayTotal } from '../components/DayTotal.js';
 import { MealRow } from '../components/MealRow.js';

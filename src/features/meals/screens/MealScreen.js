@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen, Waiting } from '../../../shared/components/index.js';
-import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
+import { Notice, Screen, Waiting } from '#src/shared/components/index.js';
+import { useRecordsBetween, useToday } from '#src/shared/hooks/index.js';
 import { MealEditor } from '../components/MealEditor.js';
 import { TODAY, UNSAVED_ID, dayUpTo, newMeal } from '../newMeal.js';
 

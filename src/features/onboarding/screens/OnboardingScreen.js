@@ -1,12 +1,12 @@
 // After the language and the account: health access, goals and the notice.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FIRST_DAY } from '../../../core/days.js';
-import { STARTING_GOALS } from '../../../core/goals.js';
-import { GoalFields, UnitChoices, useGoalsForm } from '../../../shared/components/GoalsForm.js';
-import { Button, Notice, Row, Rows, Screen, Text } from '../../../shared/components/index.js';
-import { settingWrite, useAccount, useSave } from '../../../shared/hooks/index.js';
-import { accents, colors } from '../../../shared/theme/index.js';
+import { FIRST_DAY } from '#src/core/days.js';
+import { STARTING_GOALS } from '#src/core/goals.js';
+import { GoalFields, UnitChoices, useGoalsForm } from '#src/shared/components/GoalsForm.js';
+import { Button, Notice, Row, Rows, Screen, Text } from '#src/shared/components/index.js';
+import { settingWrite, useAccount, useSave } from '#src/shared/hooks/index.js';
+import { accents, colors } from '#src/shared/theme/index.js';
 
 const STEPS = ['health', 'goals', 'notice'];
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PRESETS } from '../../../core/metrics.js';
-import { inUseWrites } from '../../../core/outcomes.js';
-import { Row, Rows, Sheet } from '../../../shared/components/index.js';
-import { useFormat, useMetricTable, useSave } from '../../../shared/hooks/index.js';
-import { NewOutcomeSheet } from '../../../shared/outcomes/NewOutcomeSheet.js';
-import { keyNamed } from '../../../shared/outcomes/keyNamed.js';
+import { PRESETS } from '#src/core/metrics.js';
+import { inUseWrites } from '#src/core/outcomes.js';
+import { Row, Rows, Sheet } from '#src/shared/components/index.js';
+import { useFormat, useMetricTable, useSave } from '#src/shared/hooks/index.js';
+import { NewOutcomeSheet } from '#src/shared/outcomes/NewOutcomeSheet.js';
+import { keyNamed } from '#src/shared/outcomes/keyNamed.js';
 
 /** Offers the presets that the account does not have yet, or a form for anything else. */
 export function AddOutcome({ onClose }) {

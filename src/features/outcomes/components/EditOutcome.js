@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { betterWrite, renameWrite } from '../../../core/outcomes.js';
-import { LIMITS } from '../../../core/records/limits.js';
-import { Button, Choices, Field, Labelled, Sheet } from '../../../shared/components/index.js';
-import { useFormat, useMetricTable, useSave } from '../../../shared/hooks/index.js';
-import { keyNamed } from '../../../shared/outcomes/keyNamed.js';
+import { betterWrite, renameWrite } from '#src/core/outcomes.js';
+import { LIMITS } from '#src/core/records/limits.js';
+import { Button, Choices, Field, Labelled, Sheet } from '#src/shared/components/index.js';
+import { useFormat, useMetricTable, useSave } from '#src/shared/hooks/index.js';
+import { keyNamed } from '#src/shared/outcomes/keyNamed.js';
 
 /** Changes an own outcome's name, the name of its unit and its better direction. Its values stay as they are. */
 export function EditOutcome({ metric, onClose }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { dailyReadings } from '../../../core/dailyValues.js';
-import { localDay } from '../../../core/days.js';
-import { Pace } from '../../../core/history/Pace.js';
-import { shareFile } from '../../../services/files/files';
-import { Row } from '../../../shared/components/index.js';
-import { useAccount, useBusyAttempt, useFormat } from '../../../shared/hooks/index.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { localDay } from '#src/core/days.js';
+import { Pace } from '#src/core/history/Pace.js';
+import { shareFile } from '#src/services/files/files.js';
+import { Row } from '#src/shared/components/index.js';
+import { useAccount, useBusyAttempt, useFormat } from '#src/shared/hooks/index.js';
 
 async function everyDayOf(metric, store) {
   const days = {};
@@ -26,7 +26,7 @@ export function ExportDays({ metric }) {
   const { busy, attempt } = useBusyAttempt();
 
   async function exportDays() {
-    const { metricAsCsv } = await import('../../../services/files/formats.js');
+    const { metricAsCsv } = await import('#src/services/files/formats.js');
     const [name, unitName] = [format.name(metric), format.typedUnit(metric)];
     const days = await everyDayOf(metric, store);
     await shareFile({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { retireWrite } from '../../../core/outcomes.js';
-import { readingDate } from '../../../core/score.js';
-import { Blank, Button, Card, DayPicker, Notice, Row, Rows, Screen } from '../../../shared/components/index.js';
-import { useFormat, useMetricTable, useSave, useToday } from '../../../shared/hooks/index.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
-import { Trend } from '../../../shared/outcomes/Trend.js';
+import { retireWrite } from '#src/core/outcomes.js';
+import { readingDate } from '#src/core/score.js';
+import { Blank, Button, Card, DayPicker, Notice, Row, Rows, Screen } from '#src/shared/components/index.js';
+import { useFormat, useMetricTable, useSave, useToday } from '#src/shared/hooks/index.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
+import { Trend } from '#src/shared/outcomes/Trend.js';
 import { EditOutcome } from '../components/EditOutcome.js';
 import { ExportDays } from '../components/ExportDays.js';
 

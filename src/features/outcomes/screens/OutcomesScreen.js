@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { METRIC_NAMES } from '../../../core/metrics.js';
-import { readingDate } from '../../../core/score.js';
-import { Blank, Button, Card, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
-import { useFormat, useMetricTable, useToday } from '../../../shared/hooks/index.js';
-import { DayEntry } from '../../../shared/outcomes/DayEntry.js';
-import { layout, space } from '../../../shared/theme/index.js';
+import { METRIC_NAMES } from '#src/core/metrics.js';
+import { readingDate } from '#src/core/score.js';
+import { Blank, Button, Card, Row, Rows, Screen, Section } from '#src/shared/components/index.js';
+import { useFormat, useMetricTable, useToday } from '#src/shared/hooks/index.js';
+import { DayEntry } from '#src/shared/outcomes/DayEntry.js';
+import { layout, space } from '#src/shared/theme/index.js';
 import { AddOutcome } from '../components/AddOutcome.js';
 
 /** The user's own outcomes, each with today's entry, and a way to every metric's history. */

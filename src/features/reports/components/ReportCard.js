@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { weekOf } from '../../../core/reports/weekReport.js';
-import { Card, Icon, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { subjectName } from '../../../shared/i18n/summaryText.js';
-import { colors, layout } from '../../../shared/theme/index.js';
+import { weekOf } from '#src/core/reports/weekReport.js';
+import { Card, Icon, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { subjectName } from '#src/shared/i18n/summaryText.js';
+import { colors, layout } from '#src/shared/theme/index.js';
 import { findingTexts } from './findingText.js';
 
 const FINDINGS_SHOWN = 2;

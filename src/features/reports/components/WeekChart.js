@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { shiftDay } from '../../../core/days.js';
-import { DayChart } from '../../../shared/charts/DayChart.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { amountText, dayText, subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
+import { shiftDay } from '#src/core/days.js';
+import { DayChart } from '#src/shared/charts/DayChart.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { amountText, dayText, subjectAccent, subjectName } from '#src/shared/i18n/summaryText.js';
 
 export function WeekChart({ weekStart, chart: { subject, values } }) {
   const { t } = useTranslation();

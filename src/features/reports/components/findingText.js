@@ -1,4 +1,4 @@
-import { amountText, extremesText, sessionsText } from '../../../shared/i18n/summaryText.js';
+import { amountText, extremesText, sessionsText } from '#src/shared/i18n/summaryText.js';
 
 const WORDERS = {
   compared: ({ t, format }, { subject, mean, days, before, beforeDays }) =>

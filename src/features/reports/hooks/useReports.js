@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
-import { isDay, monthOf, monthSpan, shiftDay } from '../../../core/days.js';
-import { listReports } from '../../../core/reports/listReports.js';
-import { spanBehind, weekReport } from '../../../core/reports/weekReport.js';
-import { useRecordsBetween, useRecordsOf, useToday } from '../../../shared/hooks/index.js';
-import { useMonthSearch } from '../../../shared/hooks/useMonthSearch.js';
+import { isDay, monthOf, monthSpan, shiftDay } from '#src/core/days.js';
+import { listReports } from '#src/core/reports/listReports.js';
+import { spanBehind, weekReport } from '#src/core/reports/weekReport.js';
+import { useRecordsBetween, useRecordsOf, useToday } from '#src/shared/hooks/index.js';
+import { useMonthSearch } from '#src/shared/hooks/useMonthSearch.js';
 
 const PAGE_WEEKS = 6;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { weekOf } from '../../../core/reports/weekReport.js';
+import { weekOf } from '#src/core/reports/weekReport.js';
 import {
   Card,
   MedicalNotice,
@@ -11,11 +11,11 @@ import {
   Section,
   Text,
   Waiting,
-} from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { isPattern, subjectAccent, subjectName } from '../../../shared/i18n/summaryText.js';
-import { Patterns } from '../../../shared/outcomes/Patterns.js';
-import { colors } from '../../../shared/theme/index.js';
+} from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { isPattern, subjectAccent, subjectName } from '#src/shared/i18n/summaryText.js';
+import { Patterns } from '#src/shared/outcomes/Patterns.js';
+import { colors } from '#src/shared/theme/index.js';
 import { WeekChart } from '../components/WeekChart.js';
 import { findingTexts } from '../components/findingText.js';
 import { useReport } from '../hooks/useReports.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, MedicalNotice, Screen, Waiting } from '../../../shared/components/index.js';
+import { Blank, Button, MedicalNotice, Screen, Waiting } from '#src/shared/components/index.js';
 import { ReportCard } from '../components/ReportCard.js';
 import { useReports } from '../hooks/useReports.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { goalWrites, goalsOn } from '../../../core/goals.js';
-import { GoalFields, UnitChoices, useGoalsForm } from '../../../shared/components/GoalsForm.js';
-import { Button, LeaveGuard, Screen, Text } from '../../../shared/components/index.js';
-import { useRecordsOf, useSave, useToday } from '../../../shared/hooks/index.js';
+import { goalWrites, goalsOn } from '#src/core/goals.js';
+import { GoalFields, UnitChoices, useGoalsForm } from '#src/shared/components/GoalsForm.js';
+import { Button, LeaveGuard, Screen, Text } from '#src/shared/components/index.js';
+import { useRecordsOf, useSave, useToday } from '#src/shared/hooks/index.js';
 
 export function GoalsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { LanguageList, Screen, Text } from '../../../shared/components/index.js';
-import { settingWrite, useSave } from '../../../shared/hooks/index.js';
+import { LanguageList, Screen, Text } from '#src/shared/components/index.js';
+import { settingWrite, useSave } from '#src/shared/hooks/index.js';
 
 // The shell follows the setting, on this device and the account's others.
 export function LanguageScreen() {

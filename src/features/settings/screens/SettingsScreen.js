@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES } from '../../../core/languages.js';
-import { ExportRow } from '../../../shared/components/ExportRow.js';
-import { MedicalNotice, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
-import { useAccount, useFormat } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { LANGUAGES } from '#src/core/languages.js';
+import { ExportRow } from '#src/shared/components/ExportRow.js';
+import { MedicalNotice, Row, Rows, Screen, Section } from '#src/shared/components/index.js';
+import { useAccount, useFormat } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();

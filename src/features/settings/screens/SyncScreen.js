@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { localDay } from '../../../core/days.js';
-import { recordKey } from '../../../storage/shelves.js';
-import { Button, Confirm, Notice, Row, Rows, Screen, Section } from '../../../shared/components/index.js';
+import { localDay } from '#src/core/days.js';
+import { recordKey } from '#src/storage/shelves.js';
+import { Button, Confirm, Notice, Row, Rows, Screen, Section } from '#src/shared/components/index.js';
 import {
   useAccount,
   useAttempt,
@@ -10,7 +10,7 @@ import {
   useFormat,
   useStoreStatus,
   useSyncProblem,
-} from '../../../shared/hooks/index.js';
+} from '#src/shared/hooks/index.js';
 
 const PARKED_SHOWN = 20;
 

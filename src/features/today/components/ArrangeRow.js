@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text, Touch } from '../../../shared/components/index.js';
-import { accents, colors, corners, layout, sizes, space, tinted } from '../../../shared/theme/index.js';
+import { Icon, Text, Touch } from '#src/shared/components/index.js';
+import { accents, colors, corners, layout, sizes, space, tinted } from '#src/shared/theme/index.js';
 import { cardName } from '../cardText.js';
 
 export const ARROWS_WIDTH = 2 * sizes.touch;

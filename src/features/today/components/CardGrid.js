@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/index.js';
-import { space, useFontScale } from '../../../shared/theme/index.js';
+import { Button } from '#src/shared/components/index.js';
+import { space, useFontScale } from '#src/shared/theme/index.js';
 import { useOpenMetric } from '../hooks/useOpenMetric.js';
 import { MetricCard } from './MetricCard.js';
 

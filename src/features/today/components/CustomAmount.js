@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { INTAKE_RANGES } from '../../../core/records/limits.js';
-import { AmountField, Button, Labelled, LeaveGuard } from '../../../shared/components/index.js';
-import { useFormat, useSingleRun } from '../../../shared/hooks/index.js';
-import { layout } from '../../../shared/theme/index.js';
+import { INTAKE_RANGES } from '#src/core/records/limits.js';
+import { AmountField, Button, Labelled, LeaveGuard } from '#src/shared/components/index.js';
+import { useFormat, useSingleRun } from '#src/shared/hooks/index.js';
+import { layout } from '#src/shared/theme/index.js';
 import { useAddIntake } from '../hooks/useAddIntake.js';
 
 /** Logs any amount of water or sugar, typed in the user's units. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { INTAKE_RANGES } from '../../../core/records/limits.js';
-import { AmountField, Button, Sheet } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useFormat, useUndoable } from '../../../shared/hooks/index.js';
+import { INTAKE_RANGES } from '#src/core/records/limits.js';
+import { AmountField, Button, Sheet } from '#src/shared/components/index.js';
+import { useAccount, useErrorText, useFormat, useUndoable } from '#src/shared/hooks/index.js';
 
 /** Corrects or deletes one water or sugar entry. */
 export function EntrySheet({ entry, onClose }) {

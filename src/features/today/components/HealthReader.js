@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { onWake } from '../../../services/sync/wakeSignals';
-import { useAttempt, useToday } from '../../../shared/hooks/index.js';
+import { onWake } from '#src/services/sync/wakeSignals.js';
+import { useAttempt, useToday } from '#src/shared/hooks/index.js';
 import { useReadHealthStore } from '../hooks/useRefresh.js';
 
 /** Reads the HealthStore at the start, on a new day, and whenever the app comes back to the front. */

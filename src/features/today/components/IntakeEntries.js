@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dailyReadings } from '../../../core/dailyValues.js';
-import { localDay } from '../../../core/days.js';
-import { Button, Notice, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { accents } from '../../../shared/theme/index.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { localDay } from '#src/core/days.js';
+import { Button, Notice, Row, Rows, Section, Text } from '#src/shared/components/index.js';
+import { useFormat, useUndoable } from '#src/shared/hooks/index.js';
+import { sourceText } from '#src/shared/i18n/sourceText.js';
+import { accents } from '#src/shared/theme/index.js';
 import { EntrySheet } from './EntrySheet.js';
 
 /** Everything that adds up to a day's water or sugar, and the typed total that overrides it, if there is one. */

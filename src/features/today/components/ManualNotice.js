@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Icon, Text, Touch } from '../../../shared/components/index.js';
-import { settingWrite, useAccount, useSave, useSetting } from '../../../shared/hooks/index.js';
-import { layout, space } from '../../../shared/theme/index.js';
+import { Button, Card, Icon, Text, Touch } from '#src/shared/components/index.js';
+import { settingWrite, useAccount, useSave, useSetting } from '#src/shared/hooks/index.js';
+import { layout, space } from '#src/shared/theme/index.js';
 
 /** Says that nothing is measured for the user, and leads to the ways in for data. */
 export function ManualNotice() {

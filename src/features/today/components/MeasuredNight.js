@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { SOURCE_WATCH } from '../../../core/dailyValues.js';
-import { Notice, Row, Rows, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
+import { SOURCE_WATCH } from '#src/core/dailyValues.js';
+import { Notice, Row, Rows, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
 import { ReadingCard } from './ReadingCard.js';
 
 /** A night that a watch or the health store measured, which can be read but not changed. */

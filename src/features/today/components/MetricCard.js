@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sumItems } from '../../../core/dailyValues.js';
-import { INTAKE_RANGES } from '../../../core/records/limits.js';
-import { Figure, Icon, Meter, Text, Touch } from '../../../shared/components/index.js';
-import { useFormat, useSetting } from '../../../shared/hooks/index.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { accents, layout, space, surfaces, tinted } from '../../../shared/theme/index.js';
+import { sumItems } from '#src/core/dailyValues.js';
+import { INTAKE_RANGES } from '#src/core/records/limits.js';
+import { Figure, Icon, Meter, Text, Touch } from '#src/shared/components/index.js';
+import { useFormat, useSetting } from '#src/shared/hooks/index.js';
+import { sourceText } from '#src/shared/i18n/sourceText.js';
+import { accents, layout, space, surfaces, tinted } from '#src/shared/theme/index.js';
 import { figureText, sessionLength, targetText } from '../cardText.js';
 import { QuickAdd } from './QuickAdd.js';
 

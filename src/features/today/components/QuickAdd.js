@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ML_PER_FL_OZ } from '../../../core/units.js';
-import { Button } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { accents } from '../../../shared/theme/index.js';
+import { ML_PER_FL_OZ } from '#src/core/units.js';
+import { Button } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { accents } from '#src/shared/theme/index.js';
 import { useAddIntake } from '../hooks/useAddIntake.js';
 
 const PRESETS = { water: { metric: 250, imperial: 8 * ML_PER_FL_OZ }, sugar: { metric: 5, imperial: 5 } };

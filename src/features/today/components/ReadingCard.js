@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Figure, Tag, Text } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
-import { sourceText } from '../../../shared/i18n/sourceText.js';
-import { accents, layout } from '../../../shared/theme/index.js';
+import { Card, Figure, Tag, Text } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
+import { sourceText } from '#src/shared/i18n/sourceText.js';
+import { accents, layout } from '#src/shared/theme/index.js';
 import { figureText, targetText } from '../cardText.js';
 
 /** A day's value of a metric, where it came from, and what it is held against. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { MIN_COMPONENTS } from '../../../core/score.js';
-import { Card, NO_VALUE, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { accents, colors, corners, layout, space, useFontScale } from '../../../shared/theme/index.js';
+import { MIN_COMPONENTS } from '#src/core/score.js';
+import { Card, NO_VALUE, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { accents, colors, corners, layout, space, useFontScale } from '#src/shared/theme/index.js';
 import { ScoreRing, spokenScore } from './ScoreRing.js';
 
 // The ring takes the width that the gutters and the breakdown leave.

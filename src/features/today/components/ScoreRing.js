@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NO_VALUE, Ring, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { colors, layout, space } from '../../../shared/theme/index.js';
+import { NO_VALUE, Ring, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { colors, layout, space } from '#src/shared/theme/index.js';
 
 const ROOMY_SIZE = 140;
 

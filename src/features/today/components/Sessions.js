@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { RoundButton, Row, Rows, Section, Text } from '../../../shared/components/index.js';
-import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
+import { RoundButton, Row, Rows, Section, Text } from '#src/shared/components/index.js';
+import { useFormat, useUndoable } from '#src/shared/hooks/index.js';
 import { sessionLength } from '../cardText.js';
 
 const STRING_KEYS = {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { localDay } from '../../../core/days.js';
-import { METRICS } from '../../../core/metrics.js';
-import { Card, ClockField, Figure, Text } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { accents, colors, space } from '../../../shared/theme/index.js';
+import { localDay } from '#src/core/days.js';
+import { METRICS } from '#src/core/metrics.js';
+import { Card, ClockField, Figure, Text } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { accents, colors, space } from '#src/shared/theme/index.js';
 
 /** The two pickers, and the length of the `night` that their `clocks` describe, which may be only a suggestion. */
 export function SleepTimes({ clocks, night, isSuggested, isAhead, onChange }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat, useUndoable } from '../../../shared/hooks/index.js';
-import { newId } from '../../../storage/newId.js';
+import { useFormat, useUndoable } from '#src/shared/hooks/index.js';
+import { newId } from '#src/storage/newId.js';
 
 /** `addIntake(amount)` logs water or sugar under `date`. `at` is when it was logged, also for an earlier day. */
 export function useAddIntake(kind, date) {

@@ -1,5 +1,5 @@
-import { settingWrite, useSave, useSetting } from '../../../shared/hooks/index.js';
-import { useCurrentExperiments } from '../../../shared/hooks/useCurrentExperiments.js';
+import { settingWrite, useSave, useSetting } from '#src/shared/hooks/index.js';
+import { useCurrentExperiments } from '#src/shared/hooks/useCurrentExperiments.js';
 import { completeOrder, withUnknownCards } from '../cardOrder.js';
 
 /** Today's cards in `order`. Until the user arranges them, an experiment that is under way leads. */

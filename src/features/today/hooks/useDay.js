@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { dailyReadings } from '../../../core/dailyValues.js';
-import { shiftDay } from '../../../core/days.js';
-import { goalsOn } from '../../../core/goals.js';
-import { readingDate, scoreOn, targetsOf } from '../../../core/score.js';
-import { useRecordsBetween, useRecordsOf } from '../../../shared/hooks/index.js';
+import { dailyReadings } from '#src/core/dailyValues.js';
+import { shiftDay } from '#src/core/days.js';
+import { goalsOn } from '#src/core/goals.js';
+import { readingDate, scoreOn, targetsOf } from '#src/core/score.js';
+import { useRecordsBetween, useRecordsOf } from '#src/shared/hooks/index.js';
 
 /** What a screen shows of one day, with the records and readings since `from`. Null while they load. */
 export function useDay(day, from = shiftDay(day, -1)) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { shiftDay } from '../../../core/days.js';
-import { useToday } from '../../../shared/hooks/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { useToday } from '#src/shared/hooks/index.js';
 import { useDay } from './useDay.js';
 
 const TREND_DAYS = 14;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { shiftDay } from '../../../core/days.js';
-import { clocksNear } from '../../../core/sleep.js';
-import { useRecordsBetween, useToday } from '../../../shared/hooks/index.js';
+import { shiftDay } from '#src/core/days.js';
+import { clocksNear } from '#src/core/sleep.js';
+import { useRecordsBetween, useToday } from '#src/shared/hooks/index.js';
 
 const SUGGESTED_FROM_DAYS = 60;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { INTAKE_RANGES } from '../../../core/records/limits.js';
+import { INTAKE_RANGES } from '#src/core/records/limits.js';
 
 const SCREENS = { sleep: 'Sleep', calories: 'MealLog' };
 

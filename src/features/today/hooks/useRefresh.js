@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { localDay, shiftDay } from '../../../core/days.js';
-import { planHealthRead } from '../../../services/health/takeIn.js';
-import { useToast } from '../../../shared/components/index.js';
-import { useAccount, useAttempt, useErrorText } from '../../../shared/hooks/index.js';
+import { localDay, shiftDay } from '#src/core/days.js';
+import { planHealthRead } from '#src/services/health/takeIn.js';
+import { useToast } from '#src/shared/components/index.js';
+import { useAccount, useAttempt, useErrorText } from '#src/shared/hooks/index.js';
 
 // A band can hand over its days weeks late. This reaches across both windows of an experiment.
 const REREAD_DAYS = 28;

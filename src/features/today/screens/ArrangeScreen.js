@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { liftHaptic } from '../../../shared/components/haptics';
-import { RoundButton, Screen, Text, loadLater } from '../../../shared/components/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { liftHaptic } from '#src/shared/components/haptics.js';
+import { RoundButton, Screen, Text, loadLater } from '#src/shared/components/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { withCardAt } from '../cardOrder.js';
 import { cardName } from '../cardText.js';
 import { ARROWS_WIDTH, ArrangeRow } from '../components/ArrangeRow.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, DayPicker, Screen, Waiting } from '../../../shared/components/index.js';
-import { useSingleRun } from '../../../shared/hooks/index.js';
-import { Trend } from '../../../shared/outcomes/Trend.js';
+import { Button, DayPicker, Screen, Waiting } from '#src/shared/components/index.js';
+import { useSingleRun } from '#src/shared/hooks/index.js';
+import { Trend } from '#src/shared/outcomes/Trend.js';
 import { CustomAmount } from '../components/CustomAmount.js';
 import { IntakeEntries } from '../components/IntakeEntries.js';
 import { QuickAdd } from '../components/QuickAdd.js';

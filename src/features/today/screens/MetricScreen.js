@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { METRICS, METRIC_NAMES } from '../../../core/metrics.js';
-import { Button, DayPicker, Row, Rows, Screen, Section, Waiting } from '../../../shared/components/index.js';
-import { useFormat } from '../../../shared/hooks/index.js';
-import { Trend } from '../../../shared/outcomes/Trend.js';
+import { METRICS, METRIC_NAMES } from '#src/core/metrics.js';
+import { Button, DayPicker, Row, Rows, Screen, Section, Waiting } from '#src/shared/components/index.js';
+import { useFormat } from '#src/shared/hooks/index.js';
+import { Trend } from '#src/shared/outcomes/Trend.js';
 import { ReadingCard } from '../components/ReadingCard.js';
 import { Sessions } from '../components/Sessions.js';
 import { useDetailDay } from '../hooks/useDetailDay.js';

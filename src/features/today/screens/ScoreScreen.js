@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Figure, MedicalNotice, Row, Rows, Screen, Text, Waiting } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
-import { accents, layout } from '../../../shared/theme/index.js';
+import { Figure, MedicalNotice, Row, Rows, Screen, Text, Waiting } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
+import { accents, layout } from '#src/shared/theme/index.js';
 import { ScoreRing, spokenScore } from '../components/ScoreRing.js';
 import { useDay } from '../hooks/useDay.js';
 import { useOpenMetric } from '../hooks/useOpenMetric.js';

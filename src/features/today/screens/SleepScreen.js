@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shiftDay } from '../../../core/days.js';
-import { isOver, manualSleepWrites, nightBetween, recordsOfNight } from '../../../core/sleep.js';
+import { shiftDay } from '#src/core/days.js';
+import { isOver, manualSleepWrites, nightBetween, recordsOfNight } from '#src/core/sleep.js';
 import {
   Button,
   Confirm,
@@ -11,8 +11,8 @@ import {
   Screen,
   Waiting,
   useToast,
-} from '../../../shared/components/index.js';
-import { useFormat, useSave, useSingleRun, useUndoable } from '../../../shared/hooks/index.js';
+} from '#src/shared/components/index.js';
+import { useFormat, useSave, useSingleRun, useUndoable } from '#src/shared/hooks/index.js';
 import { MeasuredNight } from '../components/MeasuredNight.js';
 import { SleepTimes } from '../components/SleepTimes.js';
 import { useDay } from '../hooks/useDay.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FeedSilence, useSilentFeed } from '../../../shared/components/FeedSilence.js';
-import { Screen, Waiting, refreshControl } from '../../../shared/components/index.js';
-import { useFormat, useToday } from '../../../shared/hooks/index.js';
+import { FeedSilence, useSilentFeed } from '#src/shared/components/FeedSilence.js';
+import { Screen, Waiting, refreshControl } from '#src/shared/components/index.js';
+import { useFormat, useToday } from '#src/shared/hooks/index.js';
 import { withCardAt } from '../cardOrder.js';
 import { CardDrag } from '../components/CardDrag.js';
 import { CardGrid } from '../components/CardGrid.js';

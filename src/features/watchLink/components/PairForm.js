@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isWholeCode } from '../../../core/watch/pairing.js';
-import { Button, Card, Field, Text } from '../../../shared/components/index.js';
-import { useAccount, useErrorText, useSubmit } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { isWholeCode } from '#src/core/watch/pairing.js';
+import { Button, Card, Field, Text } from '#src/shared/components/index.js';
+import { useAccount, useErrorText, useSubmit } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 
 /** With a watch paired already, the new one `replaces` it. */
 export function PairForm({ replaces, change }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { localDay } from '../../../core/days.js';
-import { Button, Confirm, Failure, Row, Rows, Text } from '../../../shared/components/index.js';
-import { useAccount, useFormat, useSubmit } from '../../../shared/hooks/index.js';
-import { colors } from '../../../shared/theme/index.js';
+import { localDay } from '#src/core/days.js';
+import { Button, Confirm, Failure, Row, Rows, Text } from '#src/shared/components/index.js';
+import { useAccount, useFormat, useSubmit } from '#src/shared/hooks/index.js';
+import { colors } from '#src/shared/theme/index.js';
 
 export function PairedWatch({ link: { status, changedAt }, change }) {
   const { t } = useTranslation();

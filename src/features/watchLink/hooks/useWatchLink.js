@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useAccount } from '../../../shared/hooks/index.js';
-import { useFetched } from '../../../shared/hooks/useFetched.js';
+import { useAccount } from '#src/shared/hooks/index.js';
+import { useFetched } from '#src/shared/hooks/useFetched.js';
 
 /** The server's word on the account's watch, or the `error` of asking for it. `change(call)` rejects if nothing changed. */
 export function useWatchLink() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Screen, Text, Waiting } from '../../../shared/components/index.js';
-import { useAccount, useErrorText } from '../../../shared/hooks/index.js';
+import { Button, Notice, Screen, Text, Waiting } from '#src/shared/components/index.js';
+import { useAccount, useErrorText } from '#src/shared/hooks/index.js';
 import { PairForm } from '../components/PairForm.js';
 import { PairedWatch } from '../components/PairedWatch.js';
 import { useWatchLink } from '../hooks/useWatchLink.js';
