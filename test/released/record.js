@@ -7,6 +7,7 @@ import { createBackend } from '#src/services/backend/client.js';
 import { openRecordStore } from '#src/storage/recordStore.js';
 import { createLinkKeeper } from '#src/watch/linkKeeper.js';
 import { drink, openDevice } from '../support/device.js';
+import { connectFeed, drinkRecord, webhookPost } from '../support/feedPosts.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { startTestServer } from '../support/server.js';
 import { DAY, EVERY_RECORD, MOMENT } from './everyRecord.js';
@@ -31,7 +32,7 @@ async function phoneOf({ id, email, token }) {
   await store.save([...EVERY_RECORD, drink('refused', 99_999, DAY)]);
   await sync();
   await store.save([drink('unsent', 500, DAY)]);
-  assert.deepEqual(store.status(), { unsent: 1, parked: 1, damaged: [], caughtUp: true });
+  assert.deepEqual(store.status(), { unsent: 1, parked: 1, damaged: [], caughtUp: true, owesCopy: false });
   await storage.setItem('hsc-session', JSON.stringify({ address: server.url, token, account: { id, email } }));
   const parked = (await restart()).store.parkedRecords();
   return { storage: Object.fromEntries(storage.items), shown: await shown(), parked };
@@ -69,13 +70,21 @@ async function careFor(member, carer) {
   return { id, openCode, view: await connect(carer).careMember(id) };
 }
 
+/** A feed that has taken a litre of water. */
+async function feedOf({ token }) {
+  const sender = await connectFeed(server.withToken(token));
+  await sender.post(webhookPost(MOMENT, { hydration: [drinkRecord('first', MOMENT, 1)] }));
+  return { key: sender.token };
+}
+
 try {
   assert.deepEqual(new Set(EVERY_RECORD.map(({ type }) => type)), new Set(RECORD_TYPES));
   const [member, carer] = [await signUp('member@example.test'), await signUp('carer@example.test')];
   const [phone, watch, care] = [await phoneOf(member), await watchOf(member), await careFor(member, carer)];
   const { records } = await server.withToken(member.token).syncAll();
+  const feed = await feedOf(carer);
   const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
-  saveSnapshot(version, server, { at: MOMENT, member, carer, phone, watch, care, records });
+  saveSnapshot(version, server, { at: MOMENT, member, carer, phone, watch, care, feed, records });
 } finally {
   await server.close();
 }

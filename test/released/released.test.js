@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { parseWrite } from '#src/core/records/schemas.js';
 import { createBackend } from '#src/services/backend/client.js';
 import { openDevice } from '../support/device.js';
+import { drinkRecord, webhookPost } from '../support/feedPosts.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { idsOf } from '../support/records.js';
 import { openSnapshot, releases } from './snapshots.js';
@@ -36,6 +37,14 @@ for (const release of releases()) {
       assert.deepEqual((await connect(member).previewInvite(care.openCode)).asked, ['sleep']);
       const { secret } = JSON.parse(watch.storage['hsc-watch-link']);
       assert.equal((await connect().watchToken(secret)).accountId, member.id);
+    });
+
+    it('keeps its feed’s key and samples', { skip: release === '0.1.0' && 'it had no feed' }, async (t) => {
+      const { server, at, carer, feed } = await open(t);
+      const post = webhookPost(at, { hydration: [drinkRecord('second', at, 0.5)] });
+      await server.withToken(feed.key).call('POST', '/feed', post);
+      const { records } = await server.withToken(carer.token).syncAll();
+      assert.equal(records.find(({ type }) => type === 'healthSample').data.value, 1500);
     });
 
     it('opens on the phone before any sync, and then sends what was unsent', async (t) => {

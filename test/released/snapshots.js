@@ -19,7 +19,13 @@ export function saveSnapshot(release, { env }, snapshot) {
   const folder = folderOf(release);
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'snapshot.json'), JSON.stringify(snapshot, null, 1), { flag: 'wx' });
-  if (onPostgres) execFileSync('pg_dump', ['--no-owner', `--file=${join(folder, 'dump.sql')}`, env.DATABASE_URL]);
+  if (onPostgres)
+    execFileSync('pg_dump', [
+      '--no-owner',
+      '--exclude-table-data=disk_reserve',
+      `--file=${join(folder, 'dump.sql')}`,
+      env.DATABASE_URL,
+    ]);
   else backUp(env, folder);
 }
 
