@@ -3,13 +3,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { stringTree } from '#test/support/words.js';
 
+const ROOT = new URL('../../', import.meta.url);
+
 /** The text of a file and of all that it imports, by address. */
 function sourcesFrom(wanted, sources = new Map()) {
   const file = existsSync(wanted) ? wanted : new URL(`${wanted}.js`);
   if (sources.has(file.href)) return sources;
   const text = readFileSync(file, 'utf8');
   sources.set(file.href, text);
-  for (const [, path] of text.matchAll(/from '(\..*?)'/g)) sourcesFrom(new URL(path, file), sources);
+  for (const [, path] of text.matchAll(/from '([.#].*?)'/g)) {
+    sourcesFrom(path.startsWith('#') ? new URL(path.slice(1), ROOT) : new URL(path, file), sources);
+  }
   return sources;
 }
 
