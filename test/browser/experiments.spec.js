@@ -35,6 +35,8 @@ const storedOf = async (user, wanted) =>
 async function moveTo(page, time) {
   await page.clock.setSystemTime(time);
   await page.clock.fastForward(61_000);
+  // The guard against a second tap runs on real time, and Playwright would scroll the page to get around it.
+  await page.evaluate(() => document.getAnimations().forEach((one) => one instanceof CSSAnimation || one.finish()));
 }
 
 async function setUp(page, outcome, habit) {
