@@ -236,10 +236,7 @@ test('signing out erases the media that waits', async ({ page, server, user, mod
   await tab(page, 'Settings').click();
   await button(page, /^Account/).click();
   await button(page, 'Sign out').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Sign out/ })
-    .click();
+  await button(page, 'Sign out and lose them').click();
   await expect.poll(() => keptMediaCount(page)).toBe(0);
 });
 
