@@ -1,10 +1,11 @@
 import { act, render } from '@testing-library/react-native/pure';
 import { Directory, File, Paths } from 'expo-file-system';
-import { phoneStrings } from '#src/shared/i18n/phoneStrings.js';
+import { loadAllEnglish, phoneStrings } from '#src/shared/i18n/phoneStrings.js';
 import { startI18n } from '#src/shared/i18n/startI18n.js';
 
 export async function renderInEnglish(element) {
   await startI18n(phoneStrings);
+  await loadAllEnglish();
   render(element);
   // Lets the promises of first effects settle, such as a request for permission.
   await act(async () => {});
