@@ -1,29 +1,17 @@
 import { useEffect, useMemo } from 'react';
-import { monthSpan, shiftDay } from '#src/core/days.js';
-import { SIDE_DAYS, designOf } from '#src/core/experiments/design.js';
+import { monthSpan } from '#src/core/days.js';
+import { designOf } from '#src/core/experiments/design.js';
 import { findRival } from '#src/core/experiments/holding.js';
 import { progressOf } from '#src/core/experiments/progress.js';
 import { slideOf, startWrite } from '#src/core/experiments/startDates.js';
 import { useAccount, useRecordsBetween, useSyncProblem, useToday } from '#src/shared/hooks/index.js';
 
-const RECENT_DAYS = 21;
-
-function useProgressOver(experiment, from, to) {
-  const today = useToday();
-  const records = useRecordsBetween(from ?? to, to);
-  return useMemo(() => from && records && progressOf(experiment, records, today), [experiment, from, records, today]);
-}
-
 /** An experiment's days so far, and what they lack; null while they load. */
 export function useProgress(experiment) {
   const today = useToday();
-  const { historyStart, firstDate, lastValueDate } = designOf(experiment.data);
-  const recentStart = [historyStart, [firstDate, shiftDay(today, -RECENT_DAYS)].sort()[0]].sort()[1];
-  const recent = useProgressOver(experiment, recentStart, lastValueDate);
-  // Earlier months only tell how values are kept, and Today waits for them only when the latest days cannot.
-  const isSparse = recent && Object.keys(recent.readings).length < SIDE_DAYS;
-  const whole = useProgressOver(experiment, isSparse ? historyStart : null, lastValueDate);
-  return isSparse ? whole : recent;
+  const { historyStart, lastValueDate } = designOf(experiment.data);
+  const records = useRecordsBetween(historyStart, lastValueDate);
+  return useMemo(() => records && progressOf(experiment, records, today), [experiment, records, today]);
 }
 
 // The missing days may only be on another device, so this one catches up first and then looks again.
